@@ -1,0 +1,63 @@
+import {
+  addDays,
+  instantAt,
+  localDate,
+  localTime,
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+} from '../calendar';
+import { MAX_ENTRY_HOURS, type EntryTimes } from './entry';
+import { minutesBetween } from './pay';
+
+export interface TimesProblem {
+  field: keyof EntryTimes;
+  code: 'time_in_future' | 'end_before_start' | 'entry_too_long' | 'break_too_long';
+}
+
+/** What is wrong with times that someone typed, if anything. */
+export function timesProblem({ clockIn, clockOut, breakMin }: EntryTimes, now: Instant): TimesProblem | null {
+  if (clockIn > now) return { field: 'clockIn', code: 'time_in_future' };
+  if (clockOut !== null) {
+    if (clockOut <= clockIn) return { field: 'clockOut', code: 'end_before_start' };
+    if (clockOut > now) return { field: 'clockOut', code: 'time_in_future' };
+    if (minutesBetween(clockIn, clockOut) > MAX_ENTRY_HOURS * 60)
+      return { field: 'clockOut', code: 'entry_too_long' };
+  }
+  if (breakMin > minutesBetween(clockIn, clockOut ?? now))
+    return { field: 'breakMin', code: 'break_too_long' };
+  return null;
+}
+
+export interface TypedTimes {
+  date: LocalDate;
+  start: LocalTime;
+  /** Null while the entry is still open. */
+  end: LocalTime | null;
+}
+
+type Stamps = Omit<EntryTimes, 'breakMin'>;
+
+export function typedTimesOf({ clockIn, clockOut }: Stamps, timezone: string): TypedTimes {
+  return {
+    date: localDate(clockIn, timezone),
+    start: localTime(clockIn, timezone),
+    end: clockOut && localTime(clockOut, timezone),
+  };
+}
+
+/**
+ * Turns a form's day and times into stamps. An end before the start is on the next day. A time that was not
+ * touched keeps its stamp, with its seconds and its side of a clock change.
+ */
+export function stampsOf(typed: TypedTimes, timezone: string, original?: Stamps): Stamps {
+  const before = original && typedTimesOf(original, timezone);
+  const keepsStart = original && before?.date === typed.date && before.start === typed.start;
+  const clockIn = keepsStart ? original.clockIn : instantAt(typed.date, typed.start, timezone);
+  if (typed.end === null) return { clockIn, clockOut: null };
+
+  const endDate = typed.end < typed.start ? addDays(typed.date, 1) : typed.date;
+  const oldEnd = before?.end === typed.end ? original?.clockOut : null;
+  const keepsEnd = oldEnd && (keepsStart || localDate(oldEnd, timezone) === endDate);
+  return { clockIn, clockOut: keepsEnd ? oldEnd : instantAt(endDate, typed.end, timezone) };
+}

@@ -1,0 +1,59 @@
+import { HOUR_MS, msBetween, type Instant, type LocalDate } from '../calendar';
+
+export const ENTRY_SOURCES = ['phone', 'kiosk', 'manual'] as const;
+export type EntrySource = (typeof ENTRY_SOURCES)[number];
+
+export const ENTRY_STATUSES = ['open', 'closed', 'edited', 'confirmed', 'voided'] as const;
+export type EntryStatus = (typeof ENTRY_STATUSES)[number];
+
+/** Finished, and waiting for a manager. */
+export const PENDING_STATUSES = ['closed', 'edited'] as const satisfies EntryStatus[];
+
+/** Why an entry was brought to the managers' attention while it was open. */
+export const ENTRY_FLAGS = ['open_too_long', 'deactivated'] as const;
+export type EntryFlag = (typeof ENTRY_FLAGS)[number];
+
+/** What an entry's history records. Ordinary punches are not among them: the entry itself holds those. */
+export const ENTRY_ACTIONS = [
+  'added',
+  'edited',
+  'corrected',
+  'self_reported',
+  'break_entered',
+  'confirmed',
+  'wage_changed',
+  'voided',
+] as const;
+export type EntryAction = (typeof ENTRY_ACTIONS)[number];
+
+export const CORRECTION_STATUSES = ['pending', 'approved', 'declined', 'withdrawn'] as const;
+export type CorrectionStatus = (typeof CORRECTION_STATUSES)[number];
+
+/** Past this, a clock-out counts as forgotten. */
+export const MAX_OPEN_HOURS = 16;
+/** No entry that someone types may be longer. */
+export const MAX_ENTRY_HOURS = 24;
+export const MAX_CONFIRMED_AT_ONCE = 1000;
+
+export interface EntryTimes {
+  clockIn: Instant;
+  clockOut: Instant | null;
+  breakMin: number;
+}
+
+export interface DatedEntry extends EntryTimes {
+  id: string;
+  date: LocalDate;
+}
+
+export function byClockIn(a: { clockIn: Instant }, b: { clockIn: Instant }): number {
+  return msBetween(b.clockIn, a.clockIn);
+}
+
+export function isPending(status: EntryStatus): boolean {
+  return PENDING_STATUSES.some((pending) => pending === status);
+}
+
+export function ranTooLong({ clockIn, clockOut }: Omit<EntryTimes, 'breakMin'>, now: Instant): boolean {
+  return msBetween(clockIn, clockOut ?? now) > MAX_OPEN_HOURS * HOUR_MS;
+}
