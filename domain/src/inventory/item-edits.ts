@@ -1,0 +1,61 @@
+import type { Item, ItemFields, NewItem } from '../api/items';
+import type { Instant } from '../calendar';
+import { forecastAfter } from './forecast';
+import { balanceAfter, openingBalance, type LedgerEntry } from './ledger';
+import { isLow } from './reorder';
+
+// What an edit does to an item, so that the app can show it before the server has answered.
+
+/** All that a new item has unless it is told otherwise. */
+export const ITEM_DEFAULTS = {
+  unit: '',
+  minQuantity: 0,
+  targetQuantity: null,
+  packSize: null,
+  packUnit: '',
+  packPriceCents: null,
+  barcode: null,
+  supplierId: null,
+  archived: false,
+} satisfies Partial<ItemFields>;
+
+const END_OF_SHELF = Number.MAX_SAFE_INTEGER;
+
+const judged = (item: Item): Item => ({ ...item, low: isLow(item) });
+
+export function withMovement(item: Item, movement: Omit<LedgerEntry, 'id'>): Item {
+  const isOvertakenByCount = item.countedAt !== null && movement.occurredAt < item.countedAt;
+  if (isOvertakenByCount) return item;
+  return judged({ ...item, ...balanceAfter(item, movement), ...forecastAfter(item, movement) });
+}
+
+export function withQuantity(item: Item, quantity: number): Item {
+  return judged({ ...item, quantity });
+}
+
+export function withFields(item: Item, { areaIds, ...fields }: Partial<ItemFields>): Item {
+  const placements = areaIds?.map(
+    (areaId) =>
+      item.placements.find((placement) => placement.areaId === areaId) ?? { areaId, position: END_OF_SHELF },
+  );
+  return judged({ ...item, ...fields, placements: placements ?? item.placements });
+}
+
+export function createdItem({ quantity = 0, ...fields }: NewItem & { id: string }, now: Instant): Item {
+  const blank: Item = {
+    ...ITEM_DEFAULTS,
+    ...openingBalance(quantity),
+    id: fields.id,
+    name: fields.name,
+    deliveryDays: [],
+    placements: [],
+    low: false,
+    onShoppingList: false,
+    onOrder: 0,
+    dailyUse: null,
+    runsOutAt: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+  return withFields(blank, fields);
+}

@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+import { byName, searchItems } from './search';
+
+const items = ['Crème fraîche', 'İncir', 'Ispanak', 'Weißbier', 'Masło'].map((name) => ({
+  name,
+  barcode: null,
+}));
+
+it.each([
+  ['cre', 'Crème fraîche'],
+  ['inc', 'İncir'],
+  ['isp', 'Ispanak'],
+  ['ısp', 'Ispanak'],
+  ['weiss', 'Weißbier'],
+  ['maslo', 'Masło'],
+  [' FRAICHE  creme', 'Crème fraîche'],
+])('finds "%s" in %s', (query, name) => {
+  expect(searchItems(items, query).map((item) => item.name)).toEqual([name]);
+});
+
+it('finds a 12-digit barcode with and without a leading 0', () => {
+  const cola = { name: 'Cola', barcode: '049000028911' };
+  for (const query of ['049000028911', '0049000028911', '49000028911']) {
+    expect(searchItems([...items, cola], query)).toEqual([cola]);
+  }
+});
+
+it('sorts as a German dictionary does', () => {
+  const names = ['Zucker', 'Öl', 'Äpfel', 'Butter'].map((name) => ({ name }));
+  expect(names.sort(byName('de')).map(({ name }) => name)).toEqual(['Äpfel', 'Butter', 'Öl', 'Zucker']);
+});
