@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { client } from '@/services/client';
+import { isOnline } from '@/services/live/connection';
+import { isUnsent, type Edit, type Edits } from '@/services/outbox/edit';
+
+const isWaiting = (edit: Edit): boolean => isUnsent(edit) && !edit.isQuiet;
+const isRefused = (edit: Edit): boolean => edit.progress.state === 'refused';
+
+/** False without a network, and after a call that got no answer. */
+export function useIsOnline(): boolean {
+  return useStore(client.connection, isOnline);
+}
+
+export function useWaitingEdits(): Edits {
+  return useStore(
+    client.outbox.state,
+    useShallow(({ edits }) => edits.filter(isWaiting)),
+  );
+}
+
+export function useRefusedEdits(): Edits {
+  return useStore(
+    client.outbox.state,
+    useShallow(({ edits }) => edits.filter(isRefused)),
+  );
+}
+
+/** How many edits signing out would lose. */
+export function countUnsavedEdits(): number {
+  return client.outbox.state.getState().edits.filter((edit) => isWaiting(edit) || isRefused(edit)).length;
+}

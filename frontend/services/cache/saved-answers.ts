@@ -1,0 +1,56 @@
+import { DAY_MS } from '@shift/domain/calendar';
+import type { Device } from '../device/device';
+
+/** Raise it when the shape of a cached answer changes, and every device starts afresh. */
+const FORMAT = 1;
+const VIEWER_KEY = 'cache-viewer';
+const WRITE_DELAY_MS = 300;
+const KEEP_MS = 30 * DAY_MS;
+
+export interface SavedAnswers {
+  /** Erases what was saved for anyone else. */
+  openFor(viewer: string): void;
+  read(key: string): Promise<unknown>;
+  write(key: string, answer: unknown): void;
+  close(): void;
+}
+
+/** The cache on disk, one entry per query. Its failures are ignored: they cost only a fetch. */
+export function createSavedAnswers({ cacheDisk, storage, now }: Device): SavedAnswers {
+  const unwritten = new Map<string, unknown>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let diskWork: Promise<unknown> = Promise.resolve();
+
+  function inTurn(work: () => Promise<unknown>): void {
+    diskWork = diskWork.then(work).catch(() => undefined);
+  }
+
+  function close(): void {
+    clearTimeout(timer);
+    unwritten.clear();
+  }
+
+  function flush(): void {
+    unwritten.forEach((answer, key) => inTurn(() => cacheDisk.write(key, answer)));
+    unwritten.clear();
+  }
+
+  return {
+    openFor(viewer) {
+      close();
+      const owner = `${FORMAT} ${viewer}`;
+      inTurn(async () => {
+        if ((await storage.getItem(VIEWER_KEY)) === owner)
+          return cacheDisk.removeWrittenBefore(now() - KEEP_MS);
+        await cacheDisk.clear();
+        await storage.setItem(VIEWER_KEY, owner);
+      });
+    },
+    read: (key) => diskWork.then(() => cacheDisk.read(key)).catch(() => undefined),
+    write(key, answer) {
+      if (unwritten.size === 0) timer = setTimeout(flush, WRITE_DELAY_MS);
+      unwritten.set(key, answer);
+    },
+    close,
+  };
+}
