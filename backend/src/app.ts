@@ -1,0 +1,47 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import { LIMITS } from '@shift/domain/limits';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { routes } from './controllers';
+import { answerError } from './http/errors';
+import { mountRoutes } from './http/mount';
+import { serveOpenApi } from './http/openapi';
+import { protect } from './http/protection';
+import { serveWebApp } from './http/web-app';
+import { serveSocket } from './realtime/socket';
+import type { Server } from './services/scope';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** The API, the socket and the web app, ready to listen. */
+export async function buildApp(server: Server): Promise<FastifyInstance> {
+  const { settings } = server;
+  const app = Fastify({
+    logger: { level: settings.LOG_LEVEL },
+    // Addresses can hold an invite's or a reset link's token.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError,
+  });
+  app.setErrorHandler(answerError);
+
+  await protect(app, server);
+  await app.register(compress, {
+    globalDecompression: false,
+    threshold: 4096,
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 2 },
+  });
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 64 * 1024 },
+  });
+  await serveOpenApi(app);
+  await serveSocket(app, server);
+  mountRoutes(app, server, routes);
+  await serveWebApp(app, settings);
+  return app;
+}

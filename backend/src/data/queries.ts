@@ -1,0 +1,48 @@
+import type { PgTable } from 'drizzle-orm/pg-core';
+import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Db } from './driver';
+
+/** For hot paths: builds a query once per connection, and lets the database keep its plan. */
+export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
+  const built = new WeakMap<Db, Query>();
+  return (db) => {
+    const query = built.get(db) ?? build(db);
+    built.set(db, query);
+    return query;
+  };
+}
+
+/**
+ * Inserts any number of rows as one JSON parameter, which is many times quicker than Drizzle's
+ * `values` and has no parameter limit. A row that lacks a field gets the column's default.
+ */
+export async function insertMany<Table extends PgTable>(
+  db: Db,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const given = new Set(rows.flatMap((row) => Object.keys(row)));
+  const columns = Object.entries<Column>(getTableColumns(table)).filter(
+    ([key, column]) => given.has(key) || column.defaultFn,
+  );
+  const records = rows.map((row: Record<string, unknown>) =>
+    Object.fromEntries(
+      columns.map(([key, column]) => [
+        key,
+        row[key] === undefined ? (column.defaultFn?.() ?? column.default) : row[key],
+      ]),
+    ),
+  );
+  const list = (part: (key: string, column: Column) => SQL): SQL =>
+    sql.join(
+      columns.map(([key, column]) => part(key, column)),
+      sql`, `,
+    );
+
+  await db.execute(sql`
+    insert into ${table} (${list((key, column) => sql`${sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name)}`)})
+    select * from json_to_recordset(${JSON.stringify(records)}::text::json)
+      as given (${list((key, column) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`)})`);
+}

@@ -1,0 +1,85 @@
+import type { EndpointName } from '@shift/domain/api/catalogue';
+import { can } from '@shift/domain/permissions';
+import { enterAccount, sessionIdOf } from '../services/accounts/sessions';
+import { chargeDemoQuota } from '../services/demo/quota';
+import { notAllowed } from '../services/refusal';
+import type { Account, Caller, Scope, Server } from '../services/scope';
+import { systemTransaction } from '../services/transactions';
+import { route, type Call, type Handler, type MemberAccess, type Route } from './route';
+import { tenantCall } from './tenant-call';
+
+export interface Visitor {
+  server: Server;
+  address: string;
+}
+
+export interface Stages extends Pick<Caller, 'server' | 'business' | 'member' | 'user'> {
+  transact<Result>(work: (caller: Caller) => Promise<Result>): Promise<Result>;
+}
+
+/** Open to anyone. The handler opens its own transactions. */
+export function openRoute<Name extends EndpointName>(name: Name, handler: Handler<Visitor, Name>): Route {
+  return route(name, 'anyone', async (call) => call.reply(await handler(call, call.input())));
+}
+
+/** For anyone who is signed in, with or without a business. The handler opens its own transactions. */
+export function accountRoute<Name extends EndpointName>(
+  name: Name,
+  handler: Handler<Visitor & { account: Account }, Name>,
+): Route {
+  return route(name, 'account', async (call) => {
+    const { server, address } = call;
+    const sessionId = sessionIdOf(server, call.bearer);
+    const account = await systemTransaction(server, (scope) => enterAccount(scope, sessionId));
+    return call.reply(await handler({ server, address, account }, call.input()));
+  });
+}
+
+/** Checks the token at once, and returns the check of the member, which needs a transaction. */
+function memberCheck(
+  call: Pick<Call, 'server' | 'bearer' | 'edit'>,
+  access: MemberAccess,
+): (scope: Scope) => Promise<Caller> {
+  const sessionId = sessionIdOf(call.server, call.bearer);
+  return async (scope) => {
+    const { user, member, business } = await enterAccount(scope, sessionId);
+    if (!business || member?.status !== 'active') throw notAllowed();
+    if (access !== 'member' && ![access].flat().some((permission) => can(member, permission)))
+      throw notAllowed();
+    return { ...scope, business, member, user, edit: call.edit() };
+  };
+}
+
+/** The usual route: one transaction of the caller's business, carried out at most once. */
+export function memberRoute<Name extends EndpointName>(
+  name: Name,
+  access: MemberAccess,
+  handler: Handler<Caller, Name>,
+): Route {
+  return route(name, access, async (call) => {
+    const check = memberCheck(call, access);
+    const identify = async (scope: Scope): Promise<{ context: Caller; senderId: string }> => {
+      const caller = await check(scope);
+      return { context: caller, senderId: caller.member.id };
+    };
+    return tenantCall(name, call, identify, handler);
+  });
+}
+
+/** For slow work, such as asking another server or reading a file, which must not hold a connection. */
+export function stagedRoute<Name extends EndpointName>(
+  name: Name,
+  access: MemberAccess,
+  handler: Handler<Stages, Name>,
+): Route {
+  return route(name, access, async (call) => {
+    const check = memberCheck(call, access);
+    const transact: Stages['transact'] = (work) =>
+      systemTransaction(call.server, async (scope) => work(await check(scope)));
+    const { server, business, member, user } = await transact(async (caller) => {
+      await chargeDemoQuota(caller, name, call.input());
+      return caller;
+    });
+    return call.reply(await handler({ server, business, member, user, transact }, call.input()));
+  });
+}

@@ -1,0 +1,44 @@
+import { endpoints } from '@shift/domain/api/catalogue';
+import type { Endpoint, Method } from '@shift/domain/api/endpoint';
+import { HEADERS } from '@shift/domain/headers';
+import { create as contentDisposition } from 'content-disposition';
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { Server } from '../services/scope';
+import { describeRoute } from './openapi';
+import { readCall } from './read-call';
+import type { Reply, Route } from './route';
+
+function send(
+  response: FastifyReply,
+  endpoint: Endpoint,
+  { json, download, conflict, changed }: Reply,
+): FastifyReply {
+  response.header('cache-control', 'no-store');
+  if (conflict) response.header(HEADERS.conflict, conflict);
+  if (changed?.length) response.header(HEADERS.changed, changed.join(','));
+  if (download) {
+    return response
+      .type(download.type)
+      .header('content-disposition', contentDisposition(download.name))
+      .send(download.content);
+  }
+  if (!endpoint.answer) return response.code(204).send();
+  return response
+    .code(endpoint.status ?? 200)
+    .type('application/json; charset=utf-8')
+    .send(json);
+}
+
+export function mountRoutes(app: FastifyInstance, server: Server, routes: Route[]): void {
+  for (const { name, access, handle } of routes) {
+    const endpoint: Endpoint = endpoints[name];
+    const [method, path] = name.split(' ') as [Method, string];
+    app.route({
+      method,
+      url: `/api${path}`,
+      config: describeRoute(endpoint, path, access),
+      handler: async (request, response) =>
+        send(response, endpoint, await handle(await readCall(server, endpoint, request))),
+    });
+  }
+}

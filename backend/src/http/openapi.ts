@@ -1,0 +1,56 @@
+import swagger, { type SwaggerTransform } from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import type { Endpoint } from '@shift/domain/api/endpoint';
+import type { FastifyContextConfig, FastifyInstance, FastifySchema } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { version } from '../../../package.json';
+import type { Access } from './route';
+
+declare module 'fastify' {
+  interface FastifySchema {
+    'x-access'?: Access;
+  }
+}
+
+const refusal = z
+  .object({ error: z.looseObject({ code: z.string(), message: z.string() }) })
+  .describe('Refused. `code` names the rule, and `fields` the fields that are wrong.');
+
+function answerSchema({ answer, status }: Endpoint): Record<number, z.ZodType> {
+  if (answer === undefined) return { 204: z.null().describe('Done') };
+  return { [status ?? 200]: answer === 'file' ? z.string().describe('A file') : answer };
+}
+
+/** Routes validate for themselves, after the access check, so their schemas reach only the document. */
+export function describeRoute(endpoint: Endpoint, path: string, access: Access): FastifyContextConfig {
+  const { summary, params, query, upload, body } = endpoint;
+  const fields = body instanceof z.ZodObject ? body.shape : {};
+  const schema = {
+    summary,
+    tags: path.split(/[/.]/).slice(1, 2),
+    security: access === 'anyone' ? [] : [{ bearer: [] }],
+    'x-access': access,
+    params,
+    querystring: query,
+    ...(upload
+      ? { consumes: ['multipart/form-data'], body: z.object({ file: z.file(), ...fields }) }
+      : { body }),
+    response: { ...answerSchema(endpoint), '4xx': refusal },
+  } as FastifySchema;
+  const swaggerTransform: SwaggerTransform = (route) => jsonSchemaTransform({ ...route, schema });
+  return { swaggerTransform };
+}
+
+export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    hideUntagged: true,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Restaurant Shift Planning', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  await app.register(swaggerUi, { routePrefix: '/api/docs' });
+  app.get('/api/openapi.json', () => app.swagger());
+}

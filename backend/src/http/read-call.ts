@@ -1,0 +1,86 @@
+import type { Endpoint } from '@shift/domain/api/endpoint';
+import { id, instant } from '@shift/domain/api/fields';
+import { check } from '@shift/domain/api/problems';
+import { onServerClock } from '@shift/domain/device-time';
+import { HEADERS } from '@shift/domain/headers';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { sessionIdOf } from '../services/accounts/sessions';
+import type { Download } from '../services/csv';
+import { invalidInput } from '../services/refusal';
+import type { Server } from '../services/scope';
+import type { Call, Reply, Upload } from './route';
+
+const editHeaders = z.object({
+  [HEADERS.editId]: id.optional(),
+  [HEADERS.editedAt]: instant.optional(),
+  [HEADERS.deviceTime]: instant.optional(),
+  [HEADERS.seenVersion]: instant.optional(),
+});
+
+function checked<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+  const result = check(schema, input);
+  if ('problems' in result) throw invalidInput(result.problems);
+  return result.value;
+}
+
+export function bearerOf(request: FastifyRequest): string {
+  return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+async function readUpload(
+  request: FastifyRequest,
+): Promise<{ file?: Upload; body: Record<string, unknown> }> {
+  const upload: { file?: Upload; body: Record<string, unknown> } = { body: {} };
+  if (!request.isMultipart()) return upload;
+  try {
+    for await (const part of request.parts()) {
+      if (part.type === 'field') upload.body[part.fieldname] = part.value;
+      else upload.file = { name: part.filename, content: await part.toBuffer() };
+    }
+  } catch (error) {
+    // The parser reports a malformed form as a plain error, without a status.
+    throw error instanceof Error && 'statusCode' in error
+      ? error
+      : invalidInput({ file: { code: 'invalid' } });
+  }
+  return upload;
+}
+
+function replyWith({ answer: schema }: Endpoint, answer: unknown): Reply {
+  if (schema === 'file') return { download: answer as Download };
+  return { json: schema && JSON.stringify(schema.parse(answer)) };
+}
+
+export async function readCall(server: Server, endpoint: Endpoint, request: FastifyRequest): Promise<Call> {
+  const bearer = bearerOf(request);
+  const receivedAt = server.clock();
+  const headers = checked(editHeaders, request.headers);
+  // Nobody gets to fill the memory with a file before showing a token.
+  if (endpoint.upload) sessionIdOf(server, bearer);
+  const { file, body } = endpoint.upload
+    ? await readUpload(request)
+    : { file: undefined, body: request.body ?? {} };
+  const ownId = request.method === 'POST' ? id.safeParse((body as { id?: unknown }).id).data : undefined;
+
+  return {
+    server,
+    bearer,
+    address: request.ip,
+    editId: request.method === 'GET' ? undefined : (ownId ?? headers[HEADERS.editId]),
+    edit: () => ({
+      madeAt: onServerClock(headers[HEADERS.editedAt], headers[HEADERS.deviceTime], receivedAt),
+      seenVersion: headers[HEADERS.seenVersion],
+    }),
+    input() {
+      if (endpoint.upload && !file) throw invalidInput({ file: { code: 'required' } });
+      return {
+        params: endpoint.params && checked(endpoint.params, request.params),
+        query: endpoint.query && checked(endpoint.query, request.query),
+        body: endpoint.body && checked(endpoint.body, body),
+        file,
+      } as ReturnType<Call['input']>;
+    },
+    reply: (answer) => replyWith(endpoint, answer),
+  };
+}

@@ -1,0 +1,66 @@
+import type {
+  Answer,
+  EndpointName,
+  FileEndpointName,
+  Parsed,
+  UploadEndpointName,
+} from '@shift/domain/api/catalogue';
+import type { LiveEventType } from '@shift/domain/live-events';
+import type { Permission } from '@shift/domain/permissions';
+import type { Download } from '../services/csv';
+import type { Edit, Server } from '../services/scope';
+
+/** Any active member, or one who holds the permission, or one of the permissions. */
+export type MemberAccess = 'member' | Permission | Permission[];
+
+export type Access = 'anyone' | 'account' | 'kiosk' | MemberAccess;
+
+export interface Upload {
+  name: string;
+  content: Buffer;
+}
+
+export type RouteInput<Name extends EndpointName> = Parsed<Name> &
+  (Name extends UploadEndpointName ? { file: Upload } : unknown);
+
+export type RouteAnswer<Name extends EndpointName> = Name extends FileEndpointName ? Download : Answer<Name>;
+
+export type Handler<Context, Name extends EndpointName> = (
+  context: Context,
+  input: RouteInput<Name>,
+) => RouteAnswer<Name> | Promise<RouteAnswer<Name>>;
+
+/** One request, as far as routes care about it. */
+export interface Call<Name extends EndpointName = EndpointName> {
+  server: Server;
+  address: string;
+  bearer: string;
+  /** Validates on demand, so that a stranger is refused before their input is looked at. */
+  input(): RouteInput<Name>;
+  edit(): Edit;
+  /** Identifies the write, if the caller wants a resend to change nothing. */
+  editId: string | undefined;
+  /** Checks the handler's answer against the contract, and leaves out what the contract does not name. */
+  reply(answer: RouteAnswer<Name>): Reply;
+}
+
+export interface Reply {
+  json?: string | null;
+  download?: Download;
+  conflict?: Edit['conflict'] | null;
+  changed?: LiveEventType[];
+}
+
+export interface Route {
+  name: EndpointName;
+  access: Access;
+  handle(call: Call): Promise<Reply>;
+}
+
+export function route<Name extends EndpointName>(
+  name: Name,
+  access: Access,
+  handle: (call: Call<Name>) => Promise<Reply>,
+): Route {
+  return { name, access, handle: handle as Route['handle'] };
+}

@@ -1,0 +1,42 @@
+import type { EndpointName } from '@shift/domain/api/catalogue';
+import { chargeDemoQuota } from '../services/demo/quota';
+import { recallEdit, rememberEdit, type EditKey } from '../services/handled-edits';
+import type { Edit, Scope, Tenant } from '../services/scope';
+import { systemTransaction } from '../services/transactions';
+import type { Call, Handler, Reply } from './route';
+
+/** Finds out who is calling and confines the transaction to their business, or refuses. */
+export type Identify<Context> = (scope: Scope) => Promise<{ context: Context; senderId: string }>;
+
+/**
+ * Runs a call in one transaction of one business, at most once per edit id.
+ *
+ * The id is recorded last. A resend therefore runs, fails on a rule or on that record, is rolled
+ * back, and gets the first answer. A first send, the usual case, is spared a look-up.
+ */
+export async function tenantCall<Name extends EndpointName, Context extends Tenant & { edit?: Edit }>(
+  endpoint: Name,
+  call: Call<Name>,
+  identify: Identify<Context>,
+  handler: Handler<Context, Name>,
+): Promise<Reply> {
+  let key: EditKey | undefined;
+  try {
+    return await systemTransaction(call.server, async (scope) => {
+      const { context, senderId } = await identify(scope);
+      const input = call.input();
+      if (call.editId) key = { businessId: context.business.id, id: call.editId, senderId, endpoint };
+      await chargeDemoQuota(context, endpoint, input);
+
+      const reply = call.reply(await handler(context, input));
+      const conflict = context.edit?.conflict ?? null;
+      const changed = [...new Set(scope.announcements.map(({ type }) => type))];
+      if (key) await rememberEdit(context, key, { answer: reply.json ?? null, conflict, changed });
+      return { ...reply, conflict, changed };
+    });
+  } catch (error) {
+    const earlier = key && (await recallEdit(call.server, key));
+    if (!earlier) throw error;
+    return { ...earlier, json: earlier.answer ?? JSON.stringify({ id: call.editId }) };
+  }
+}

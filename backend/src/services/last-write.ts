@@ -1,0 +1,31 @@
+import { addMs, type Instant } from '@shift/domain/calendar';
+import type { Caller } from './scope';
+
+export interface EditStamp {
+  updatedAt: Instant;
+  editedAt: Instant | null;
+  editedBy: string | null;
+}
+
+/** A version that differs from the last one, even within the same millisecond. */
+export function nextVersion(previous: Instant | undefined, now: Instant): Instant {
+  return previous === undefined || previous < now ? now : addMs(previous, 1);
+}
+
+/** The `editColumns` of a record that the caller creates or changes. */
+export function editStamp({ now, edit, member }: Caller, record?: EditStamp): EditStamp {
+  return { updatedAt: nextVersion(record?.updatedAt, now), editedAt: edit.madeAt, editedBy: member.id };
+}
+
+/**
+ * Whether the caller's edit replaces the record, which must be locked. Where it meets someone else's
+ * edit the later one wins, and the answer tells the caller either way.
+ */
+export function editWins({ edit, member }: Caller, record: EditStamp): boolean {
+  const isSomeoneElses = record.editedBy !== null && record.editedBy !== member.id;
+  if (!isSomeoneElses || edit.seenVersion === record.updatedAt) return true;
+  const isLater = record.editedAt === null || edit.madeAt >= record.editedAt;
+  if (!isLater) edit.conflict = 'lost';
+  else if (edit.seenVersion !== undefined) edit.conflict = 'won';
+  return isLater;
+}

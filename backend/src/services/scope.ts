@@ -1,0 +1,54 @@
+import type { Instant } from '@shift/domain/calendar';
+import type { Db, Driver } from '../data/driver';
+import type { UserRow } from '../data/tables/accounts';
+import type { BusinessRow } from '../data/tables/businesses';
+import type { MemberRow } from '../data/tables/members';
+import type { Settings } from '../settings';
+import type { Keys } from './accounts/keys';
+import type { Announcement } from './announcements';
+
+/** What lasts as long as the process. */
+export interface Server {
+  settings: Settings;
+  driver: Driver;
+  keys: Keys;
+  /** The only source of the time. */
+  clock(): Instant;
+}
+
+/** One open transaction. */
+export interface Scope {
+  server: Server;
+  db: Db;
+  now: Instant;
+  /** Sent if, and when, the transaction commits. */
+  announcements: Announcement[];
+}
+
+/** A transaction that can see one business only. */
+export interface Tenant extends Scope {
+  business: BusinessRow;
+}
+
+export interface Edit {
+  /** When the person made the edit, on the server's clock. */
+  madeAt: Instant;
+  /** The `updatedAt` that they were looking at. */
+  seenVersion?: string;
+  conflict?: 'won' | 'lost';
+}
+
+/** A transaction on behalf of an active member. */
+export interface Caller extends Tenant {
+  member: MemberRow;
+  user: UserRow;
+  edit: Edit;
+}
+
+/** Someone who is signed in, whether or not they belong to a business. */
+export interface Account {
+  sessionId: string;
+  user: UserRow;
+  member: MemberRow | null;
+  business: BusinessRow | null;
+}

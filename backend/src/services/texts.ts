@@ -1,0 +1,24 @@
+import { createTranslator, type Translator } from '@shift/domain/i18n/translator';
+import { LANGUAGES, type Language } from '@shift/domain/languages';
+import de from '../../../frontend/locales/de.json';
+import en from '../../../frontend/locales/en.json';
+import es from '../../../frontend/locales/es.json';
+import fr from '../../../frontend/locales/fr.json';
+import it from '../../../frontend/locales/it.json';
+import pl from '../../../frontend/locales/pl.json';
+import pt from '../../../frontend/locales/pt.json';
+import ro from '../../../frontend/locales/ro.json';
+import tr from '../../../frontend/locales/tr.json';
+
+export type Texts = Translator<typeof en>;
+
+const MESSAGES: Record<Language, object> = { de, en, pt, es, tr, pl, ro, it, fr };
+
+const translators = Object.fromEntries(
+  LANGUAGES.map((language) => [language, createTranslator(language, MESSAGES[language] as typeof en)]),
+) as Record<Language, Texts>;
+
+/** The app's own locale files, for what the server writes: exports, the assistant's answers and the demo. */
+export function textsIn(language: Language): Texts {
+  return translators[language];
+}

@@ -1,0 +1,105 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+
+/** A day in the business's timezone, as `YYYY-MM-DD`. */
+export type LocalDate = string;
+/** A wall-clock time in the business's timezone, as `HH:MM`. */
+export type LocalTime = string;
+/** A moment, as ISO 8601 in UTC with milliseconds. Two of them compare as strings. */
+export type Instant = string;
+
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export function toInstant(moment: Instant | number): Instant {
+  return new Date(moment).toISOString();
+}
+
+export function addMs(instant: Instant, ms: number): Instant {
+  return toInstant(Date.parse(instant) + ms);
+}
+
+export function msBetween(earlier: Instant, later: Instant): number {
+  return Date.parse(later) - Date.parse(earlier);
+}
+
+const OFFSET_STEP_MS = 15 * MINUTE_MS;
+const MAX_KNOWN_OFFSETS = 100_000;
+const knownOffsets = new Map<string, number>();
+
+// Asking Intl costs microseconds, which a year's report multiplies by every stamp.
+// Clocks only ever change on a quarter hour, so one answer serves the whole quarter.
+function offsetMs(epochMs: number, timezone: string): number {
+  const step = Math.floor(epochMs / OFFSET_STEP_MS);
+  const key = `${timezone}${step}`;
+  let offset = knownOffsets.get(key);
+  if (offset === undefined) {
+    if (knownOffsets.size >= MAX_KNOWN_OFFSETS) knownOffsets.clear();
+    offset = Math.round(tzOffset(timezone, new Date(step * OFFSET_STEP_MS)) * MINUTE_MS);
+    knownOffsets.set(key, offset);
+  }
+  return offset;
+}
+
+/** What the business's wall clock shows, as `YYYY-MM-DDTHH:MM:SS`. */
+export function wallClock(instant: Instant, timezone: string): string {
+  const epochMs = Date.parse(instant);
+  return toInstant(epochMs + offsetMs(epochMs, timezone)).slice(0, 19);
+}
+
+export function localDate(instant: Instant, timezone: string): LocalDate {
+  return wallClock(instant, timezone).slice(0, 10);
+}
+
+export function localTime(instant: Instant, timezone: string): LocalTime {
+  return wallClock(instant, timezone).slice(11, 16);
+}
+
+/** A time that occurs twice means its first occurrence; one that the clocks skip moves forward. */
+export function instantAt(date: LocalDate, time: LocalTime, timezone: string): Instant {
+  const wallMs = Date.parse(`${date}T${time}:00Z`);
+  const withEarlierOffset = wallMs - offsetMs(wallMs - DAY_MS, timezone);
+  const withLaterOffset = wallMs - offsetMs(wallMs + DAY_MS, timezone);
+  const showsThatTime = (epochMs: number): boolean => epochMs + offsetMs(epochMs, timezone) === wallMs;
+  return toInstant([withEarlierOffset, withLaterOffset].find(showsThatTime) ?? withEarlierOffset);
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
+}
+
+export function daysBetween(earlier: LocalDate, later: LocalDate): number {
+  return Math.round((Date.parse(later) - Date.parse(earlier)) / DAY_MS);
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekday(date: LocalDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function weekOf(date: LocalDate): DateRange {
+  const from = addDays(date, 1 - weekday(date));
+  return { from, to: addDays(from, 6) };
+}
+
+/** The month that holds the date, or the one that many months later. */
+export function monthOf(date: LocalDate, monthsLater = 0): DateRange {
+  const day = new Date(date);
+  const firstOf = (months: number): LocalDate =>
+    toInstant(Date.UTC(day.getUTCFullYear(), day.getUTCMonth() + months)).slice(0, 10);
+  return { from: firstOf(monthsLater), to: addDays(firstOf(monthsLater + 1), -1) };
+}
+
+export function datesIn({ from, to }: DateRange): LocalDate[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
+}
+
+/** The moments that the days cover: from `start` up to, but without, `end`. */
+export function instantsOf({ from, to }: DateRange, timezone: string): { start: Instant; end: Instant } {
+  return { start: instantAt(from, '00:00', timezone), end: instantAt(addDays(to, 1), '00:00', timezone) };
+}

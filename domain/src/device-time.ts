@@ -1,0 +1,14 @@
+import { addMs, msBetween, type Instant } from './calendar';
+
+/**
+ * When something happened by the server's clock, given when it happened and when it was sent by the
+ * device's. A wrong phone clock cancels out, and the result is never in the future.
+ */
+export function onServerClock(
+  happenedAt: Instant | undefined,
+  deviceTime: Instant | undefined,
+  now: Instant,
+): Instant {
+  if (happenedAt === undefined) return now;
+  return addMs(now, -Math.max(0, msBetween(happenedAt, deviceTime ?? now)));
+}
