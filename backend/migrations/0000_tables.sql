@@ -59,6 +59,35 @@ CREATE TABLE "businesses" (
 	CONSTRAINT "businesses_company_code" UNIQUE("company_code")
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_runs" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"template_id" uuid NOT NULL,
+	"shift_id" uuid,
+	"date" date NOT NULL,
+	"member_id" uuid,
+	"results" jsonb NOT NULL,
+	"completed_at" timestamp(3) with time zone,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "checklist_runs_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "checklist_templates" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	"edited_by" uuid,
+	CONSTRAINT "checklist_templates_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "handled_edits" (
 	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -76,6 +105,7 @@ CREATE TABLE "invites" (
 	"id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
 	"member_id" uuid,
+	"issued_by" uuid NOT NULL,
 	"expires_at" timestamp(3) with time zone NOT NULL,
 	"used_by" uuid,
 	CONSTRAINT "invites_business_id_id_pk" PRIMARY KEY("business_id","id"),
@@ -133,6 +163,27 @@ CREATE TABLE "placements" (
 	CONSTRAINT "placements_item_area" UNIQUE("business_id","item_id","area_id")
 );
 --> statement-breakpoint
+CREATE TABLE "kiosks" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"device_id" text NOT NULL,
+	"label" text NOT NULL,
+	"token_hash" text NOT NULL,
+	"enabled_by" uuid NOT NULL,
+	"enabled_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "kiosks_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "kiosks_token" UNIQUE("token_hash"),
+	CONSTRAINT "kiosks_one_per_device" UNIQUE("business_id","device_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pin_locks" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"wrong_pins" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp(3) with time zone,
+	CONSTRAINT "pin_locks_business_id_member_id_pk" PRIMARY KEY("business_id","member_id")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -144,6 +195,7 @@ CREATE TABLE "members" (
 	"role" text NOT NULL,
 	"permissions" text[] NOT NULL,
 	"status" text NOT NULL,
+	"anonymised" boolean DEFAULT false NOT NULL,
 	"pin_hash" text,
 	"questionnaire" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"muted_topics" text[] DEFAULT '{}' NOT NULL,
@@ -222,6 +274,54 @@ CREATE TABLE "orders" (
 	"sent_at" timestamp(3) with time zone NOT NULL,
 	"closed_at" timestamp(3) with time zone,
 	CONSTRAINT "orders_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"half_day" boolean DEFAULT false NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"has_sick_note" boolean DEFAULT false NOT NULL,
+	"status" text NOT NULL,
+	"reply" text DEFAULT '' NOT NULL,
+	"decided_by" uuid,
+	"decided_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	"edited_by" uuid,
+	CONSTRAINT "requests_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "requests_dates" CHECK ("to" >= "from" and (not half_day or "to" = "from"))
+);
+--> statement-breakpoint
+CREATE TABLE "sick_notes" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"mime_type" text NOT NULL,
+	"extension" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "sick_notes_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "shifts" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"start" timestamp(3) with time zone NOT NULL,
+	"end" timestamp(3) with time zone NOT NULL,
+	"break_min" integer NOT NULL,
+	"role_label" text NOT NULL,
+	"note" text NOT NULL,
+	"template_ids" uuid[] NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	"edited_by" uuid,
+	CONSTRAINT "shifts_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "shifts_length" CHECK ("end" > start and "end" - start <= interval '16 hours')
 );
 --> statement-breakpoint
 CREATE TABLE "shopping_lines" (
@@ -334,6 +434,10 @@ CREATE TABLE "wages" (
 --> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_runs" ADD CONSTRAINT "checklist_runs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_runs" ADD CONSTRAINT "checklist_runs_template_id_fk" FOREIGN KEY ("business_id","template_id") REFERENCES "public"."checklist_templates"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_runs" ADD CONSTRAINT "checklist_runs_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_templates" ADD CONSTRAINT "checklist_templates_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handled_edits" ADD CONSTRAINT "handled_edits_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -343,6 +447,9 @@ ALTER TABLE "items" ADD CONSTRAINT "items_supplier_id_fk" FOREIGN KEY ("business
 ALTER TABLE "placements" ADD CONSTRAINT "placements_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "placements" ADD CONSTRAINT "placements_item_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "placements" ADD CONSTRAINT "placements_area_id_fk" FOREIGN KEY ("business_id","area_id") REFERENCES "public"."areas"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kiosks" ADD CONSTRAINT "kiosks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pin_locks" ADD CONSTRAINT "pin_locks_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pin_locks" ADD CONSTRAINT "pin_locks_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "counted_parts" ADD CONSTRAINT "counted_parts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +469,12 @@ ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_fk" FOREIGN KEY (
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_item_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sick_notes" ADD CONSTRAINT "sick_notes_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sick_notes" ADD CONSTRAINT "sick_notes_id_fk" FOREIGN KEY ("business_id","id") REFERENCES "public"."requests"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_lines" ADD CONSTRAINT "shopping_lines_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_lines" ADD CONSTRAINT "shopping_lines_item_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_lines" ADD CONSTRAINT "shopping_lines_reported_by_fk" FOREIGN KEY ("business_id","reported_by") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -376,6 +489,7 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_id_fk" FOREIGN KE
 ALTER TABLE "wages" ADD CONSTRAINT "wages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wages" ADD CONSTRAINT "wages_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "checklist_runs_by_date" ON "checklist_runs" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "handled_edits_by_age" ON "handled_edits" USING btree ("handled_at");--> statement-breakpoint
 CREATE INDEX "items_changed" ON "items" USING btree ("business_id","changed_in");--> statement-breakpoint
 CREATE INDEX "items_low" ON "items" USING btree ("business_id") WHERE "items"."low";--> statement-breakpoint
@@ -387,6 +501,9 @@ CREATE INDEX "stocktakes_finished" ON "stocktakes" USING btree ("business_id","f
 CREATE INDEX "notifications_by_recipient" ON "notifications" USING btree ("business_id","recipient_id","created_at");--> statement-breakpoint
 CREATE INDEX "order_lines_order" ON "order_lines" USING btree ("business_id","order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_coming" ON "order_lines" USING btree ("business_id","item_id") WHERE "order_lines"."outstanding" > 0;--> statement-breakpoint
+CREATE INDEX "requests_by_end" ON "requests" USING btree ("business_id","to");--> statement-breakpoint
+CREATE INDEX "requests_pending" ON "requests" USING btree ("business_id") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "shifts_by_start" ON "shifts" USING btree ("business_id","start");--> statement-breakpoint
 CREATE UNIQUE INDEX "shopping_lines_open" ON "shopping_lines" USING btree ("business_id","item_id") WHERE "shopping_lines"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "corrections_by_entry" ON "corrections" USING btree ("business_id","entry_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "corrections_one_pending" ON "corrections" USING btree ("business_id","entry_id") WHERE status = 'pending';--> statement-breakpoint
@@ -394,5 +511,6 @@ CREATE INDEX "entry_changes_by_entry" ON "entry_changes" USING btree ("business_
 CREATE INDEX "time_entries_by_date" ON "time_entries" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("business_id","member_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_unconfirmed" ON "time_entries" USING btree ("business_id","date") WHERE status in ('open', 'closed', 'edited');--> statement-breakpoint
+CREATE INDEX "time_entries_with_coordinates" ON "time_entries" USING btree ("clock_in") WHERE in_lat is not null or out_lat is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("business_id","member_id") WHERE status = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_out_punch" ON "time_entries" USING btree ("business_id","out_punch_id") WHERE out_punch_id is not null;

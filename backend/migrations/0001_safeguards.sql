@@ -51,3 +51,10 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_no_overlap" EXCLUDE USIN
 	"member_id" WITH =,
 	tsrange(date_trunc('minute', "clock_in" AT TIME ZONE 'UTC'), date_trunc('minute', "clock_out" AT TIME ZONE 'UTC')) WITH &&
 ) WHERE ("status" <> 'voided');
+--> statement-breakpoint
+-- Half-open, so shifts that only touch do not overlap.
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_no_overlap" EXCLUDE USING gist (
+	"business_id" WITH =,
+	"member_id" WITH =,
+	tstzrange("start", "end") WITH &&
+);
