@@ -272,7 +272,7 @@ CREATE TABLE "orders" (
 	"id" uuid NOT NULL,
 	"supplier_id" uuid,
 	"sent_at" timestamp(3) with time zone NOT NULL,
-	"closed_at" timestamp(3) with time zone,
+	"delivered_at" timestamp(3) with time zone,
 	CONSTRAINT "orders_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
@@ -330,14 +330,18 @@ CREATE TABLE "shopping_lines" (
 	"item_id" uuid,
 	"text" text,
 	"amount" numeric(18, 3) NOT NULL,
+	"supplier_id" uuid,
 	"ticked_at" timestamp(3) with time zone,
+	"tick_changed_at" timestamp(3) with time zone,
 	"reported_by" uuid,
 	"closed_at" timestamp(3) with time zone,
+	"outcome" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"edited_at" timestamp(3) with time zone,
 	"edited_by" uuid,
-	CONSTRAINT "shopping_lines_business_id_id_pk" PRIMARY KEY("business_id","id")
+	CONSTRAINT "shopping_lines_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "shopping_lines_item_or_text" CHECK (num_nonnulls("shopping_lines"."item_id", "shopping_lines"."text") = 1)
 );
 --> statement-breakpoint
 CREATE TABLE "suppliers" (
@@ -477,6 +481,7 @@ ALTER TABLE "shifts" ADD CONSTRAINT "shifts_business_id_businesses_id_fk" FOREIG
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_lines" ADD CONSTRAINT "shopping_lines_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_lines" ADD CONSTRAINT "shopping_lines_item_id_fk" FOREIGN KEY ("business_id","item_id") REFERENCES "public"."items"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_lines" ADD CONSTRAINT "shopping_lines_supplier_id_fk" FOREIGN KEY ("business_id","supplier_id") REFERENCES "public"."suppliers"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_lines" ADD CONSTRAINT "shopping_lines_reported_by_fk" FOREIGN KEY ("business_id","reported_by") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "suppliers" ADD CONSTRAINT "suppliers_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "corrections" ADD CONSTRAINT "corrections_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

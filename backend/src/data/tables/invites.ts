@@ -10,6 +10,7 @@ export const invites = pgTable(
     tokenHash: text().notNull().unique('invites_token'),
     /** Set when the invite attaches a login to a member who has none. */
     memberId: uuid(),
+    issuedBy: uuid().notNull(),
     expiresAt: instant().notNull(),
     usedBy: uuid(),
   },

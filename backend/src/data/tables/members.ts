@@ -1,6 +1,7 @@
+import type { Questionnaire } from '@shift/domain/api/questionnaire';
 import { NOTIFICATION_TOPICS } from '@shift/domain/notifications';
 import { MEMBER_STATUSES, PERMISSIONS, ROLES } from '@shift/domain/permissions';
-import { jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { editColumns, instant } from '../columns';
 import { tenantColumns, tenantKey } from '../tenant-table';
 import { users } from './accounts';
@@ -20,8 +21,10 @@ export const members = pgTable(
     role: text({ enum: ROLES }).notNull(),
     permissions: text({ enum: PERMISSIONS }).array().notNull(),
     status: text({ enum: MEMBER_STATUSES }).notNull(),
+    /** The account was deleted. The row stays under a neutral name, for its time entries. */
+    anonymised: boolean().notNull().default(false),
     pinHash: text(),
-    questionnaire: jsonb().$type<Record<string, string | number | null>>().notNull().default({}),
+    questionnaire: jsonb().$type<Questionnaire>().notNull().default({}),
     mutedTopics: text({ enum: NOTIFICATION_TOPICS }).array().notNull().default([]),
     joinedAt: instant().notNull(),
     ...editColumns(),

@@ -2,10 +2,10 @@ import { hash, verify } from '@node-rs/argon2';
 import type { BodyOf } from '@shift/domain/api/catalogue';
 import type { Tokens } from '@shift/domain/api/tokens';
 import { addMs, DAY_MS } from '@shift/domain/calendar';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, or } from 'drizzle-orm';
 import { passwordResets, users, type UserRow } from '../../data/tables/accounts';
 import { businesses } from '../../data/tables/businesses';
-import { members } from '../../data/tables/members';
+import { members, type MemberRow } from '../../data/tables/members';
 import { asSystem } from '../../data/transaction';
 import { notify } from '../notifications';
 import { notInDemo, Refusal } from '../refusal';
@@ -87,10 +87,14 @@ export async function issueResetLink(
   return { url: `${scope.server.settings.PUBLIC_URL}/reset?token=${token}`, expiresAt: reset.expiresAt };
 }
 
-/** A link that was fair to issue stops being so once its member gains rank or permissions. */
-export function revokeResetLink(scope: Scope, userId: string): Promise<void> {
+/** A link that was fair to issue stops being so once its member or its issuer changes standing. */
+export function revokeResetLinks(scope: Scope, { id, userId }: MemberRow): Promise<void> {
   return asSystem(scope.db, async () => {
-    await scope.db.delete(passwordResets).where(eq(passwordResets.userId, userId));
+    await scope.db
+      .delete(passwordResets)
+      .where(
+        or(eq(passwordResets.issuedByMemberId, id), userId ? eq(passwordResets.userId, userId) : undefined),
+      );
   });
 }
 

@@ -1,0 +1,58 @@
+import type { Member, MemberChanges, StaffFile } from '@shift/domain/api/members';
+import { useMemo } from 'react';
+import { defineResource } from '@/services/cache/resource';
+import { patched, patchRow } from '@/services/cache/rows';
+import { api, submit } from '@/services/client';
+import { useResource, type ResourceState } from './use-resource';
+
+export type MemberDetails = Pick<MemberChanges, 'name' | 'phone' | 'personnelNumber' | 'questionnaire'>;
+
+const members = defineResource('GET /members', {
+  refreshOn: ['member.changed'],
+  overlays: {
+    'PATCH /members/:id': (rows, { params, body: { name, phone, personnelNumber } }) =>
+      patchRow(rows, params.id, { name, phone, personnelNumber }),
+  },
+});
+
+const staffFile = defineResource('GET /members/:id', {
+  refreshOn: ['member.changed'],
+  overlays: {
+    'PATCH /members/:id': (file, { params, body: { name, phone, personnelNumber, questionnaire } }) =>
+      file.id === params.id
+        ? patched(file, {
+            name,
+            phone,
+            personnelNumber,
+            questionnaire: { ...file.questionnaire, ...questionnaire },
+          })
+        : file,
+  },
+});
+
+/** In the order of joining, with former members and, given the staff permission, those who wait. */
+export function useMembers(): ResourceState<Member[]> {
+  return useResource(members);
+}
+
+/** Looks up a name, which is empty for an unknown member and while the list loads. */
+export function useMemberName(): (memberId: string | null | undefined) => string {
+  const { data } = useMembers();
+  return useMemo(() => {
+    const names = new Map(data?.map(({ id, name }) => [id, name]));
+    return (memberId) => names.get(memberId ?? '') ?? '';
+  }, [data]);
+}
+
+export function useStaffFile(id: string): ResourceState<StaffFile> {
+  return useResource(staffFile, { params: { id } });
+}
+
+export function saveMemberDetails({ id, name, updatedAt }: Member, body: MemberDetails): Promise<unknown> {
+  return submit('PATCH /members/:id', { params: { id }, body }, { label: name, seenVersion: updatedAt });
+}
+
+/** Access and pay change only online, so that nobody believes in a change that has not happened. */
+export function changeTerms(id: string, body: Omit<MemberChanges, keyof MemberDetails>): Promise<Member> {
+  return api('PATCH /members/:id', { params: { id }, body });
+}
