@@ -228,6 +228,7 @@ CREATE TABLE "movements" (
 	"amount" numeric(18, 3) NOT NULL,
 	"reason" text,
 	"occurred_at" timestamp(3) with time zone NOT NULL,
+	"stamped_at" timestamp(3) with time zone,
 	"member_id" uuid,
 	"stocktake_id" uuid,
 	"undone_at" timestamp(3) with time zone,

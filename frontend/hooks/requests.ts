@@ -1,0 +1,88 @@
+import type { Input } from '@shift/domain/api/catalogue';
+import type { StaffRequest } from '@shift/domain/api/requests';
+import type { DateRange } from '@shift/domain/calendar';
+import type { UnavailableDay } from '@shift/domain/roster/absence';
+import type { FileToUpload } from '@/services/api/typed-calls';
+import { defineResource } from '@/services/cache/resource';
+import { patchRow, withRow } from '@/services/cache/rows';
+import { download, enqueue, newId, submit, upload } from '@/services/client';
+import { saveFile } from '@/services/save-file';
+import { useResource, type ResourceState } from './use-resource';
+
+type RequestQuery = Input<'GET /requests'>['query'];
+export type RequestFields = Omit<Input<'POST /requests'>['body'], 'id'>;
+
+function isListed({ type, memberId, from, to }: StaffRequest, query: RequestQuery): boolean {
+  return (
+    type === (query.type ?? type) &&
+    memberId === (query.memberId ?? memberId) &&
+    to >= (query.from ?? to) &&
+    from <= (query.to ?? from)
+  );
+}
+
+const requestsResource = defineResource('GET /requests', {
+  refreshOn: ['request.changed'],
+  overlays: {
+    'POST /requests': (requests, { body }, { input, me, madeAt }) => {
+      const { id = '', memberId = me.member.id, halfDay = false, comment = '', ...days } = body;
+      const request: StaffRequest = {
+        ...days,
+        id,
+        memberId,
+        halfDay,
+        comment,
+        attachmentPath: null,
+        status: memberId === me.member.id ? 'pending' : 'approved',
+        reply: '',
+        decidedBy: null,
+        decidedAt: null,
+        createdAt: madeAt,
+        updatedAt: madeAt,
+      };
+      return isListed(request, input.query) ? withRow(requests, request) : requests;
+    },
+    'PATCH /requests/:id': (requests, { params, body: { status, reply = '' } }, { me }) =>
+      patchRow(requests, params.id, { status, reply, decidedBy: me.member.id }),
+  },
+});
+
+const absencesResource = defineResource('GET /absences', { refreshOn: ['absence.changed'] });
+
+/** Without dates: the pending, coming and recent ones. Those who decide get everyone's, others their own. */
+export function useRequests(query: RequestQuery = {}): ResourceState<StaffRequest[]> {
+  return useResource(requestsResource, { query });
+}
+
+export function useUnavailableDays(range: DateRange): ResourceState<UnavailableDay[]> {
+  return useResource(absencesResource, { query: range });
+}
+
+export async function sendRequest(
+  fields: RequestFields,
+  label: string,
+): Promise<{ id: string; isSaved: boolean }> {
+  const id = newId();
+  return {
+    id,
+    isSaved: (await submit('POST /requests', { body: { ...fields, id } }, { label })) === 'saved',
+  };
+}
+
+export function setRequestStatus(
+  { id, updatedAt }: StaffRequest,
+  body: Input<'PATCH /requests/:id'>['body'],
+  label: string,
+): void {
+  enqueue('PATCH /requests/:id', { params: { id }, body }, { label, seenVersion: updatedAt });
+}
+
+/** Needs a connection: a medical document is too large and too private to wait in the device's queue. */
+export async function attachSickNote(id: string, file: FileToUpload): Promise<void> {
+  await upload('PUT /requests/:id/attachment', file, { params: { id } });
+}
+
+export async function openSickNote(id: string): Promise<void> {
+  const { name, mimeType, bytes } = await download('GET /requests/:id/attachment', { params: { id } });
+  await saveFile({ name, mimeType, content: bytes.buffer });
+}
