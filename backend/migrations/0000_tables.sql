@@ -402,7 +402,6 @@ CREATE TABLE "time_entries" (
 	"status" text NOT NULL,
 	"source" text NOT NULL,
 	"out_source" text,
-	"out_punch_id" uuid,
 	"edit_note" text DEFAULT '' NOT NULL,
 	"flag" text,
 	"self_reported" boolean DEFAULT false NOT NULL,
@@ -518,5 +517,4 @@ CREATE INDEX "time_entries_by_date" ON "time_entries" USING btree ("business_id"
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("business_id","member_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_unconfirmed" ON "time_entries" USING btree ("business_id","date") WHERE status in ('open', 'closed', 'edited');--> statement-breakpoint
 CREATE INDEX "time_entries_with_coordinates" ON "time_entries" USING btree ("clock_in") WHERE in_lat is not null or out_lat is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("business_id","member_id") WHERE status = 'open';--> statement-breakpoint
-CREATE UNIQUE INDEX "time_entries_out_punch" ON "time_entries" USING btree ("business_id","out_punch_id") WHERE out_punch_id is not null;
+CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("business_id","member_id") WHERE status = 'open';
