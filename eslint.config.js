@@ -66,6 +66,19 @@ export default defineConfig(
     ['controllers', 'http', 'jobs', 'realtime', 'cli'],
   ),
   below(['backend/src/controllers/**'], ['data']),
+  {
+    files: ['backend/src/{services,controllers}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Promise',
+          property: 'all',
+          message: 'Await queries in turn: after one fails, the others would run on outside the transaction.',
+        },
+      ],
+    },
+  },
   below(['frontend/services/**'], ['app', 'components', 'hooks', 'contexts'], [zodStaysOut]),
   below(['frontend/hooks/**'], ['app', 'components'], [zodStaysOut]),
   below(['frontend/components/**'], ['app'], [zodStaysOut]),

@@ -16,6 +16,7 @@ export default defineConfig({
         },
       },
       { extends: true, test: { name: 'api', include: ['backend/test/**/*.test.ts'] } },
+      { extends: true, test: { name: 'package', include: ['scripts/package.test.ts'] } },
       { extends: true, test: { name: 'experiments', include: ['experiments/**/*.test.ts'] } },
     ],
   },

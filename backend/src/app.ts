@@ -27,6 +27,10 @@ export async function buildApp(server: Server): Promise<FastifyInstance> {
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
+  // The app shows running times by this header, so it must agree with the clock that stamps punches.
+  app.addHook('onSend', async (_request, response) => {
+    response.header('date', new Date(server.clock()).toUTCString());
+  });
 
   await protect(app, server);
   await app.register(compress, {

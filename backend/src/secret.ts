@@ -22,5 +22,5 @@ export function loadSecret(settings: Settings): string {
       rmSync(draft);
     }
   }
-  return readFileSync(file, 'utf8');
+  return readFileSync(file, 'utf8').trim();
 }

@@ -45,8 +45,10 @@ export function openPostgres(connectionString: string): Driver {
 
   return {
     async withConnection(work) {
-      const client = await pool.connect().catch((cause: unknown) => {
-        throw new DatabaseUnavailable('PostgreSQL cannot be reached', { cause });
+      const client = await pool.connect().catch((cause: NodeJS.ErrnoException) => {
+        throw new DatabaseUnavailable(`PostgreSQL cannot be reached: ${cause.message || cause.code}`, {
+          cause,
+        });
       });
       try {
         return await work(connectionOn(client));

@@ -1,4 +1,5 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import pg from 'pg';
 import { DatabaseUnavailable, type Connection, type Db, type Driver } from './driver';
 import { sqlErrorOf } from './sql-errors';
 
@@ -6,29 +7,36 @@ const TENANT_ROLE = 'shift_tenant';
 const DEADLOCK = '40P01';
 const MAX_ATTEMPTS = 3;
 
-async function attempt<Result>(
-  connection: Connection,
-  work: (connection: Connection) => Promise<Result>,
-): Promise<Result> {
-  const control = (statement: string): Promise<unknown> =>
-    connection.exec(statement).catch((cause: unknown) => {
-      throw new DatabaseUnavailable(`The database could not ${statement}`, { cause });
+export interface Transaction extends Connection {
+  /** Tells the listeners on every node, if the transaction commits. */
+  notify(channel: string, payload: string): void;
+}
+
+type Work<Result> = (transaction: Transaction) => Promise<Result>;
+
+async function attempt<Result>(connection: Connection, work: Work<Result>): Promise<Result> {
+  const control = (...statements: string[]): Promise<unknown> =>
+    connection.exec(statements.join(';')).catch((cause: Error) => {
+      throw new DatabaseUnavailable(`Could not ${statements.at(-1)}: ${cause.message}`, { cause });
     });
+  const notifications: string[] = [];
+  const notify: Transaction['notify'] = (channel, payload) =>
+    notifications.push(`notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`);
 
   await control('begin');
-  const result = await work(connection).catch(async (error: unknown) => {
+  try {
+    const result = await work({ ...connection, notify });
+    // After an error that the work has swallowed, a bare `commit` would roll back and report success.
+    await control('select', ...notifications, 'commit');
+    return result;
+  } catch (error) {
     await control('rollback');
     throw error;
-  });
-  await control('commit');
-  return result;
+  }
 }
 
 /** The system handle: the transaction sees every business until `confineTo` narrows it. */
-export function inTransaction<Result>(
-  driver: Driver,
-  work: (connection: Connection) => Promise<Result>,
-): Promise<Result> {
+export function inTransaction<Result>(driver: Driver, work: Work<Result>): Promise<Result> {
   return driver.withConnection(async (connection) => {
     for (let attempts = 1; ; attempts++) {
       try {

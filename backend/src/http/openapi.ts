@@ -4,7 +4,7 @@ import type { Endpoint } from '@shift/domain/api/endpoint';
 import type { FastifyContextConfig, FastifyInstance, FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import type { Access } from './route';
 
 declare module 'fastify' {
@@ -47,7 +47,7 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
     hideUntagged: true,
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Restaurant Shift Planning', version },
+      info: { title: 'Restaurant Shift Planning', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });

@@ -6,6 +6,7 @@ import { found } from '../services/refusal';
 import type { Server } from '../services/scope';
 import { systemTransaction } from '../services/transactions';
 import { demoJobs } from './demo';
+import { embeddedDatabaseJobs } from './embedded-database';
 import { housekeepingJobs } from './housekeeping';
 import { inventoryJobs } from './inventory';
 import type { Job } from './job';
@@ -43,9 +44,10 @@ export async function runDueJobs(
 
 /** Runs what is due, now and from now on. The returned function stops that, after the running job. */
 export function startJobs(server: Server, onError: (error: unknown) => void): () => Promise<void> {
+  const jobs = server.settings.DATABASE_URL ? JOBS : [...JOBS, ...embeddedDatabaseJobs];
   let running: Promise<void> | undefined;
   const tick = (): void => {
-    running ??= runDueJobs(server, onError).finally(() => (running = undefined));
+    running ??= runDueJobs(server, onError, jobs).finally(() => (running = undefined));
   };
   const timer = setInterval(tick, TICK_MS);
   tick();

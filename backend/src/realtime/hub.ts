@@ -3,7 +3,7 @@ import { can } from '@shift/domain/permissions';
 import type { WebSocket } from 'ws';
 import type { MemberRow } from '../data/tables/members';
 import { enterAccount } from '../services/accounts/sessions';
-import { LIVE_CHANNEL, type Announcement } from '../services/announcements';
+import { EVERYTHING_CHANGED, LIVE_CHANNEL, type Announcement } from '../services/announcements';
 import { notSignedIn, Refusal } from '../services/refusal';
 import type { Server } from '../services/scope';
 import { systemTransaction } from '../services/transactions';
@@ -86,18 +86,21 @@ export async function startHub(server: Server): Promise<Hub> {
     });
   }
 
+  function resyncAll(): void {
+    for (const channel of channels.values()) {
+      for (const subscriber of channel.subscribers) greet(channel, subscriber, 'resync');
+    }
+  }
+
   await server.driver.listen(LIVE_CHANNEL, {
     onMessage(payload) {
+      if (payload === EVERYTHING_CHANGED) return resyncAll();
       for (const announcement of JSON.parse(payload) as Announcement[]) {
         const channel = channels.get(announcement.businessId);
         if (channel) channel.lastStep = channel.lastStep.then(() => deliver(channel, announcement));
       }
     },
-    onGap() {
-      for (const channel of channels.values()) {
-        for (const subscriber of channel.subscribers) greet(channel, subscriber, 'resync');
-      }
-    },
+    onGap: resyncAll,
   });
 
   return {

@@ -1,9 +1,11 @@
 import type { LiveEvent, LiveEventType } from '@shift/domain/live-events';
 import type { Permission } from '@shift/domain/permissions';
-import { sql } from 'drizzle-orm';
+import type { Transaction } from '../data/transaction';
 import type { Scope } from './scope';
 
 export const LIVE_CHANNEL = 'live_events';
+/** In place of announcements: anything may have changed, as after a restore. */
+export const EVERYTHING_CHANGED = '*';
 
 /** Those who hold the permission, and the named member. */
 export interface Audience {
@@ -43,10 +45,7 @@ function condense(announcements: Announcement[]): Announcement[] {
   );
 }
 
-export async function sendAnnouncements({ db, announcements }: Scope): Promise<void> {
+export function sendAnnouncements({ notify }: Transaction, announcements: Announcement[]): void {
   const unsent = condense(announcements);
-  while (unsent.length > 0) {
-    const payload = JSON.stringify(unsent.splice(0, EVENTS_PER_PAYLOAD));
-    await db.execute(sql`select pg_notify(${LIVE_CHANNEL}, ${payload})`);
-  }
+  while (unsent.length > 0) notify(LIVE_CHANNEL, JSON.stringify(unsent.splice(0, EVENTS_PER_PAYLOAD)));
 }

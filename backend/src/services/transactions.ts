@@ -10,13 +10,13 @@ export async function systemTransaction<Result>(
   server: Server,
   work: (scope: Scope) => Promise<Result>,
 ): Promise<Result> {
-  const outcome = await inTransaction(server.driver, async ({ db }) => {
-    const scope: Scope = { server, db, now: server.clock(), announcements: [] };
+  const outcome = await inTransaction(server.driver, async (transaction) => {
+    const scope: Scope = { server, db: transaction.db, now: server.clock(), announcements: [] };
     const result = await work(scope).catch((error: unknown) => {
       if (error instanceof Refusal && error.keepsWrites) return error;
       throw error;
     });
-    await sendAnnouncements(scope);
+    sendAnnouncements(transaction, scope.announcements);
     return result;
   });
   if (outcome instanceof Refusal) throw outcome;
