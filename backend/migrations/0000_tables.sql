@@ -516,5 +516,6 @@ CREATE INDEX "entry_changes_by_entry" ON "entry_changes" USING btree ("business_
 CREATE INDEX "time_entries_by_date" ON "time_entries" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("business_id","member_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_unconfirmed" ON "time_entries" USING btree ("business_id","date") WHERE status in ('open', 'closed', 'edited');--> statement-breakpoint
+CREATE INDEX "time_entries_voided" ON "time_entries" USING btree ("business_id","date") WHERE status = 'voided';--> statement-breakpoint
 CREATE INDEX "time_entries_with_coordinates" ON "time_entries" USING btree ("clock_in") WHERE in_lat is not null or out_lat is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open" ON "time_entries" USING btree ("business_id","member_id") WHERE status = 'open';

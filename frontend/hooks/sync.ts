@@ -30,3 +30,25 @@ export function useRefusedEdits(): Edits {
 export function countUnsavedEdits(): number {
   return client.outbox.state.getState().edits.filter((edit) => isWaiting(edit) || isRefused(edit)).length;
 }
+
+export interface SyncTrouble {
+  isOffline: boolean;
+  /** Counted only while offline, so that an ordinary edit renders nothing. */
+  waiting: number;
+  refused: number;
+}
+
+export function useSyncTrouble(): SyncTrouble {
+  const isConnected = useIsOnline();
+  return useStore(
+    client.outbox.state,
+    useShallow(({ edits, isStalled }) => {
+      const isOffline = isStalled || !isConnected;
+      return {
+        isOffline,
+        waiting: isOffline ? edits.filter(isWaiting).length : 0,
+        refused: edits.filter(isRefused).length,
+      };
+    }),
+  );
+}

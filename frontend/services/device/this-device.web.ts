@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { cacheDisk } from './cache-disk';
 import type { Device, Unsubscribe, WithLock } from './device';
 import { newId } from './new-id';
@@ -16,7 +17,7 @@ function listen<Type extends keyof WindowEventMap>(
 const withWebLock: WithLock = async (name, work) => await navigator.locks.request(name, work);
 
 export const thisDevice: Device = {
-  serverUrl: window.location.origin,
+  serverUrl: String(Constants.expoConfig?.extra?.apiUrl ?? window.location.origin),
   openSocket,
   storage: AsyncStorage,
   secrets: AsyncStorage,

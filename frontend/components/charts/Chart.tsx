@@ -1,0 +1,32 @@
+import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export const BarChart = lazy(async () => ({ default: (await import('./gifted-charts')).BarChart }));
+export const LineChart = lazy(async () => ({ default: (await import('./gifted-charts')).LineChart }));
+
+interface Props {
+  /** What a screen reader says in place of the picture. */
+  label: string;
+  height: number;
+  children: (width: number) => ReactNode;
+}
+
+/** Keeps a chart's room free while its library loads, and tells the chart its width. */
+export function ChartFrame({ label, height, children }: Props) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      accessible
+      role="figure"
+      aria-label={label}
+      style={[styles.frame, { height }]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <Suspense>{width > 0 && children(width)}</Suspense>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+});

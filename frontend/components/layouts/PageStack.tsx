@@ -1,0 +1,5 @@
+import { Stack } from 'expo-router';
+
+export function PageStack() {
+  return <Stack screenOptions={{ headerShown: false, freezeOnBlur: true }} />;
+}

@@ -1,0 +1,108 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SectionHeader, type SectionHeading } from '@/components/ui/Section';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme';
+
+export interface ListSection<Item> extends Partial<SectionHeading> {
+  key: string;
+  items: readonly Item[];
+}
+
+type Cell<Item> =
+  | { type: 'heading'; key: string; heading: SectionHeading }
+  | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+export interface ListProps<Item> {
+  /** Either `items` or `sections`. Empty sections are left out. */
+  items?: readonly Item[];
+  sections?: readonly ListSection<Item>[];
+  keyOf: (item: Item) => string;
+  /** Cells are recycled: state inside a row outlives its item. */
+  renderItem: (item: Item) => ReactElement;
+  /** Each item brings its own `Card`, instead of being a row in a shared one. */
+  cards?: boolean;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+function cellsOf<Item>(sections: readonly ListSection<Item>[], keyOf: (item: Item) => string): Cell<Item>[] {
+  return sections.flatMap(({ key, items, title, note, action }) => {
+    const cells = items.map((item, index): Cell<Item> => ({
+      type: 'item',
+      key: `${key}:${keyOf(item)}`,
+      item,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    }));
+    return title && cells.length > 0
+      ? [{ type: 'heading' as const, key, heading: { title, note, action } }, ...cells]
+      : cells;
+  });
+}
+
+const STAY_AT_OFFSET = { disabled: true };
+
+/** A virtualised list that fills a `Screen` with `scroll={false}`. */
+export function List<Item>({
+  items,
+  sections,
+  keyOf,
+  renderItem,
+  cards,
+  header,
+  footer,
+  empty,
+  onEndReached,
+}: ListProps<Item>) {
+  const { colors } = useTheme();
+  const cells = useMemo(
+    () => cellsOf(sections ?? [{ key: 'all', items: items ?? [] }], keyOf),
+    [sections, items, keyOf],
+  );
+  const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
+
+  function renderCell({ item: cell }: { item: Cell<Item> }): ReactElement {
+    if (cell.type === 'heading')
+      return (
+        <View style={styles.heading}>
+          <SectionHeader {...cell.heading} />
+        </View>
+      );
+    const look = cards
+      ? styles.gap
+      : [styles.row, ground, cell.isFirst && styles.first, cell.isLast && [styles.last, styles.gap]];
+    return <View style={look}>{renderItem(cell.item)}</View>;
+  }
+
+  return (
+    <FlashList
+      data={cells}
+      renderItem={renderCell}
+      keyExtractor={(cell) => cell.key}
+      getItemType={(cell) => cell.type}
+      ListHeaderComponent={header ? <View style={[styles.block, styles.header]}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of a floating button and the home bar.
+  content: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s, paddingBottom: 112 },
+  block: { gap: SPACE.m },
+  header: { paddingTop: SPACE.s, paddingBottom: SPACE.m },
+  heading: { paddingTop: SPACE.xs },
+  row: { borderBottomWidth: 1, overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADIUS.m, borderTopRightRadius: RADIUS.m },
+  last: { borderBottomLeftRadius: RADIUS.m, borderBottomRightRadius: RADIUS.m },
+  gap: { marginBottom: SPACE.m },
+});

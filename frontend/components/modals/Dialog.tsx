@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { present, type Optional } from '@/components/ui/optional';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme';
+
+export interface DialogProps {
+  title: string;
+  onClose: () => void;
+  /** The last one is the main action, and the others are plain unless they name a `kind`. */
+  actions?: readonly Optional<ButtonProps>[];
+  /** The content scrolls by itself, and reaches the dialog's edges. */
+  bare?: boolean;
+  /** Above the buttons, where it shows however far the content is scrolled. */
+  notice?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is mounted: `{isOpen && <Dialog … />}`. */
+export function Dialog({ title, onClose, actions, bare, notice, children }: DialogProps) {
+  const { colors } = useTheme();
+  const buttons = present(actions);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+            {title}
+          </Text>
+          {bare ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroller}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {notice ? <View style={styles.content}>{notice}</View> : null}
+          <View style={styles.actions}>
+            {buttons.map((button, index) => (
+              <Button
+                key={button.label}
+                kind={index === buttons.length - 1 ? 'primary' : 'text'}
+                {...button}
+              />
+            ))}
+          </View>
+        </View>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  outside: { ...StyleSheet.absoluteFillObject, cursor: 'auto' },
+  dialog: {
+    zIndex: 1,
+    width: '90%',
+    maxWidth: 560,
+    maxHeight: '88%',
+    borderRadius: RADIUS.xl,
+    overflow: 'hidden',
+  },
+  title: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.xl, paddingBottom: SPACE.s },
+  scroller: { flexGrow: 0 },
+  content: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.xs, gap: SPACE.m },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.xl,
+    paddingVertical: SPACE.l,
+  },
+});

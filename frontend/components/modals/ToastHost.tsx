@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { APP_BAR_HEIGHT, RADIUS, RAISED_SHADOW, SPACE, TOUCH_SIZE } from '@/constants/theme';
+import { useT } from '@/hooks/i18n';
+import { useTheme } from '@/hooks/theme';
+import { toast, useToast } from '@/services/toast';
+
+const SHOWN_MS = 4000;
+/** Errors take longer to read, and Undo takes longer to reach. */
+const SHOWN_LONGER_MS = 7000;
+
+export function ToastHost() {
+  const t = useT();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const current = useToast((state) => state.current);
+  const ink = current?.isError ? 'onBrand' : 'surface';
+
+  useEffect(() => {
+    if (!current) return;
+    AccessibilityInfo.announceForAccessibility(current.text);
+    const timer = setTimeout(toast.hide, current.isError || current.onUndo ? SHOWN_LONGER_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [current]);
+
+  function undo(): void {
+    toast.hide();
+    current?.onUndo?.();
+  }
+
+  return (
+    <View role="status" style={[styles.holder, { top: top + APP_BAR_HEIGHT + SPACE.s }]}>
+      {current && (
+        <View style={[styles.toast, { backgroundColor: current.isError ? colors.alert : colors.text }]}>
+          <Text color={ink} style={styles.text}>
+            {current.text}
+          </Text>
+          {current.onUndo && (
+            <Touchable onPress={undo} style={styles.button}>
+              <Text variant="strong" color={ink}>
+                {t('common.undo')}
+              </Text>
+            </Touchable>
+          )}
+          <Touchable aria-label={t('common.dismiss')} onPress={toast.hide} style={styles.button}>
+            <Icon name="close" size={20} color={ink} />
+          </Touchable>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  holder: {
+    position: 'absolute',
+    left: SPACE.l,
+    right: SPACE.l,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 480,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.xs,
+    borderRadius: RADIUS.m,
+    boxShadow: RAISED_SHADOW,
+  },
+  text: { flex: 1, paddingVertical: SPACE.m },
+  button: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: SPACE.s,
+    borderRadius: RADIUS.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

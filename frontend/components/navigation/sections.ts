@@ -1,0 +1,58 @@
+import type { Permission } from '@shift/domain/permissions';
+import type { IconName } from '@/components/ui/Icon';
+import type { useBadgeCounts } from '@/hooks/dashboard';
+import type { TextKey } from '@/services/i18n';
+
+export interface Section {
+  path: `/${string}`;
+  label: TextKey;
+  icon: IconName;
+  badge?: keyof ReturnType<typeof useBadgeCounts>;
+  /** With one of these, the section stands in the management group. */
+  managedWith?: Permission[];
+  /** Hidden from those who do not manage it. */
+  managersOnly?: boolean;
+}
+
+export const SECTIONS: Section[] = [
+  { path: '/clock', label: 'nav.clock', icon: 'clock-outline' },
+  { path: '/roster', label: 'nav.roster', icon: 'calendar-month-outline' },
+  { path: '/inventory', label: 'nav.inventory', icon: 'package-variant', badge: 'lowStock' },
+  { path: '/shopping', label: 'nav.shopping', icon: 'cart-outline' },
+  { path: '/checklists', label: 'nav.checklists', icon: 'format-list-checks' },
+  {
+    path: '/requests',
+    label: 'nav.requests',
+    icon: 'check-circle-outline',
+    badge: 'requests',
+    managedWith: ['requests'],
+  },
+  { path: '/earnings', label: 'nav.earnings', icon: 'wallet-outline' },
+  { path: '/assistant', label: 'nav.assistant', icon: 'chat-outline' },
+  {
+    path: '/time-report',
+    label: 'nav.timeReport',
+    icon: 'chart-bar',
+    badge: 'timeToConfirm',
+    managedWith: ['time'],
+    managersOnly: true,
+  },
+  {
+    path: '/staff',
+    label: 'nav.staff',
+    icon: 'account-group-outline',
+    badge: 'waitingMembers',
+    managedWith: ['staff', 'wages'],
+    managersOnly: true,
+  },
+  { path: '/events', label: 'nav.events', icon: 'calendar-star', managedWith: ['events'] },
+];
+
+export const SETTINGS: Section = { path: '/settings', label: 'nav.settings', icon: 'cog-outline' };
+export const HOME: Section = { path: '/', label: 'nav.home', icon: 'home-outline' };
+export const DASHBOARD: Section = { path: '/', label: 'nav.dashboard', icon: 'view-dashboard-outline' };
+
+/** The drawer's page that the address belongs to. */
+export function sectionPathOf(pathname: string): Section['path'] {
+  return [...SECTIONS, SETTINGS].find(({ path }) => `${pathname}/`.startsWith(`${path}/`))?.path ?? '/';
+}

@@ -1,0 +1,59 @@
+import { parse as parseLink } from 'expo-linking';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { TextField } from '@/components/forms/TextField';
+import { EntranceLayout } from '@/components/layouts/EntranceLayout';
+import { Button } from '@/components/ui/Button';
+import { joinWithAccount, register } from '@/hooks/entrance';
+import { useT } from '@/hooks/i18n';
+import { useSession } from '@/hooks/session';
+import { refuse, useForm } from '@/hooks/use-form';
+import { goBack } from '@/services/navigation';
+import { AccountFields, NEW_ACCOUNT } from './AccountFields';
+
+const LONGEST_TYPED_CODE = 20;
+
+/** One field takes all three: the company code, an invite's token, and its whole link. */
+function joinWith(typed: string): { companyCode?: string; inviteToken?: string } {
+  const text = typed.trim();
+  if (text === '') throw refuse('code', 'required');
+  if (text.length <= LONGEST_TYPED_CODE) return { companyCode: text };
+  return { inviteToken: String(parseLink(text).queryParams?.token ?? text) };
+}
+
+export function JoinScreen() {
+  const t = useT();
+  const { token = '' } = useLocalSearchParams<{ token?: string }>();
+  const [hasAccount] = useState(useSession().status === 'noBusiness');
+  const form = useForm(hasAccount ? 'POST /me/join' : 'POST /auth/register', {
+    initial: { code: token, ...NEW_ACCOUNT },
+    toBody: ({ code, ...account }) => ({ ...joinWith(code), ...(!hasAccount && account) }),
+    fieldOf: { companyCode: 'code', inviteToken: 'code' },
+    onSubmit: (body) => ('email' in body ? register(body) : joinWithAccount(body)),
+  });
+
+  return (
+    <EntranceLayout
+      icon="account-plus-outline"
+      title={t('entrance.joinTitle')}
+      text={t(token ? 'entrance.invited' : 'entrance.joinText')}
+    >
+      <TextField
+        form={form}
+        name="code"
+        label={t('entrance.codeOrLink')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="off"
+      />
+      {!hasAccount && <AccountFields form={form} />}
+      <SubmitButton form={form} label={t('entrance.join')} />
+      <Button
+        kind="text"
+        label={t('common.back')}
+        onPress={() => goBack(hasAccount ? '/create-business' : '/welcome')}
+      />
+    </EntranceLayout>
+  );
+}

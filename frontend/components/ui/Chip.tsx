@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, TOUCH_SIZE, type Colors } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  iconColor?: keyof Colors;
+  /** `menu-down` on a chip that opens a choice, `close` on a filter that a tap removes. */
+  trailingIcon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  accessibilityLabel?: string;
+  disabled?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  iconColor,
+  trailingIcon,
+  role = 'button',
+  accessibilityLabel,
+  disabled,
+}: ChipProps) {
+  const { colors } = useTheme();
+  const ink = selected ? 'onContainer' : 'text';
+  const look = selected
+    ? { backgroundColor: colors.container, borderColor: colors.primary }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <Pressable
+      role={role}
+      aria-label={accessibilityLabel ?? label}
+      aria-checked={role === 'button' ? undefined : selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <View style={[styles.chip, look, (pressed || disabled) && styles.faded]}>
+          {icon && <Icon name={icon} size={18} color={iconColor ?? ink} />}
+          <Text variant="label" color={ink} style={styles.label}>
+            {label}
+          </Text>
+          {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface FilterChipsProps<Value> {
+  options: readonly (Option<Value> & { iconColor?: keyof Colors })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few: filters and tabs. */
+export function FilterChips<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+}: FilterChipsProps<Value>) {
+  return (
+    <ChipRow>
+      {options.map(({ value: own, ...option }) => (
+        <Chip
+          key={String(own)}
+          role="radio"
+          selected={own === value}
+          onPress={() => onChange(own)}
+          {...option}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: RADIUS.s,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: SPACE.m,
+    borderWidth: 1,
+    borderRadius: RADIUS.s,
+  },
+  label: { flexShrink: 1 },
+  faded: { opacity: 0.6 },
+  row: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
+  rowContent: { gap: SPACE.s, alignItems: 'center' },
+});

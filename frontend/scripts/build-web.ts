@@ -1,0 +1,31 @@
+import { execFileSync } from 'node:child_process';
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { buildServiceWorker } from './build-service-worker';
+import { APP_DIR, DIST_DIR, filesIn } from './files';
+import { subsetFonts } from './subset-fonts';
+
+function exportApp(): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
+    cwd: APP_DIR,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', FONT_SUBSETS: '1' },
+  });
+}
+
+async function precompress(file: string): Promise<void> {
+  const content = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+}
+
+async function buildWeb(): Promise<void> {
+  await subsetFonts();
+  exportApp();
+  await buildServiceWorker();
+  if (process.env.QUICK_BUILD !== '1')
+    await Promise.all(filesIn(DIST_DIR, /\.(js|css|html|svg)$/).map(precompress));
+}
+
+void buildWeb();

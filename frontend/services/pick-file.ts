@@ -1,0 +1,34 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import { t } from './i18n';
+import { toast } from './toast';
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  size?: number;
+  /** Only on the web. */
+  file?: File;
+}
+
+const PHOTO_QUALITY = 0.6;
+
+export async function pickDocument(mimeTypes: string[]): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets?.[0];
+  if (!asset) return null;
+  const { uri, name, mimeType = 'application/octet-stream', size, file } = asset;
+  return { uri, name, mimeType, size, file };
+}
+
+export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedFile | null> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    toast.error(t('common.cameraDenied'));
+    return null;
+  }
+  const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const asset = (await launch({ mediaTypes: 'images', quality: PHOTO_QUALITY })).assets?.[0];
+  if (!asset) return null;
+  const { uri, fileName, mimeType = 'image/jpeg', fileSize, file } = asset;
+  return { uri, name: fileName ?? 'photo.jpg', mimeType, size: fileSize, file };
+}

@@ -1,0 +1,34 @@
+import type { Notification } from '@shift/domain/api/notifications';
+import { MINUTE_MS, msBetween } from '@shift/domain/calendar';
+import type { NotificationType } from '@shift/domain/notifications';
+
+const TOGETHER_MS = MINUTE_MS;
+/** One stocktake or one evening of planning causes many of these. */
+const BUNDLED_TYPES: NotificationType[] = ['low_stock', 'runs_out_soon', 'shift_changed'];
+
+/** Notifications that show as one message, newest first. */
+export type Bundle = [Notification, ...Notification[]];
+
+function belongsTo([newest]: Bundle, notification: Notification): boolean {
+  return (
+    msBetween(notification.createdAt, newest.createdAt) <= TOGETHER_MS &&
+    !newest.readAt === !notification.readAt
+  );
+}
+
+/** Takes and returns the newest first. */
+export function bundle(notifications: Notification[]): Bundle[] {
+  const bundles: Bundle[] = [];
+  const latestOfType = new Map<NotificationType, Bundle>();
+  for (const notification of notifications) {
+    const latest = latestOfType.get(notification.type);
+    if (latest && belongsTo(latest, notification)) {
+      latest.push(notification);
+      continue;
+    }
+    const started: Bundle = [notification];
+    bundles.push(started);
+    if (BUNDLED_TYPES.includes(notification.type)) latestOfType.set(notification.type, started);
+  }
+  return bundles;
+}
