@@ -21,7 +21,7 @@ export const itemFields = z.object({
   packPriceCents: cents.nullable(),
   barcode: text(STOCK_LIMITS.barcodeLength).nullable(),
   supplierId: id.nullable(),
-  areaIds: z.array(id).max(STOCK_LIMITS.areasPerItem),
+  areaIds: z.array(id).max(STOCK_LIMITS.areas),
   archived: z.boolean(),
 });
 export type ItemFields = z.output<typeof itemFields>;
@@ -111,7 +111,7 @@ export const itemEndpoints = {
   },
   'GET /inventory/changes': {
     summary: 'The items that changed since a cursor, archived ones included; all of them without one',
-    query: z.object({ cursor: text(100).optional() }),
+    query: z.object({ cursor: text(8000).optional() }),
     answer: itemChanges,
   },
   'GET /inventory/items/:id': { summary: 'One item', params: byId, answer: item },

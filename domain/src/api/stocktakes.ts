@@ -25,13 +25,12 @@ const finishedStocktake = z.object({
 });
 export type FinishedStocktake = z.output<typeof finishedStocktake>;
 
-const stocktake = z.object({ parts: z.array(countedPart), last: finishedStocktake.nullable() });
-export type Stocktake = z.output<typeof stocktake>;
+const result = z.object({ last: finishedStocktake.nullable() });
 
 export const stocktakeEndpoints = {
-  'GET /inventory/stocktake': {
-    summary: 'What has been counted and not yet booked, and the last result',
-    answer: stocktake,
+  'GET /inventory/stocktake/parts': {
+    summary: 'What has been counted and not yet booked',
+    answer: z.array(countedPart),
   },
   'PUT /inventory/stocktake/parts': {
     summary: 'Note how much of an item stands in one area; a null `amount` makes it uncounted again',
@@ -41,10 +40,11 @@ export const stocktakeEndpoints = {
       amount: quantity.nullable(),
     }),
   },
+  'DELETE /inventory/stocktake/parts': { summary: 'Throw away what has been counted and not yet booked' },
   'POST /inventory/stocktake/finish': {
     summary: 'Book one count for each item that is counted in all its areas. The other parts go on waiting',
     body: z.object({ id: id.optional() }),
-    answer: finishedStocktake,
+    answer: result,
   },
-  'DELETE /inventory/stocktake': { summary: 'Throw away what has been counted and not yet booked' },
+  'GET /inventory/stocktake/result': { summary: 'What the last stocktake booked', answer: result },
 } satisfies Endpoints;

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { addMs, DAY_MS } from '../calendar';
 import { daysLeft, forecastFrom } from './forecast';
 
-// The figures in docs/inventory.md. Each simulated item is counted on Sunday nights, with an error of up to 5 %
+// The figures in docs/guide/inventory.md. Each simulated item is counted on Sunday nights, with an error of up to 5 %
 // and one count in four missed, and is filled up on Tuesdays. Nobody books use.
 
 const FIRST_MONDAY = '2027-01-04T00:00:00.000Z';

@@ -14,6 +14,8 @@ import { inLedgerOrder, type LedgerEntry } from './ledger';
 export const FORECAST = {
   /** How far back counts are used: four weekly counts and the slack of one that came late. */
   windowDays: 30,
+  /** The most counts and deliveries that one estimate reads, so that its cost has a ceiling. */
+  maxEntries: 120,
   /** A week of history, so that a weekend is in it, less the slack of counting earlier in the day. */
   minHistoryDays: 6.5,
   /** Without a count for this long, the books say too little about the shelf. */
@@ -103,13 +105,15 @@ export interface Outlook {
 }
 
 export function outlookOf(
-  item: Forecastable & { deliveryDays: readonly number[] },
+  item: Forecastable & { deliveryDays: readonly number[]; onOrder: number },
   now: Instant,
   timezone: string,
 ): Outlook | null {
   const left = daysLeft(item, now);
   if (left === null) return null;
-  const delivery = nextDelivery(item.deliveryDays, localDate(now, timezone));
+  // What is on order already can still come today.
+  const orderDay = addDays(localDate(now, timezone), item.onOrder > 0 ? -1 : 0);
+  const delivery = nextDelivery(item.deliveryDays, orderDay);
   return {
     daysLeft: left < 1 ? 0 : Math.round(left),
     nextDelivery: delivery,

@@ -21,6 +21,11 @@ export const ITEM_DEFAULTS = {
 
 const END_OF_SHELF = Number.MAX_SAFE_INTEGER;
 
+/** Without the fields that are undefined, which would otherwise overwrite what they are spread over. */
+export function statedFields<Fields extends object>(fields: Fields): Fields {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
+}
+
 const judged = (item: Item): Item => ({ ...item, low: isLow(item) });
 
 export function withMovement(item: Item, movement: Omit<LedgerEntry, 'id'>): Item {
@@ -38,7 +43,7 @@ export function withFields(item: Item, { areaIds, ...fields }: Partial<ItemField
     (areaId) =>
       item.placements.find((placement) => placement.areaId === areaId) ?? { areaId, position: END_OF_SHELF },
   );
-  return judged({ ...item, ...fields, placements: placements ?? item.placements });
+  return judged({ ...item, ...statedFields(fields), placements: placements ?? item.placements });
 }
 
 export function createdItem({ quantity = 0, ...fields }: NewItem & { id: string }, now: Instant): Item {

@@ -1,4 +1,5 @@
 import type { Instant } from '../calendar';
+import { can, type Authority } from '../permissions';
 import { add, subtract } from './quantity';
 
 export const MOVEMENT_KINDS = ['count', 'use', 'waste', 'receive'] as const;
@@ -26,6 +27,10 @@ export interface Balance {
 /** Anyone may take stock out; the other kinds need the `inventory` permission. */
 export function takesOut(kind: MovementKind): boolean {
   return kind === 'use' || kind === 'waste';
+}
+
+export function mayUndo(member: Authority & { id: string }, movement: { memberId: string | null }): boolean {
+  return movement.memberId === member.id || can(member, 'inventory');
 }
 
 export function openingBalance(quantity: number): Balance {

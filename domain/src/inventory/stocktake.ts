@@ -1,5 +1,6 @@
 import type { CountedPart } from '../api/stocktakes';
 import type { Instant } from '../calendar';
+import { groupBy } from '../group-by';
 import { subtract, sum, valueCents, type Priced } from './quantity';
 
 /** A stocktake that nobody has added to for this long is finished for them, so that it never mixes with the next. */
@@ -19,9 +20,7 @@ export function placesOf({ placements }: Placed): (string | null)[] {
 export function partsByItem<Counted extends { itemId: string }>(
   parts: readonly Counted[],
 ): Map<string, Counted[]> {
-  const byItem = new Map<string, Counted[]>();
-  for (const part of parts) byItem.set(part.itemId, [...(byItem.get(part.itemId) ?? []), part]);
-  return byItem;
+  return groupBy(parts, ({ itemId }) => itemId);
 }
 
 export type Tally =
@@ -56,6 +55,29 @@ export interface CountLine<Item> {
   item: Item;
   counted: number;
   expected: number;
+}
+
+export interface Review<Item> {
+  /** What finishing books. */
+  lines: (CountLine<Item> & { countedAt: Instant })[];
+  /** Items that are counted in some of their areas only. */
+  unfinished: { item: Item; missing: (string | null)[] }[];
+}
+
+export function reviewOf<Item extends Placed & { id: string }>(
+  items: readonly Item[],
+  parts: readonly (Part & { itemId: string })[],
+): Review<Item> {
+  const byItem = partsByItem(parts);
+  const review: Review<Item> = { lines: [], unfinished: [] };
+  for (const item of items) {
+    const own = byItem.get(item.id);
+    if (!own) continue;
+    const result = tally(item, own);
+    if (result.complete) review.lines.push({ item, ...result });
+    else review.unfinished.push({ item, missing: result.missing });
+  }
+  return review;
 }
 
 export interface Difference<Item> extends CountLine<Item> {

@@ -1,4 +1,4 @@
-import { fold } from './search';
+import { nameKey } from './search';
 
 /** Units that the app translates, under `units.<unit>`. Any other text is a unit too, and is shown as typed. */
 export const UNITS = [
@@ -44,6 +44,8 @@ export function packUnitOf(item: { packUnit: string }): string {
 
 /** The known unit that a typed word names, such as `bottle` for "Flaschen"; otherwise the word itself. */
 export function unitFromText(text: string, wordsOf: (unit: KnownUnit) => readonly string[]): string {
-  const typed = fold(text);
-  return UNITS.find((unit) => [unit, ...wordsOf(unit)].some((word) => fold(word) === typed)) ?? text.trim();
+  const typed = nameKey(text);
+  return (
+    UNITS.find((unit) => [unit, ...wordsOf(unit)].some((word) => nameKey(word) === typed)) ?? text.trim()
+  );
 }

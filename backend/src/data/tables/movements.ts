@@ -46,6 +46,8 @@ export const movements = pgTable(
     amount: quantity().notNull(),
     reason: text({ enum: WASTE_REASONS }),
     occurredAt: instant().notNull(),
+    /** The same moment by the clock of the device that queued the movement. */
+    stampedAt: instant(),
     memberId: uuid(),
     stocktakeId: uuid(),
     /** An undone movement stays in the history, and passes the balance on unchanged. */

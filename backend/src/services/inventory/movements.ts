@@ -1,0 +1,105 @@
+import type { Answer, BodyOf } from '@shift/domain/api/catalogue';
+import type { Item, Movement } from '@shift/domain/api/items';
+import { addMs, MINUTE_MS, type Instant } from '@shift/domain/calendar';
+import { onServerClock } from '@shift/domain/device-time';
+import { mayUndo, takesOut } from '@shift/domain/inventory/ledger';
+import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
+import { amountToList } from '@shift/domain/inventory/reorder';
+import { and, between, eq, max, sql } from 'drizzle-orm';
+import { movements, type MovementRow } from '../../data/tables/movements';
+import { notify } from '../notifications';
+import { found, notAllowed, requirePermission } from '../refusal';
+import type { Caller } from '../scope';
+import { putOnList } from '../shopping/adding';
+import { lockShopping } from '../shopping/lines';
+import { lockItem } from './item-store';
+import { readItem } from './item-views';
+import { bookMovements, takeBack } from './ledger';
+import { newestFirst } from './ledger-reads';
+
+type NewMovement = BodyOf<'POST /inventory/movements'>;
+
+const SLOWEST_REQUEST_MS = MINUTE_MS;
+
+/**
+ * The server cannot tell a slow request from a slow clock, so on a weak signal a movement is dated a little late,
+ * and the correction that its author typed next could land before it. The device's own stamps keep the two in order.
+ */
+async function afterOwnEarlier(
+  { db, member }: Caller,
+  itemId: string,
+  occurredAt: Instant,
+  stampedAt: Instant,
+): Promise<Instant> {
+  const [overtaken] = await db
+    .select({ at: max(movements.occurredAt) })
+    .from(movements)
+    .where(
+      and(
+        eq(movements.itemId, itemId),
+        eq(movements.memberId, member.id),
+        between(movements.occurredAt, occurredAt, addMs(occurredAt, SLOWEST_REQUEST_MS)),
+        between(movements.stampedAt, addMs(stampedAt, -SLOWEST_REQUEST_MS), addMs(stampedAt, -1)),
+      ),
+    );
+  return overtaken?.at ? addMs(overtaken.at, 1) : occurredAt;
+}
+
+async function bookAsTimed(caller: Caller, { deviceTime, ...draft }: NewMovement): Promise<MovementRow> {
+  const stampedAt = deviceTime && draft.occurredAt;
+  const corrected = draft.occurredAt && onServerClock(draft.occurredAt, deviceTime, caller.now);
+  const occurredAt =
+    corrected && stampedAt ? await afterOwnEarlier(caller, draft.itemId, corrected, stampedAt) : corrected;
+  return found(await bookMovements(caller, [{ ...draft, occurredAt, stampedAt }]));
+}
+
+export async function bookMovement(
+  caller: Caller,
+  body: NewMovement,
+): Promise<Answer<'POST /inventory/movements'>> {
+  if (!takesOut(body.kind)) requirePermission(caller.member, 'inventory');
+  const movement = await bookAsTimed(caller, body);
+  return { movement, item: await readItem(caller, body.itemId) };
+}
+
+export async function reportRunningOut(
+  caller: Caller,
+  itemId: string,
+  { left, ...report }: BodyOf<'POST /inventory/items/:id/running-out'>,
+): Promise<{ item: Item }> {
+  await lockShopping(caller);
+  await bookAsTimed(caller, { ...report, itemId, kind: 'count', amount: left });
+  const item = await readItem(caller, itemId);
+  const reporterId = caller.member.id;
+  await putOnList(caller, { itemId, amount: amountToList(item), reportedBy: reporterId });
+  await notify(
+    caller,
+    { permission: 'inventory', except: reporterId },
+    { type: 'running_out', itemId, itemName: item.name, reporterId },
+  );
+  return { item: { ...item, onShoppingList: true } };
+}
+
+async function readMovement({ db }: Caller, id: string): Promise<MovementRow> {
+  return found(await db.select().from(movements).where(eq(movements.id, id)));
+}
+
+export async function undoMovement(caller: Caller, id: string): Promise<{ item: Item }> {
+  const item = await lockItem(caller, (await readMovement(caller, id)).itemId);
+  const movement = await readMovement(caller, id);
+  if (!mayUndo(caller.member, movement)) throw notAllowed();
+  if (!movement.undoneAt) await takeBack(caller, item, movement);
+  return { item: await readItem(caller, item.id) };
+}
+
+export async function listMovements(caller: Caller, itemId: string, beforeId?: string): Promise<Movement[]> {
+  await readItem(caller, itemId);
+  const last = beforeId === undefined ? undefined : await readMovement(caller, beforeId);
+  const isOlder = last && sql`(${movements.occurredAt}, ${movements.id}) < (${last.occurredAt}, ${last.id})`;
+  return caller.db
+    .select()
+    .from(movements)
+    .where(and(eq(movements.itemId, itemId), isOlder))
+    .orderBy(...newestFirst)
+    .limit(STOCK_LIMITS.historyPage);
+}
