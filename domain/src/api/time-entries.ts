@@ -9,7 +9,7 @@ import {
 } from '../time/entry';
 import { REMARKS } from '../time/remark-kinds';
 import type { Endpoints } from './endpoint';
-import { byId, dateRange, id, instant, note } from './fields';
+import { byId, cents, date, dateRange, id, instant, note } from './fields';
 
 export const breakMinutes = z
   .int()
@@ -18,6 +18,7 @@ export const breakMinutes = z
 export const entryFilter = dateRange.extend({ memberId: id.optional() });
 export type EntryFilter = z.output<typeof entryFilter>;
 
+const entryIds = z.array(id).min(1).max(MAX_CONFIRMED_AT_ONCE);
 const requiredNote = note.min(1);
 const maybeNumber = z.number().nullable();
 const fence = z.object({ lat: z.number(), lng: z.number(), radiusM: z.number() });
@@ -101,7 +102,7 @@ const correction = z.object({
   memberName: z.string(),
   /** Null when a missing entry is asked for, until it is approved. */
   entryId: z.string().nullable(),
-  /** The entry as it stood when the correction was asked for. */
+  /** The entry's times that the correction would replace, or did. */
   before: times.nullable(),
   clockIn: z.string(),
   /** Null leaves the entry's own end, or its break, as it is. */
@@ -118,7 +119,7 @@ export type Correction = z.output<typeof correction>;
 export const timeEntryEndpoints = {
   'GET /timeentries': {
     summary: "The caller's entries or, with the time permission, everyone's; voided ones on request",
-    query: entryFilter.extend({ withVoided: z.enum(['true', 'false']).optional() }),
+    query: entryFilter.extend({ voided: z.enum(['without', 'with', 'only']).default('without') }),
     answer: z.array(timeEntry),
   },
   'GET /timeentries/review': {
@@ -160,11 +161,25 @@ export const timeEntryEndpoints = {
   'POST /timeentries/confirm': {
     summary: 'Confirm entries for payroll, all or none',
     body: z.object({
-      ids: z.array(id).min(1).max(MAX_CONFIRMED_AT_ONCE),
+      ids: entryIds,
       /** Each id's `updatedAt`, as the manager saw it. */
       seen: z.record(id, instant).optional(),
     }),
     answer: z.object({ confirmed: z.number() }),
+  },
+  'POST /timeentries/reopen': {
+    summary: 'Take back the confirmation of entries',
+    body: z.object({ ids: entryIds }),
+    answer: z.object({ reopened: z.number() }),
+  },
+  'GET /wages/effect': {
+    summary: 'How many confirmed entries a dated wage would reopen',
+    query: z.object({
+      memberId: id,
+      hourlyWageCents: z.coerce.number<number>().pipe(cents),
+      validFrom: date.optional(),
+    }),
+    answer: z.object({ reopenedCount: z.number() }),
   },
   'GET /corrections': {
     summary: "Pending and recent corrections: the caller's or, with the time permission, everyone's",

@@ -12,8 +12,14 @@ const totals = z.object({
 const dayRow = totals.extend({
   memberId: z.string(),
   date: z.string(),
-  /** The day's entries in business time, such as `09:00–11:30` or `17:00–01:00+1`. */
-  intervals: z.array(z.string()),
+  entries: z.array(
+    z.object({
+      id: z.string(),
+      /** In business time, such as `09:00–11:30` or `17:00–01:00+1`. */
+      interval: z.string(),
+      editNote: z.string(),
+    }),
+  ),
   hourlyWageCents: z.number().nullable(),
 });
 export type DayRow = z.output<typeof dayRow>;
@@ -23,9 +29,8 @@ const memberTotals = totals.extend({
   name: z.string(),
   personnelNumber: z.string().nullable(),
   daysWorked: z.number(),
-  /** Approved calendar days within the range. */
-  leaveDays: z.number(),
-  /** Null without the `requests` permission. */
+  /** Approved calendar days within the range. Both are null without the `requests` permission. */
+  leaveDays: z.number().nullable(),
   sickDays: z.number().nullable(),
   wageMissing: z.boolean(),
 });

@@ -7,7 +7,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../calendar';
-import { MAX_ENTRY_HOURS, type EntryTimes } from './entry';
+import { MAX_ENTRY_HOURS, type EntryStatus, type EntryTimes } from './entry';
 import { minutesBetween } from './pay';
 
 export interface TimesProblem {
@@ -27,6 +27,23 @@ export function timesProblem({ clockIn, clockOut, breakMin }: EntryTimes, now: I
   if (breakMin > minutesBetween(clockIn, clockOut ?? now))
     return { field: 'breakMin', code: 'break_too_long' };
   return null;
+}
+
+/** What is left out, or null, stays as it is. */
+export type NewTimes = { [Field in keyof EntryTimes]?: EntryTimes[Field] | null };
+
+type RunningTimes = EntryTimes & { breakStartedAt: Instant | null };
+
+/** An edited entry waits to be confirmed again. One that still has no end keeps running, and so does its break. */
+export function withTimes(entry: RunningTimes, times: NewTimes): RunningTimes & { status: EntryStatus } {
+  const clockOut = times.clockOut ?? entry.clockOut;
+  return {
+    clockIn: times.clockIn ?? entry.clockIn,
+    clockOut,
+    breakMin: times.breakMin ?? entry.breakMin,
+    breakStartedAt: clockOut === null ? entry.breakStartedAt : null,
+    status: clockOut === null ? 'open' : 'edited',
+  };
 }
 
 export interface TypedTimes {

@@ -8,6 +8,7 @@ export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 
 /** Finished, and waiting for a manager. */
 export const PENDING_STATUSES = ['closed', 'edited'] as const satisfies EntryStatus[];
+export const UNCONFIRMED_STATUSES = ['open', ...PENDING_STATUSES] as const satisfies EntryStatus[];
 
 /** Why an entry was brought to the managers' attention while it was open. */
 export const ENTRY_FLAGS = ['open_too_long', 'deactivated'] as const;
@@ -21,6 +22,7 @@ export const ENTRY_ACTIONS = [
   'self_reported',
   'break_entered',
   'confirmed',
+  'reopened',
   'wage_changed',
   'voided',
 ] as const;
@@ -33,7 +35,13 @@ export type CorrectionStatus = (typeof CORRECTION_STATUSES)[number];
 export const MAX_OPEN_HOURS = 16;
 /** No entry that someone types may be longer. */
 export const MAX_ENTRY_HOURS = 24;
-export const MAX_CONFIRMED_AT_ONCE = 1000;
+export const MAX_CONFIRMED_AT_ONCE = 5000;
+/** Two months of 400 people. The report has no such limit. */
+export const MAX_LISTED_ENTRIES = 20_000;
+export const MAX_PENDING_CORRECTIONS = 50;
+/** This month and the last, whose pay may still be open. */
+export const RECENT_DAYS = 62;
+export const COORDINATES_KEPT_DAYS = 90;
 
 export interface EntryTimes {
   clockIn: Instant;
@@ -44,6 +52,10 @@ export interface EntryTimes {
 export interface DatedEntry extends EntryTimes {
   id: string;
   date: LocalDate;
+}
+
+export function timesOf({ clockIn, clockOut, breakMin }: EntryTimes): EntryTimes {
+  return { clockIn, clockOut, breakMin };
 }
 
 export function byClockIn(a: { clockIn: Instant }, b: { clockIn: Instant }): number {

@@ -6,11 +6,15 @@ import { intervalText } from './intervals';
 import { payOf, totalOf } from './pay';
 import { wageOn, type Wage } from './wages';
 
+const MAX_DAY_BARS = 62;
+
 export interface PaidEntry {
+  id: string;
   date: LocalDate;
   clockIn: Instant;
   clockOut: Instant;
   breakMin: number;
+  editNote: string;
 }
 
 /** One member's confirmed entries, as a row for each day. */
@@ -26,44 +30,35 @@ export function dayRowsOf(
     return {
       memberId,
       date,
-      intervals: ofTheDay.map((entry) => intervalText(entry.clockIn, entry.clockOut, timezone)),
+      entries: ofTheDay.map(({ id, clockIn, clockOut, editNote }) => ({
+        id,
+        interval: intervalText(clockIn, clockOut, timezone),
+        editNote,
+      })),
       hourlyWageCents,
       ...totalOf(ofTheDay.map((entry) => payOf(entry, hourlyWageCents))),
     };
   });
 }
 
-export interface Absence extends DateRange {
-  type: 'leave' | 'sick';
-  halfDay: boolean;
+export const intervalsOf = (day: DayRow): string => day.entries.map((entry) => entry.interval).join(' / ');
+
+export interface Bar {
+  /** The day, or the first day of the month that the range holds. */
+  date: LocalDate;
+  workedMin: number;
 }
 
-function sharesByDate(absences: readonly Absence[], range: DateRange): Map<LocalDate, number> {
-  const shares = new Map<LocalDate, number>();
-  for (const { from, to, halfDay } of absences) {
-    const within = { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to };
-    for (const date of datesIn(within))
-      shares.set(date, Math.min(1, (shares.get(date) ?? 0) + (halfDay ? 0.5 : 1)));
-  }
-  return shares;
-}
-
-/** Calendar days within the range. Absences of one kind that overlap count once. */
-export function absentDays(absences: readonly Absence[], type: Absence['type'], range: DateRange): number {
-  const shares = sharesByDate(
-    absences.filter((absence) => absence.type === type),
-    range,
-  );
-  return [...shares.values()].reduce((sum, share) => sum + share, 0);
-}
-
-/** The chart's bars: everyone's minutes for each day of the range. */
-export function minutesPerDay(
-  rows: readonly DayRow[],
-  range: DateRange,
-): { date: LocalDate; workedMin: number }[] {
-  const rowsByDate = groupBy(rows, (row) => row.date);
-  return datesIn(range).map((date) => ({ date, workedMin: totalOf(rowsByDate.get(date) ?? []).workedMin }));
+/** Everyone's minutes for each day of the range or, where days would be too thin to see, for each month. */
+export function barsOf(rows: readonly DayRow[], range: DateRange): { unit: 'day' | 'month'; bars: Bar[] } {
+  const dates = datesIn(range);
+  const unit = dates.length > MAX_DAY_BARS ? 'month' : 'day';
+  const periodOf = (date: LocalDate): string => (unit === 'day' ? date : date.slice(0, 7));
+  const rowsByPeriod = groupBy(rows, (row) => periodOf(row.date));
+  const bars = dates
+    .filter((date) => unit === 'day' || date === range.from || date.endsWith('-01'))
+    .map((date) => ({ date, workedMin: totalOf(rowsByPeriod.get(periodOf(date)) ?? []).workedMin }));
+  return { unit, bars };
 }
 
 export interface Timesheet {

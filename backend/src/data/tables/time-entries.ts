@@ -42,8 +42,6 @@ export const timeEntries = pgTable(
     source: text({ enum: ENTRY_SOURCES }).notNull(),
     /** Null unless the end was punched. */
     outSource: text({ enum: ENTRY_SOURCES }),
-    /** The clock-in's id is the entry's own. This one recognises a repeated clock-out. */
-    outPunchId: uuid(),
     editNote: text().notNull().default(''),
     flag: text({ enum: ENTRY_FLAGS }),
     selfReported: boolean().notNull().default(false),
@@ -68,12 +66,15 @@ export const timeEntries = pgTable(
     index('time_entries_unconfirmed')
       .on(entry.businessId, entry.date)
       .where(sql`status in ('open', 'closed', 'edited')`),
+    index('time_entries_voided')
+      .on(entry.businessId, entry.date)
+      .where(sql`status = 'voided'`),
+    index('time_entries_with_coordinates')
+      .on(entry.clockIn)
+      .where(sql`in_lat is not null or out_lat is not null`),
     uniqueIndex('time_entries_one_open')
       .on(entry.businessId, entry.memberId)
       .where(sql`status = 'open'`),
-    uniqueIndex('time_entries_out_punch')
-      .on(entry.businessId, entry.outPunchId)
-      .where(sql`out_punch_id is not null`),
     check('time_entries_open_has_no_end', sql`status = 'voided' or (status = 'open') = (clock_out is null)`),
     check('time_entries_ends_after_start', sql`clock_out >= clock_in`),
     check('time_entries_break', sql`break_min >= 0 and (break_started_at is null or status = 'open')`),

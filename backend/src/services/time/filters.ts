@@ -1,0 +1,25 @@
+import type { DateRange } from '@shift/domain/calendar';
+import { MAX_LISTED_ENTRIES, RECENT_DAYS, UNCONFIRMED_STATUSES } from '@shift/domain/time/entry';
+import { between, eq, inArray, type SQL } from 'drizzle-orm';
+import { timeEntries } from '../../data/tables/time-entries';
+import { resolveRange } from '../date-range';
+import { Refusal } from '../refusal';
+import type { Tenant } from '../scope';
+
+export const isUnconfirmed = inArray(timeEntries.status, UNCONFIRMED_STATUSES);
+
+export const isWithin = ({ from, to }: DateRange): SQL => between(timeEntries.date, from, to);
+
+/** Without a member, it is everyone's. */
+export const isOf = (memberId: string | undefined): SQL | undefined =>
+  memberId === undefined ? undefined : eq(timeEntries.memberId, memberId);
+
+export function rangeOf(tenant: Tenant, asked: Partial<DateRange>): DateRange {
+  return resolveRange(tenant, asked, { daysBack: RECENT_DAYS, daysAhead: 0 });
+}
+
+export async function requireListable({ db }: Tenant, condition: SQL | undefined): Promise<void> {
+  const limit = MAX_LISTED_ENTRIES;
+  if ((await db.$count(timeEntries, condition)) > limit)
+    throw new Refusal(422, 'too_many_entries', `A list holds at most ${limit} entries.`, { limit });
+}

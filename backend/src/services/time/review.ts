@@ -1,0 +1,92 @@
+import type { EntryFilter, MissedShift, Review } from '@shift/domain/api/time-entries';
+import { addDays, msBetween, type DateRange } from '@shift/domain/calendar';
+import { memberDayKey, unavailableDays } from '@shift/domain/roster/absence';
+import { byClockIn, RECENT_DAYS } from '@shift/domain/time/entry';
+import { and, count, inArray, lt, min } from 'drizzle-orm';
+import { timeEntries } from '../../data/tables/time-entries';
+import { today } from '../date-range';
+import { found } from '../refusal';
+import { absencesIn } from '../roster/absences';
+import type { Caller, Tenant } from '../scope';
+import { inBatches, peopleOf, type Person, type Transact } from './batches';
+import { isOf, isUnconfirmed, isWithin, rangeOf, requireListable } from './filters';
+import { judge, type Judgement } from './judging';
+
+async function unconfirmedBefore(
+  { db }: Tenant,
+  range: DateRange,
+  memberId?: string,
+): Promise<Review['earlier']> {
+  const earlier = found(
+    await db
+      .select({ count: count(), from: min(timeEntries.date) })
+      .from(timeEntries)
+      .where(and(isUnconfirmed, isOf(memberId), lt(timeEntries.date, range.from))),
+  );
+  return earlier.from === null ? null : { count: earlier.count, from: earlier.from };
+}
+
+/** A year's no-shows would bury the ones that still matter for pay. */
+function recentPartOf(tenant: Tenant, { from, to }: DateRange): DateRange {
+  const recent = addDays(to < today(tenant) ? to : today(tenant), -RECENT_DAYS);
+  return { from: from > recent ? from : recent, to };
+}
+
+async function excusedDays(tenant: Tenant, range: DateRange): Promise<Set<string>> {
+  const wholeDays = unavailableDays(await absencesIn(tenant, range), range).filter((day) => !day.halfDay);
+  return new Set(wholeDays.map(({ memberId, date }) => memberDayKey(memberId, date)));
+}
+
+async function reviewBatch(
+  caller: Caller,
+  people: Person[],
+  range: DateRange,
+  recent: DateRange,
+): Promise<Judgement> {
+  const rows = await caller.db
+    .select()
+    .from(timeEntries)
+    .where(
+      and(
+        isUnconfirmed,
+        isWithin(range),
+        inArray(
+          timeEntries.memberId,
+          people.map(({ id }) => id),
+        ),
+      ),
+    );
+  const from = rows.reduce((oldest, { date }) => (date < oldest ? date : oldest), recent.from);
+  return judge(caller, people, { from, to: range.to }, rows);
+}
+
+export async function reviewEntries(
+  transact: Transact,
+  { memberId, ...asked }: EntryFilter,
+): Promise<Review> {
+  const { range, recent, people, excused, earlier } = await transact(async (caller) => {
+    const range = rangeOf(caller, asked);
+    const recent = recentPartOf(caller, range);
+    await requireListable(caller, and(isUnconfirmed, isWithin(range), isOf(memberId)));
+    return {
+      range,
+      recent,
+      people: await peopleOf(caller, memberId),
+      excused: await excusedDays(caller, recent),
+      earlier: await unconfirmedBefore(caller, range, memberId),
+    };
+  });
+  const batches = await inBatches(transact, people, range, (caller, batch) =>
+    reviewBatch(caller, batch, range, recent),
+  );
+
+  const needsALook = ({ memberId, date }: MissedShift): boolean =>
+    date >= recent.from && date <= recent.to && !excused.has(memberDayKey(memberId, date));
+  return {
+    entries: batches.flatMap((batch) => batch.entries).sort((a, b) => byClockIn(b, a)),
+    missedShifts: batches
+      .flatMap((batch) => batch.missedShifts.filter(needsALook))
+      .sort((a, b) => msBetween(a.start, b.start)),
+    earlier,
+  };
+}

@@ -1,0 +1,78 @@
+import type { LocalDate } from '@shift/domain/calendar';
+import { groupBy } from '@shift/domain/group-by';
+import { maySettlePayOf } from '@shift/domain/time/access';
+import { planWageChange, type Wage, type WageChange } from '@shift/domain/time/wages';
+import { and, eq, gte, inArray, lt, type SQL } from 'drizzle-orm';
+import { members } from '../../data/tables/members';
+import { timeEntries } from '../../data/tables/time-entries';
+import { wages } from '../../data/tables/wages';
+import { announce } from '../announcements';
+import { today } from '../date-range';
+import { found, notAllowed, requirePermission } from '../refusal';
+import type { Caller, Tenant } from '../scope';
+import { lockEntries, moveEntries } from './history';
+
+export interface WantedWage {
+  hourlyWageCents: number;
+  /** Left out, it is today. */
+  validFrom?: LocalDate;
+}
+
+/** The dated wages of these members, or of everyone, oldest first. A member without a wage is not in it. */
+export async function wagesByMember({ db }: Tenant, memberIds?: string[]): Promise<Map<string, Wage[]>> {
+  const rows = await db
+    .select({ memberId: wages.memberId, validFrom: wages.validFrom, hourlyWageCents: wages.hourlyWageCents })
+    .from(wages)
+    .where(memberIds && inArray(wages.memberId, memberIds))
+    .orderBy(wages.validFrom);
+  return groupBy(rows, (wage) => wage.memberId);
+}
+
+async function planFor(tenant: Tenant, memberId: string, wanted: WantedWage): Promise<WageChange> {
+  const known = (await wagesByMember(tenant, [memberId])).get(memberId) ?? [];
+  return planWageChange(known, {
+    hourlyWageCents: wanted.hourlyWageCents,
+    validFrom: wanted.validFrom ?? today(tenant),
+  });
+}
+
+function confirmedWithin(
+  memberId: string,
+  { from, until }: NonNullable<WageChange['repriced']>,
+): SQL | undefined {
+  return and(
+    eq(timeEntries.memberId, memberId),
+    eq(timeEntries.status, 'confirmed'),
+    gte(timeEntries.date, from),
+    until === null ? undefined : lt(timeEntries.date, until),
+  );
+}
+
+/** How many confirmed entries `setWage` would reopen, so that the app can say so first. */
+export async function countReopenedBy(tenant: Tenant, memberId: string, wanted: WantedWage): Promise<number> {
+  const { repriced } = await planFor(tenant, memberId, wanted);
+  return repriced ? tenant.db.$count(timeEntries, confirmedWithin(memberId, repriced)) : 0;
+}
+
+/** Confirmed entries whose pay changes go back to be confirmed again. */
+export async function setWage(caller: Caller, memberId: string, wanted: WantedWage): Promise<void> {
+  requirePermission(caller.member, 'wages');
+  if (!maySettlePayOf(caller.member, memberId)) throw notAllowed();
+  found(
+    await caller.db
+      .select({ id: members.id })
+      .from(members)
+      .where(eq(members.id, memberId))
+      .for('no key update'),
+  );
+
+  const { wage, repriced } = await planFor(caller, memberId, wanted);
+  await caller.db
+    .insert(wages)
+    .values({ memberId, ...wage })
+    .onConflictDoUpdate({ target: [wages.businessId, wages.memberId, wages.validFrom], set: wage });
+  if (repriced) {
+    await moveEntries(caller, await lockEntries(caller, confirmedWithin(memberId, repriced)), 'wage_changed');
+  }
+  announce(caller, 'timeentry.changed', null, { permission: 'wages', memberId });
+}
