@@ -1,12 +1,15 @@
 import type { Input } from '@shift/domain/api/catalogue';
 import type { StaffRequest } from '@shift/domain/api/requests';
 import type { DateRange } from '@shift/domain/calendar';
-import type { UnavailableDay } from '@shift/domain/roster/absence';
+import { unavailableDays, type UnavailableDay } from '@shift/domain/roster/absence';
+import { isAbsence } from '@shift/domain/roster/request';
+import { useMemo } from 'react';
 import type { FileToUpload } from '@/services/api/typed-calls';
 import { defineResource } from '@/services/cache/resource';
 import { patchRow, withRow } from '@/services/cache/rows';
 import { download, enqueue, newId, submit, upload } from '@/services/client';
 import { saveFile } from '@/services/save-file';
+import { useCan } from './session';
 import { useResource, type ResourceState } from './use-resource';
 
 type RequestQuery = Input<'GET /requests'>['query'];
@@ -54,19 +57,35 @@ export function useRequests(query: RequestQuery = {}): ResourceState<StaffReques
   return useResource(requestsResource, { query });
 }
 
+/** Those who decide get the days from the requests themselves, so that an answer shows before it is synced. */
 export function useUnavailableDays(range: DateRange): ResourceState<UnavailableDay[]> {
-  return useResource(absencesResource, { query: range });
+  const decides = useCan()('requests');
+  const told = useResource(absencesResource, { query: range }, { enabled: !decides });
+  const requests = useResource(requestsResource, { query: range }, { enabled: decides });
+  const { from, to } = range;
+  const data = useMemo(
+    () => requests.data && unavailableDays(requests.data.filter(isAbsence), { from, to }),
+    [requests.data, from, to],
+  );
+  return decides ? { ...requests, data } : told;
 }
 
+/** The report matters more than its note: it stands even if the note cannot follow, and the caller says so. */
 export async function sendRequest(
   fields: RequestFields,
+  sickNote: FileToUpload | null,
   label: string,
-): Promise<{ id: string; isSaved: boolean }> {
+): Promise<{ id: string; isNoteMissing: boolean }> {
   const id = newId();
-  return {
-    id,
-    isSaved: (await submit('POST /requests', { body: { ...fields, id } }, { label })) === 'saved',
-  };
+  const outcome = await submit('POST /requests', { body: { ...fields, id } }, { label });
+  if (!sickNote) return { id, isNoteMissing: false };
+  const isAttached =
+    outcome === 'saved' &&
+    (await attachSickNote(id, sickNote).then(
+      () => true,
+      () => false,
+    ));
+  return { id, isNoteMissing: !isAttached };
 }
 
 export function setRequestStatus(
@@ -83,6 +102,5 @@ export async function attachSickNote(id: string, file: FileToUpload): Promise<vo
 }
 
 export async function openSickNote(id: string): Promise<void> {
-  const { name, mimeType, bytes } = await download('GET /requests/:id/attachment', { params: { id } });
-  await saveFile({ name, mimeType, content: bytes.buffer });
+  await saveFile(await download('GET /requests/:id/attachment', { params: { id } }));
 }

@@ -72,15 +72,23 @@ export async function saveShift(fields: ShiftFields, label: string, existing?: S
   }
 }
 
-/** Answers the way to undo it. A deleted id stays deleted, so the shift returns under a new one. */
-export function deleteShift({ id, date, updatedAt, ...fields }: Shift, label: string): () => void {
+const underNewId = ({ date, updatedAt, ...fields }: Shift): ShiftFields & { id: string } => ({
+  ...fields,
+  id: newId(),
+});
+
+export function deleteShift({ id }: Shift, label: string): void {
   enqueue('DELETE /shifts/:id', { params: { id } }, { label });
-  return () => void enqueue('POST /shifts', { body: { ...fields, id: newId() } }, { label });
 }
 
-/** Answers the way to undo it. */
-export function addShifts(planned: ShiftFields[], label: string): () => void {
-  const shifts = planned.map((fields) => ({ ...fields, id: newId() }));
+/** A deleted id stays deleted, so the shift returns under a new one. */
+export function restoreShift(shift: Shift, label: string): void {
+  enqueue('POST /shifts', { body: underNewId(shift) }, { label });
+}
+
+/** A note is about its day, so a copy has none. Answers the way to undo it. */
+export function addCopies(copies: Shift[], label: string): () => void {
+  const shifts = copies.map((copy) => ({ ...underNewId(copy), note: '' }));
   enqueue('POST /shifts/add-many', { body: { shifts } }, { label });
   return () =>
     void enqueue('POST /shifts/delete-many', { body: { ids: shifts.map(({ id }) => id) } }, { label });

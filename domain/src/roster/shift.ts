@@ -61,16 +61,15 @@ export function wallTimesOf({ start, end }: Span, timezone: string): WallTimes {
 }
 
 /**
- * An end before the start lies on the next day. A time that `previous` shows already keeps its moment,
+ * An end before the start lies on the next day. Times that `previous` shows already keep their moments,
  * which matters in the hour that the clocks repeat.
  */
 export function spanAt({ date, start, end }: WallTimes, timezone: string, previous?: Span): Span {
-  const moment = (day: LocalDate, time: LocalTime, kept?: Instant): Instant =>
-    kept && localDate(kept, timezone) === day && localTime(kept, timezone) === time
-      ? kept
-      : instantAt(day, time, timezone);
+  const shown = previous && wallTimesOf(previous, timezone);
+  const kept = shown?.date === date && shown.start === start ? previous : undefined;
   return {
-    start: moment(date, start, previous?.start),
-    end: moment(end < start ? addDays(date, 1) : date, end, previous?.end),
+    start: kept?.start ?? instantAt(date, start, timezone),
+    end:
+      kept && shown?.end === end ? kept.end : instantAt(end < start ? addDays(date, 1) : date, end, timezone),
   };
 }

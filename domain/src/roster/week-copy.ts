@@ -3,7 +3,9 @@ import { groupBy } from '../group-by';
 import { createAbsenceCheck, type UnavailableDay } from './absence';
 import { overlaps, shiftProblem, spanAt, wallTimesOf, type ShiftTimes } from './shift';
 
-export type SkipReason = 'leftTeam' | 'unavailable' | 'overlap' | 'clockChange';
+/** Those that leave a gap to fill come first. */
+export const SKIP_REASONS = ['unavailable', 'leftTeam', 'clockChange', 'overlap'] as const;
+export type SkipReason = (typeof SKIP_REASONS)[number];
 
 type Planned = ShiftTimes & { memberId: string };
 
