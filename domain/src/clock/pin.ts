@@ -17,7 +17,9 @@ export function isPin(typed: string): boolean {
 
 /** 0 when there is no lock. */
 export function lockMinutesLeft(lockedUntil: Instant | null, now: Instant): number {
-  return lockedUntil ? Math.max(0, Math.ceil(msBetween(now, lockedUntil) / MINUTE_MS)) : 0;
+  if (lockedUntil === null || lockedUntil <= now) return 0;
+  // A tablet whose clock is a second behind must not announce six minutes.
+  return Math.ceil(Math.min(msBetween(now, lockedUntil), PIN_LOCK_MS) / MINUTE_MS);
 }
 
 export function afterWrongPin(before: PinLock, now: Instant): PinLock & { isRepeatedLock: boolean } {

@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { ranTooLong } from '../time/entry';
+import { ranTooLong, type EntryTimes } from '../time/entry';
 import { minutesBetween } from '../time/pay';
 
 export interface OpenEntry {
@@ -12,8 +12,8 @@ export type ClockState = 'out' | 'in' | 'onBreak' | 'forgotten';
 
 /** `settle` ends an entry at a time that the employee states, in place of a forgotten clock-out. */
 export type ClockAction =
-  | { type: 'in' | 'startBreak' | 'endBreak' }
-  | { type: 'out'; breakMin?: number }
+  | { type: 'in' | 'out'; breakMin?: number }
+  | { type: 'startBreak' | 'endBreak' }
   | { type: 'settle'; clockOut: Instant; breakMin: number };
 
 export type Obstacle =
@@ -54,4 +54,8 @@ export function obstacleTo(action: ClockAction, state: ClockState): Obstacle | n
 /** The finished breaks and the running one together. */
 export function breakMinutesSoFar({ breakMin, breakStartedAt }: OpenEntry, now: Instant): number {
   return breakMin + (breakStartedAt ? Math.max(0, minutesBetween(breakStartedAt, now)) : 0);
+}
+
+export function breakFits({ clockIn, clockOut, breakMin }: EntryTimes, now: Instant): boolean {
+  return breakMin <= Math.max(0, minutesBetween(clockIn, clockOut ?? now));
 }

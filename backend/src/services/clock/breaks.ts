@@ -1,18 +1,18 @@
 import type { BreakPunch } from '@shift/domain/api/clock';
 import type { Instant } from '@shift/domain/calendar';
-import { breakMinutesSoFar } from '@shift/domain/clock/state';
+import { breakFits, breakMinutesSoFar } from '@shift/domain/clock/state';
 import { isPending, type EntryTimes } from '@shift/domain/time/entry';
 import { eq } from 'drizzle-orm';
 import { timeEntries, type TimeEntryRow } from '../../data/tables/time-entries';
 import { nextVersion } from '../last-write';
 import { found, notAllowed, Refusal } from '../refusal';
 import type { Caller, Tenant } from '../scope';
-import { announceEntry, changeEntry, lockEntry, requireValidTimes } from '../time/history';
+import { announceEntry, changeEntry, lockEntry } from '../time/history';
 import { lockOpenEntry } from './open-entry';
 
-/** Leaves out the rules for a typed end, since these stamps are the server's. */
-export function requireBreakFits({ clockIn, clockOut, breakMin }: EntryTimes, now: Instant): void {
-  requireValidTimes({ clockIn, clockOut: null, breakMin }, clockOut ?? now);
+export function requireBreakFits(times: EntryTimes, now: Instant): void {
+  if (!breakFits(times, now))
+    throw new Refusal(422, 'break_too_long', 'The break is longer than the entry.').at('breakMin');
 }
 
 export async function punchBreak(
