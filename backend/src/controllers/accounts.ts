@@ -1,4 +1,5 @@
 import { accountRoute, openRoute } from '../http/guards';
+import { deleteAccount } from '../services/accounts/deletion';
 import { joinWithAccount } from '../services/accounts/joining';
 import { changePassword, resetPassword } from '../services/accounts/passwords';
 import { changePreferences, describeAccount } from '../services/accounts/profile';
@@ -34,4 +35,7 @@ export const accountRoutes = [
     joinWithAccount(server, address, account, body),
   ),
   accountRoute('PUT /me/password', ({ server, account }, { body }) => changePassword(server, account, body)),
+  accountRoute('DELETE /me', ({ server, account }, { body }) =>
+    deleteAccount(server, account, body.password),
+  ),
 ];

@@ -54,8 +54,12 @@ export function createBusiness(
   );
 }
 
+export async function lockBusiness({ db }: Tenant): Promise<BusinessRow> {
+  return found(await db.select().from(businesses).for('no key update'));
+}
+
 export async function changeBusiness(caller: Caller, changes: Partial<BusinessRow>): Promise<Business> {
-  const current = found(await caller.db.select().from(businesses).for('no key update'));
+  const current = await lockBusiness(caller);
   if (!editWins(caller, current)) return presentBusiness(current, caller.member);
   const changed = found(
     await caller.db

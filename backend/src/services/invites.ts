@@ -6,8 +6,9 @@ import { and, eq, isNotNull, or } from 'drizzle-orm';
 import { invites } from '../data/tables/invites';
 import { hashToken, randomToken } from './accounts/keys';
 import { found, notAllowed, Refusal } from './refusal';
+import { requireActive } from './roster/active-members';
 import type { Caller, Tenant } from './scope';
-import { lockMember, notActive } from './staff/directory';
+import { lockMember } from './staff/directory';
 
 /** An invite that was fair to issue stops being so once its member or its issuer changes standing. */
 export async function revokePersonalInvites({ db }: Tenant, memberId: string): Promise<void> {
@@ -22,7 +23,7 @@ export async function createInvite(caller: Caller, memberId?: string): Promise<A
   if (memberId) {
     const member = await lockMember(caller, memberId);
     if (!mayTakeOverLogin(caller.member, member)) throw notAllowed();
-    if (member.status !== 'active') throw notActive();
+    await requireActive(caller, [memberId]);
     if (member.userId) throw new Refusal(409, 'has_login', 'That member has a login.');
     await revokePersonalInvites(caller, memberId);
   }

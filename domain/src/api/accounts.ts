@@ -87,4 +87,8 @@ export const accountEndpoints = {
     summary: 'Change the password, which ends every other sign-in',
     body: z.object({ currentPassword: typedPassword, password }),
   },
+  'DELETE /me': {
+    summary: 'Delete the account; time entries stay under a neutral label',
+    body: z.object({ password: typedPassword }),
+  },
 } satisfies Endpoints;

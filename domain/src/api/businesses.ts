@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BUSINESS_TYPES, FENCE_RADIUS_M } from '../business';
 import type { Endpoints } from './endpoint';
-import { id, latitude, longitude, name, text } from './fields';
+import { id, latitude, longitude, name, text, typedPassword } from './fields';
 import { tokens } from './tokens';
 
 function isTimezone(timeZone: string): boolean {
@@ -55,6 +55,18 @@ export const businessEndpoints = {
     answer: business,
   },
   'POST /business/company-code': { summary: 'Replace the company code', answer: business },
+  'POST /business/handover': {
+    summary: 'Make another member the owner, and stay as a manager',
+    body: z.object({ memberId: id }),
+  },
+  'GET /business/export': {
+    summary: "All of the business's data, as a ZIP of CSV files and sick notes",
+    answer: 'file',
+  },
+  'DELETE /business': {
+    summary: 'Close the business and erase all its data; for an owner',
+    body: z.object({ password: typedPassword }),
+  },
   'POST /invites': {
     summary: 'Create a single-use invite, for anyone or for a member who has no login yet',
     body: z.object({ memberId: id.optional() }),

@@ -64,6 +64,7 @@ const itemResult = z.object({
   valueC: z.number().nullable(),
   correctiveNote: z.string().nullable(),
   answeredAt: z.string(),
+  answeredBy: z.string().nullable(),
 });
 export type ItemResult = z.output<typeof itemResult>;
 
@@ -80,7 +81,19 @@ const run = template.extend({
 });
 export type ChecklistRun = z.output<typeof run>;
 
+const board = z.object({
+  templates: z.array(template),
+  /** The caller's own, from yesterday to a week ahead. */
+  shifts: z.array(
+    z.object({ id: z.string(), start: z.string(), end: z.string(), templateIds: z.array(z.string()) }),
+  ),
+  /** Yesterday's and today's. */
+  runs: z.array(run),
+});
+export type ChecklistBoard = z.output<typeof board>;
+
 export const checklistEndpoints = {
+  'GET /checklists': { summary: 'All that the app needs to run checklists without a signal', answer: board },
   'GET /checklists/templates': { summary: 'The checklist templates', answer: z.array(template) },
   'POST /checklists/templates': {
     summary: 'Add a template',

@@ -1,5 +1,4 @@
 import type { ChecklistItem, ChecklistRun, ItemAnswer, ItemResult } from '../api/checklists';
-import type { Instant } from '../calendar';
 
 type Sheet = Pick<ChecklistRun, 'items' | 'results'>;
 
@@ -41,7 +40,7 @@ export function withAnswer(
   sheet: Sheet,
   item: ChecklistItem,
   answer: ItemAnswer,
-  answeredAt: Instant,
+  author: Pick<ItemResult, 'answeredAt' | 'answeredBy'>,
 ): ItemResult[] {
   const valueC = item.type === 'temperature' ? (answer.valueC ?? null) : null;
   const result: ItemResult = {
@@ -49,7 +48,7 @@ export function withAnswer(
     done: item.type === 'temperature' ? valueC !== null : (answer.done ?? false),
     valueC,
     correctiveNote: answer.correctiveNote?.trim() || null,
-    answeredAt,
+    ...author,
   };
   return [...sheet.results.filter(({ itemId }) => itemId !== item.id), result];
 }

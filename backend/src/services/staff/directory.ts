@@ -5,11 +5,9 @@ import { wageOn, type Wage } from '@shift/domain/time/wages';
 import { eq, ne } from 'drizzle-orm';
 import { members, type MemberRow } from '../../data/tables/members';
 import { today } from '../date-range';
-import { found, Refusal, requirePermission } from '../refusal';
+import { found, requirePermission } from '../refusal';
 import type { Caller, Tenant } from '../scope';
 import { wagesByMember } from '../time/wages';
-
-export const notActive = (): Refusal => new Refusal(422, 'member_not_active', 'That member is not active.');
 
 export async function lockMember({ db }: Tenant, id: string): Promise<MemberRow> {
   return found(await db.select().from(members).where(eq(members.id, id)).for('no key update'));
@@ -47,11 +45,12 @@ export async function listMembers(caller: Caller): Promise<Member[]> {
 export async function readStaffFile(caller: Caller, id: string): Promise<StaffFile> {
   const row = found(await caller.db.select().from(members).where(eq(members.id, id)));
   const isOwn = id === caller.member.id;
-  if (!isOwn) requirePermission(caller.member, 'staff');
+  const seesWages = isOwn || can(caller.member, 'wages');
+  if (!seesWages || row.status === 'pending') requirePermission(caller.member, 'staff');
   const wagesOf = await visibleWages(caller);
   return {
     ...present(caller, row, wagesOf),
     questionnaire: maySeeQuestionnaire(caller.member, row) ? row.questionnaire : null,
-    wages: isOwn || can(caller.member, 'wages') ? (wagesOf.get(id) ?? []) : null,
+    wages: seesWages ? (wagesOf.get(id) ?? []) : null,
   };
 }
