@@ -1,3 +1,4 @@
+import type { Input } from '@shift/domain/api/catalogue';
 import type { Member, MemberChanges, StaffFile } from '@shift/domain/api/members';
 import { useMemo } from 'react';
 import { defineResource } from '@/services/cache/resource';
@@ -55,4 +56,17 @@ export function saveMemberDetails({ id, name, updatedAt }: Member, body: MemberD
 /** Access and pay change only online, so that nobody believes in a change that has not happened. */
 export function changeTerms(id: string, body: Omit<MemberChanges, keyof MemberDetails>): Promise<Member> {
   return api('PATCH /members/:id', { params: { id }, body });
+}
+
+export function countReopenedEntries(query: Input<'GET /wages/effect'>['query']): Promise<number> {
+  return api('GET /wages/effect', { query }).then(({ reopenedCount }) => reopenedCount);
+}
+
+/** Not queued, because the queue would keep the PIN on the device. */
+export function addMember(body: Input<'POST /members'>['body']): Promise<Member> {
+  return api('POST /members', { body });
+}
+
+export function rejectApplicant(id: string): Promise<void> {
+  return api('DELETE /members/:id', { params: { id } });
 }

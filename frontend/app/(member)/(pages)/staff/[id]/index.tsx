@@ -1,0 +1,1 @@
+export { StaffFileScreen as default } from '@/components/screens/staff/StaffFileScreen';

@@ -1,0 +1,89 @@
+import type { ChecklistItem } from '@shift/domain/api/checklists';
+import { CHECKLIST_LIMITS, ITEM_TYPES, type ChecklistKind } from '@shift/domain/checklists/checklist';
+import { useFieldArray } from 'react-hook-form';
+import { FieldGroup } from '@/components/forms/FieldGroup';
+import { TextField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { OverflowMenu } from '@/components/ui/OverflowMenu';
+import { Columns, Inline, Stack } from '@/components/ui/Stack';
+import { useT } from '@/hooks/i18n';
+import type { Form } from '@/hooks/use-form';
+import { newId } from '@/services/client';
+import { TemperatureField } from './TemperatureField';
+
+export interface TemplateValues {
+  title: string;
+  kind: ChecklistKind;
+  items: (Omit<ChecklistItem, 'minC' | 'maxC'> & { minC: string; maxC: string })[];
+}
+
+export function ItemFields({ form }: { form: Form<TemplateValues> }) {
+  const t = useT();
+  const { fields, append, move, remove } = useFieldArray({ control: form.control, name: 'items' });
+  const isFull = fields.length >= CHECKLIST_LIMITS.items;
+
+  function add(type: ChecklistItem['type']): void {
+    append(
+      { id: newId(), type, label: '', minC: '', maxC: '' },
+      { focusName: `items.${fields.length}.label` },
+    );
+  }
+
+  return (
+    <FieldGroup title={t('checklists.items')}>
+      {fields.map(({ id, type }, index) => {
+        const label = t(`checklists.itemLabels.${type}`, { number: index + 1 });
+        return (
+          <Stack key={id}>
+            <Inline gap="xs" align="flex-start">
+              <Stack grow>
+                <TextField
+                  form={form}
+                  name={`items.${index}.label`}
+                  label={label}
+                  autoComplete="off"
+                  onSubmitEditing={undefined}
+                />
+              </Stack>
+              <OverflowMenu
+                label={`${t('common.more')}: ${label}`}
+                items={[
+                  index > 0 && {
+                    icon: 'arrow-up',
+                    label: t('checklists.moveUp'),
+                    onPress: () => move(index, index - 1),
+                  },
+                  index < fields.length - 1 && {
+                    icon: 'arrow-down',
+                    label: t('checklists.moveDown'),
+                    onPress: () => move(index, index + 1),
+                  },
+                  { icon: 'close', danger: true, label: t('common.remove'), onPress: () => remove(index) },
+                ]}
+              />
+            </Inline>
+            {type === 'temperature' && (
+              <Columns minWidth={120}>
+                <TemperatureField form={form} name={`items.${index}.minC`} label={t('checklists.min')} />
+                <TemperatureField form={form} name={`items.${index}.maxC`} label={t('checklists.max')} />
+              </Columns>
+            )}
+          </Stack>
+        );
+      })}
+      <Inline wrap>
+        {ITEM_TYPES.map((type) => (
+          <Button
+            key={type}
+            kind="tonal"
+            size="small"
+            icon="plus"
+            label={t(`checklists.itemTypes.${type}`)}
+            disabled={isFull}
+            onPress={() => add(type)}
+          />
+        ))}
+      </Inline>
+    </FieldGroup>
+  );
+}

@@ -1,0 +1,78 @@
+import {
+  can,
+  PERMISSIONS,
+  ROLES,
+  type Authority,
+  type Permission,
+  type Role,
+} from '@shift/domain/permissions';
+import { authorityAfter, mayGrantRole } from '@shift/domain/staff/authority';
+import { useWatch } from 'react-hook-form';
+import { FormDialog } from '@/components/forms/FormDialog';
+import { Banner } from '@/components/ui/Banner';
+import { Chip } from '@/components/ui/Chip';
+import { Inline, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { useT } from '@/hooks/i18n';
+import { changeTerms } from '@/hooks/members';
+import { useMe } from '@/hooks/session';
+import { useForm } from '@/hooks/use-form';
+import { toast } from '@/services/toast';
+
+interface Props {
+  member: Authority & { id: string; name: string };
+  onClose: () => void;
+}
+
+export function PermissionsDialog({ member, onClose }: Props) {
+  const t = useT();
+  const me = useMe().member;
+  const form = useForm('PATCH /members/:id', {
+    initial: { role: member.role, permissions: [...member.permissions] },
+    async onSubmit(body) {
+      await changeTerms(member.id, body);
+      onClose();
+      toast.show(t('common.saved'));
+    },
+  });
+  const [role, permissions] = useWatch({ control: form.control, name: ['role', 'permissions'] });
+  const grant = (granted: Permission[]): void => form.setValue('permissions', granted, { shouldDirty: true });
+
+  function chooseRole(chosen: Role): void {
+    form.setValue('role', chosen, { shouldDirty: true });
+    grant(authorityAfter(me, member, { role: chosen }).permissions);
+  }
+
+  return (
+    <FormDialog form={form} title={t('staff.roleAndPermissions')} onClose={onClose}>
+      <Inline wrap role="radiogroup" aria-label={t('staff.roleAndPermissions')}>
+        {ROLES.filter((one) => mayGrantRole(me, one)).map((one) => (
+          <Chip
+            key={one}
+            role="radio"
+            label={t(`staff.roles.${one}`)}
+            selected={one === role}
+            onPress={() => chooseRole(one)}
+          />
+        ))}
+      </Inline>
+      {role === me.role && <Banner tone="warning" text={t('staff.becomesEqual', { name: member.name })} />}
+      <Stack gap="none">
+        {PERMISSIONS.map((one) => (
+          <Toggle
+            key={one}
+            label={t(`staff.permissions.${one}`)}
+            hint={t(`staff.permissionHints.${one}`)}
+            value={permissions.includes(one)}
+            disabled={role === 'owner' || !(can(me, one) || can(member, one))}
+            onChange={(isOn) =>
+              grant(isOn ? [...permissions, one] : permissions.filter((other) => other !== one))
+            }
+          />
+        ))}
+      </Stack>
+      <Text variant="caption">{t('staff.everyoneMay')}</Text>
+    </FormDialog>
+  );
+}
