@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMs, DAY_MS, MINUTE_MS } from '@shift/domain/calendar';
-import { outlookOf } from '@shift/domain/inventory/forecast';
+import { outlooksAt } from '@shift/domain/inventory/forecast';
 import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
 import { shelfOf } from '@shift/domain/inventory/shelves';
 import { beforeEach, describe, expect, it } from 'vitest';
@@ -255,7 +255,7 @@ it.each([0, 4, 5])(
     expect(items.filter(({ dailyUse, needsCount }) => dailyUse === null || needsCount)).toEqual([]);
 
     const coffee = items.find(({ name }) => name === 'Filter coffee');
-    expect([coffee.low, outlookOf(coffee, now, 'Europe/Berlin').runsOutFirst]).toEqual([false, true]);
+    expect([coffee.low, outlooksAt(now, 'Europe/Berlin')(coffee).runsOutFirst]).toEqual([false, true]);
     const history = await visitor.historyOf(coffee);
     expect(history.filter(({ kind }) => kind === 'count')).toHaveLength(6);
     expect(history[0].quantity).toBe(coffee.quantity);

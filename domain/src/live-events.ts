@@ -13,6 +13,7 @@ export type LiveEventType =
   | 'inventory.changed'
   | 'area.changed'
   | 'stocktake.changed'
+  | 'stocktake.finished'
   | 'shopping.changed'
   | 'supplier.changed'
   | 'order.changed'

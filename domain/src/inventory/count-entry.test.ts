@@ -1,9 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { DIGIT_KEYS, EMPTY_ENTRY, entryTotal, keyFor, press } from './count-entry';
+import { DIGIT_KEYS, EMPTY_ENTRY, entryTotal, fieldFrom, press } from './count-entry';
 import { MAX_QUANTITY } from './quantity';
-
-const typed = (keys) => [...keys].map(keyFor).reduce(press, '');
 
 it.each([
   ['2', '7', 47],
@@ -16,7 +14,7 @@ it.each([
   ['0.5', '', 10],
   ['', '0', 0],
 ])('reads "%s" crates of 20 and "%s" bottles as %d', (packs, loose, total) => {
-  expect(entryTotal({ packs: typed(packs), loose: typed(loose) }, 20)).toBe(total);
+  expect(entryTotal({ packs: fieldFrom(packs), loose: fieldFrom(loose) }, 20)).toBe(total);
 });
 
 it('does not take an empty entry for zero', () => {
@@ -24,13 +22,13 @@ it('does not take an empty entry for zero', () => {
 });
 
 it('ignores keys that would make no number', () => {
-  expect(typed('+007..12345++3')).toBe('7.123+3');
+  expect(fieldFrom('+007..12345++3')).toBe('7.123+3');
 });
 
 it('always holds a valid quantity, whatever is pressed', () => {
   fc.assert(
     fc.property(
-      fc.array(fc.constantFrom(...DIGIT_KEYS, '.', '+', 'erase'), { maxLength: 60, size: 'max' }),
+      fc.array(fc.constantFrom(...DIGIT_KEYS, '.', '+', 'backspace'), { maxLength: 60, size: 'max' }),
       (keys) => {
         const total = entryTotal({ packs: '', loose: keys.reduce(press, '') }, null) ?? 0;
         return total >= 0 && total <= MAX_QUANTITY;

@@ -3,7 +3,7 @@ import { add, MAX_QUANTITY, packsToUnits, QUANTITY_DECIMALS, sum } from './quant
 // A field of the keypad holds a sum as it was typed, such as "12+24.5". Its decimal mark is always a point.
 
 export const DIGIT_KEYS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
-export type CountKey = (typeof DIGIT_KEYS)[number] | '.' | '+' | 'erase';
+export type CountKey = (typeof DIGIT_KEYS)[number] | '.' | '+' | 'backspace';
 
 const MAX_TERMS = 12;
 
@@ -20,7 +20,7 @@ function totalOf(field: string): number {
 
 /** The field after a key. A key that would make no number, or too large a one, does nothing. */
 export function press(field: string, key: CountKey): string {
-  if (key === 'erase') return field.slice(0, -1);
+  if (key === 'backspace') return field.slice(0, -1);
   const terms = field.split('+');
   const term = terms[terms.length - 1] ?? '';
   const decimals = term.split('.')[1];
@@ -37,10 +37,8 @@ export function entryTotal({ packs, loose }: CountEntry, packSize: number | null
   return add(packsToUnits(totalOf(packs), packSize ?? 0), totalOf(loose));
 }
 
-/** The keypad's key for a key of a keyboard. */
-export function keyFor(keyboardKey: string): CountKey | null {
-  if (keyboardKey === 'Backspace') return 'erase';
-  if (keyboardKey === ',' || keyboardKey === '.') return '.';
-  if (keyboardKey === '+') return '+';
-  return DIGIT_KEYS.find((digit) => digit === keyboardKey) ?? null;
+/** The field for text from a keyboard. What the keypad has no key for is dropped. */
+export function fieldFrom(text: string): string {
+  const isKey = (character: string): character is CountKey => /[\d.+]/.test(character);
+  return [...text.replace(/,/g, '.')].filter(isKey).reduce(press, '');
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { addMs, DAY_MS } from '../calendar';
-import { daysLeft, forecastFrom, nextDelivery, outlookOf } from './forecast';
+import { daysLeft, forecastFrom, nextDelivery, outlooksAt } from './forecast';
 
 const SUNDAY_NIGHT = '2027-01-03T21:00:00.000Z';
 const day = (days) => addMs(SUNDAY_NIGHT, days * DAY_MS);
@@ -48,7 +48,14 @@ it('finds the next delivery after today', () => {
 });
 
 it('warns when stock ends on Thursday and the supplier comes on Saturday, but not for Thursday', () => {
-  const outlook = (deliveryDays) => outlookOf({ ...beans, deliveryDays }, day(2), 'Europe/Berlin');
+  const outlook = (deliveryDays) =>
+    outlooksAt(day(2), 'Europe/Berlin')({ ...beans, deliveryDays, onOrder: 0 });
   expect(outlook([6])).toEqual({ daysLeft: 2, nextDelivery: '2027-01-09', runsOutFirst: true });
   expect(outlook([4]).runsOutFirst).toBe(false);
+});
+
+it("counts on today's delivery only for what is on order", () => {
+  const onTuesday = (onOrder) =>
+    outlooksAt(day(2), 'Europe/Berlin')({ ...beans, deliveryDays: [2], onOrder });
+  expect([onTuesday(0).runsOutFirst, onTuesday(6).runsOutFirst]).toEqual([true, false]);
 });

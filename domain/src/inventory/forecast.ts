@@ -104,19 +104,29 @@ export interface Outlook {
   runsOutFirst: boolean;
 }
 
-export function outlookOf(
-  item: Forecastable & { deliveryDays: readonly number[]; onOrder: number },
-  now: Instant,
-  timezone: string,
-): Outlook | null {
-  const left = daysLeft(item, now);
-  if (left === null) return null;
-  // What is on order already can still come today.
-  const orderDay = addDays(localDate(now, timezone), item.onOrder > 0 ? -1 : 0);
-  const delivery = nextDelivery(item.deliveryDays, orderDay);
-  return {
-    daysLeft: left < 1 ? 0 : Math.round(left),
-    nextDelivery: delivery,
-    runsOutFirst: delivery !== null && left < days(now, instantAt(delivery, '00:00', timezone)),
+type Supplied = Forecastable & { deliveryDays: readonly number[]; onOrder: number };
+
+/** Judges any number of items at one moment. They share a few delivery days, each of which is worked out once. */
+export function outlooksAt(now: Instant, timezone: string): (item: Supplied) => Outlook | null {
+  const today = localDate(now, timezone);
+  const deliveries = new Map<string, { date: LocalDate | null; inDays: number }>();
+
+  function deliveryFor({ deliveryDays, onOrder }: Supplied): { date: LocalDate | null; inDays: number } {
+    const key = `${deliveryDays.join()} ${onOrder > 0}`;
+    let delivery = deliveries.get(key);
+    if (!delivery) {
+      // What is on order already can still come today.
+      const date = nextDelivery(deliveryDays, onOrder > 0 ? addDays(today, -1) : today);
+      delivery = { date, inDays: date ? days(now, instantAt(date, '00:00', timezone)) : 0 };
+      deliveries.set(key, delivery);
+    }
+    return delivery;
+  }
+
+  return (item) => {
+    const left = daysLeft(item, now);
+    if (left === null) return null;
+    const { date, inDays } = deliveryFor(item);
+    return { daysLeft: left < 1 ? 0 : Math.round(left), nextDelivery: date, runsOutFirst: left < inDays };
   };
 }

@@ -1,8 +1,10 @@
 import type { Item, ItemFields, NewItem } from '../api/items';
-import type { Instant } from '../calendar';
+import { msBetween, type Instant } from '../calendar';
 import { forecastAfter } from './forecast';
-import { balanceAfter, openingBalance, type LedgerEntry } from './ledger';
+import { balanceAfter, CLOCK_DOUBT_MS, openingBalance, type LedgerEntry } from './ledger';
+import { add } from './quantity';
 import { isLow } from './reorder';
+import { positionIn, rearranged, shelfOf, type ShelfChange } from './shelves';
 
 // What an edit does to an item, so that the app can show it before the server has answered.
 
@@ -29,13 +31,14 @@ export function statedFields<Fields extends object>(fields: Fields): Fields {
 const judged = (item: Item): Item => ({ ...item, low: isLow(item) });
 
 export function withMovement(item: Item, movement: Omit<LedgerEntry, 'id'>): Item {
-  const isOvertakenByCount = item.countedAt !== null && movement.occurredAt < item.countedAt;
+  const isOvertakenByCount =
+    item.countedAt !== null && msBetween(movement.occurredAt, item.countedAt) > CLOCK_DOUBT_MS;
   if (isOvertakenByCount) return item;
   return judged({ ...item, ...balanceAfter(item, movement), ...forecastAfter(item, movement) });
 }
 
-export function withQuantity(item: Item, quantity: number): Item {
-  return judged({ ...item, quantity });
+export function withQuantityChange(item: Item, change: number): Item {
+  return judged({ ...item, quantity: Math.max(0, add(item.quantity, change)) });
 }
 
 export function withFields(item: Item, { areaIds, ...fields }: Partial<ItemFields>): Item {
@@ -63,4 +66,23 @@ export function createdItem({ quantity = 0, ...fields }: NewItem & { id: string 
     updatedAt: now,
   };
   return withFields(blank, fields);
+}
+
+function withShelf(items: Item[], areaId: string, order: readonly string[]): Item[] {
+  const positions = new Map(order.map((id, position) => [id, position]));
+  return items.map((item) => {
+    const position = positions.get(item.id);
+    if (position === positionIn(areaId, item)) return item;
+    const elsewhere = item.placements.filter((placement) => placement.areaId !== areaId);
+    return { ...item, placements: position === undefined ? elsewhere : [...elsewhere, { areaId, position }] };
+  });
+}
+
+export function withShelfChange(items: Item[], areaId: string, change: ShelfChange): Item[] {
+  const shelf = shelfOf(areaId, items).map(({ id }) => id);
+  return withShelf(items, areaId, rearranged(shelf, change));
+}
+
+export function withoutArea(items: Item[], areaId: string): Item[] {
+  return withShelf(items, areaId, []);
 }

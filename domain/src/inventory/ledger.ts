@@ -1,4 +1,4 @@
-import type { Instant } from '../calendar';
+import { MINUTE_MS, type Instant } from '../calendar';
 import { can, type Authority } from '../permissions';
 import { add, subtract } from './quantity';
 
@@ -7,6 +7,9 @@ export type MovementKind = (typeof MOVEMENT_KINDS)[number];
 
 export const WASTE_REASONS = ['expired', 'spoiled', 'spilled', 'broken', 'mistake', 'other'] as const;
 export type WasteReason = (typeof WASTE_REASONS)[number];
+
+/** How far a queued movement's time can be off: the server cannot tell a slow request from a slow clock. */
+export const CLOCK_DOUBT_MS = MINUTE_MS;
 
 export interface LedgerEntry {
   id: string;
@@ -74,6 +77,11 @@ export function replay<Entry extends LedgerEntry>(
     return { ...entry, ...balance, expected };
   });
   return { entries: replayed, balance };
+}
+
+/** What a use, a waste or a delivery adds to the stock. */
+export function signedAmount({ kind, amount }: Pick<LedgerEntry, 'kind' | 'amount'>): number {
+  return takesOut(kind) ? -amount : amount;
 }
 
 /** The one movement that a run of − and + taps comes to, or null when they cancel out. */

@@ -1,5 +1,6 @@
 import { createCollator, createMatcher, fold } from '../i18n/search';
 import type { Language } from '../languages';
+import { remembered } from '../remembered';
 
 /** Two names with the same key are the same name: case, accents and spare spaces do not count. */
 export function nameKey(name: string): string {
@@ -21,16 +22,10 @@ export interface Searchable {
 const MIN_BARCODE_QUERY = 4;
 
 // Folding thousands of names on every key would be felt on a cheap phone.
-const knownKeys = new WeakMap<Searchable, Searchable>();
-
-function keysOf(item: Searchable): Searchable {
-  let keys = knownKeys.get(item);
-  if (!keys) {
-    keys = { name: nameKey(item.name), barcode: item.barcode && barcodeKey(item.barcode) };
-    knownKeys.set(item, keys);
-  }
-  return keys;
-}
+const keysOf = remembered(({ name, barcode }: Searchable) => ({
+  name: nameKey(name),
+  barcode: barcode && barcodeKey(barcode),
+}));
 
 /** The items whose name holds every word of the query, or whose barcode starts with it. */
 export function searchItems<Item extends Searchable>(items: readonly Item[], query: string): Item[] {
@@ -50,4 +45,17 @@ export function findByName<Item extends Searchable>(items: readonly Item[], name
 export function byName(language: Language): (a: { name: string }, b: { name: string }) => number {
   const compare = createCollator(language);
   return (a, b) => compare(a.name, b.name);
+}
+
+/** Sorts by name again and again. Collating is slow on phones, so it is repeated only when a new name turns up. */
+export function createNameSorter(
+  language: Language,
+): <Named extends { name: string }>(rows: readonly Named[]) => Named[] {
+  let ranks = new Map<string, number>();
+  return (rows) => {
+    if (!rows.every(({ name }) => ranks.has(name))) {
+      ranks = new Map([...rows].sort(byName(language)).map(({ name }, rank) => [name, rank]));
+    }
+    return [...rows].sort((a, b) => (ranks.get(a.name) ?? 0) - (ranks.get(b.name) ?? 0));
+  };
 }

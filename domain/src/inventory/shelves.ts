@@ -25,6 +25,19 @@ export function rearranged(shelf: readonly string[], { itemIds, removedIds = [] 
   return [...new Set([...itemIds, ...shelf])].filter((id) => !removed.has(id));
 }
 
+/** One change that does what the two do in turn. */
+export function combined(
+  earlier: ShelfChange,
+  later: ShelfChange,
+): { itemIds: string[]; removedIds: string[] } {
+  const itemIds = rearranged(earlier.itemIds, later);
+  const named = new Set(itemIds);
+  const removedIds = [...(earlier.removedIds ?? []), ...(later.removedIds ?? [])].filter(
+    (id) => !named.has(id),
+  );
+  return { itemIds, removedIds };
+}
+
 export function movedTo<Value>(list: readonly Value[], value: Value, index: number): Value[] {
   const others = list.filter((other) => other !== value);
   return [...others.slice(0, index), value, ...others.slice(index)];

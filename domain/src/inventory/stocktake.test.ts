@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { movedTo, rearranged, shelfOf } from './shelves';
-import { differencesOf, expectedIn, tally } from './stocktake';
+import { differencesOf, expectedIn, nextToCount, tally } from './stocktake';
 
 const pils = {
   quantity: 130,
@@ -57,4 +57,10 @@ it('lists an area in shelf order', () => {
 it('rearranges a shelf without dropping what a colleague added', () => {
   const itemIds = movedTo(['a', 'b'], 'b', 0);
   expect(rearranged(['a', 'b', 'c', 'new'], { itemIds, removedIds: ['c'] })).toEqual(['b', 'a', 'new']);
+});
+
+it('goes on past what a colleague has counted, and not back to what was skipped', () => {
+  const shelf = ['a', 'b', 'c', 'd'].map((id) => ({ id }));
+  const after = (id) => nextToCount(shelf, new Set(['b', 'c']), id)?.id;
+  expect([after(undefined), after('b'), after('d')]).toEqual(['a', 'd', undefined]);
 });

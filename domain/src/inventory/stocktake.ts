@@ -98,3 +98,12 @@ export function differencesOf<Item extends Priced>(
     .sort((a, b) => Math.abs(b.valueCents ?? 0) - Math.abs(a.valueCents ?? 0));
   return { differences, totalCents: differences.reduce((total, line) => total + (line.valueCents ?? 0), 0) };
 }
+
+/** The next item along the shelf that nobody has counted. What was skipped lies behind, and does not come again. */
+export function nextToCount<Item extends { id: string }>(
+  shelf: readonly Item[],
+  counted: Pick<ReadonlySet<string>, 'has'>,
+  afterId?: string,
+): Item | undefined {
+  return shelf.slice(shelf.findIndex(({ id }) => id === afterId) + 1).find(({ id }) => !counted.has(id));
+}

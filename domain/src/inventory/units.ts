@@ -23,6 +23,8 @@ export const UNITS = [
 ] as const;
 export type KnownUnit = (typeof UNITS)[number];
 
+export const COMMON_UNITS = ['piece', 'kg', 'l', 'bottle', 'pack'] as const satisfies KnownUnit[];
+
 /** The units that goods are bought in. */
 export const PACK_UNITS = [
   'pack',
@@ -36,6 +38,11 @@ export const PACK_UNITS = [
 
 export function isKnownUnit(unit: string): unit is KnownUnit {
   return (UNITS as readonly string[]).includes(unit);
+}
+
+/** What one tap on − or + stands for. Nobody takes out a single gram. */
+export function tapStepOf(unit: string): number {
+  return unit === 'g' || unit === 'ml' ? 100 : 1;
 }
 
 export function packUnitOf(item: { packUnit: string }): string {

@@ -1,6 +1,6 @@
 import { addMs, DAY_MS, localTime, type Instant } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
-import { FORECAST, outlookOf } from '@shift/domain/inventory/forecast';
+import { FORECAST, outlooksAt } from '@shift/domain/inventory/forecast';
 import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { items } from '../../data/tables/items';
 import { notify } from '../notifications';
@@ -26,8 +26,9 @@ export async function warnAhead(tenant: Tenant): Promise<void> {
   const time = localTime(now, business.timezone);
   if (time < WAKING_HOURS.from || time >= WAKING_HOURS.until) return;
 
+  const outlookOf = outlooksAt(now, business.timezone);
   const short = (await findItems(tenant, mayNeedWarning(now))).flatMap((item) => {
-    const outlook = outlookOf(item, now, business.timezone);
+    const outlook = outlookOf(item);
     return outlook?.runsOutFirst ? [{ ...outlook, itemId: item.id, itemName: item.name }] : [];
   });
   for (const [delivery, due] of groupBy(short, ({ nextDelivery }) => nextDelivery)) {

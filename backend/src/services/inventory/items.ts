@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { BodyOf } from '@shift/domain/api/catalogue';
 import type { Item, NewItem } from '@shift/domain/api/items';
+import type { Instant } from '@shift/domain/calendar';
 import { ITEM_DEFAULTS, statedFields } from '@shift/domain/inventory/item-edits';
 import { openingBalance } from '@shift/domain/inventory/ledger';
 import { editStamp, editWins } from '../last-write';
@@ -40,6 +41,11 @@ export async function createItems(caller: Caller, newItems: NewItem[]): Promise<
   return rows;
 }
 
+/** A count that waited on a device dates from when it was typed, so that use since then comes off it. */
+function timeOfQueuedEdit({ edit }: Caller): Instant | undefined {
+  return edit.seenVersion === undefined ? undefined : edit.madeAt;
+}
+
 /** A field that is left out stays as it is, and a `quantity` is booked as a count. */
 export async function changeItems(caller: Caller, changes: ItemChange[]): Promise<void> {
   const locked = await lockItems(
@@ -57,7 +63,9 @@ export async function changeItems(caller: Caller, changes: ItemChange[]): Promis
 
   // An item that is also counted is saved with its count, so that the state between the two warns nobody.
   const counts = changes.flatMap(({ id, quantity }): MovementDraft[] =>
-    quantity === undefined ? [] : [{ itemId: id, kind: 'count', amount: quantity }],
+    quantity === undefined
+      ? []
+      : [{ itemId: id, kind: 'count', amount: quantity, occurredAt: timeOfQueuedEdit(caller) }],
   );
   const countedIds = new Set(counts.map(({ itemId }) => itemId));
   await saveItems(

@@ -1,8 +1,8 @@
 import type { Answer, BodyOf } from '@shift/domain/api/catalogue';
 import type { Item, Movement } from '@shift/domain/api/items';
-import { addMs, MINUTE_MS, type Instant } from '@shift/domain/calendar';
+import { addMs, type Instant } from '@shift/domain/calendar';
 import { onServerClock } from '@shift/domain/device-time';
-import { mayUndo, takesOut } from '@shift/domain/inventory/ledger';
+import { CLOCK_DOUBT_MS, mayUndo, takesOut } from '@shift/domain/inventory/ledger';
 import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
 import { amountToList } from '@shift/domain/inventory/reorder';
 import { and, between, eq, max, sql } from 'drizzle-orm';
@@ -19,11 +19,9 @@ import { newestFirst } from './ledger-reads';
 
 type NewMovement = BodyOf<'POST /inventory/movements'>;
 
-const SLOWEST_REQUEST_MS = MINUTE_MS;
-
 /**
- * The server cannot tell a slow request from a slow clock, so on a weak signal a movement is dated a little late,
- * and the correction that its author typed next could land before it. The device's own stamps keep the two in order.
+ * On a weak signal a movement is dated a little late, so the correction that its author typed next could land
+ * before it. The device's own stamps keep the two in order.
  */
 async function afterOwnEarlier(
   { db, member }: Caller,
@@ -38,8 +36,8 @@ async function afterOwnEarlier(
       and(
         eq(movements.itemId, itemId),
         eq(movements.memberId, member.id),
-        between(movements.occurredAt, occurredAt, addMs(occurredAt, SLOWEST_REQUEST_MS)),
-        between(movements.stampedAt, addMs(stampedAt, -SLOWEST_REQUEST_MS), addMs(stampedAt, -1)),
+        between(movements.occurredAt, occurredAt, addMs(occurredAt, CLOCK_DOUBT_MS)),
+        between(movements.stampedAt, addMs(stampedAt, -CLOCK_DOUBT_MS), addMs(stampedAt, -1)),
       ),
     );
   return overtaken?.at ? addMs(overtaken.at, 1) : occurredAt;

@@ -96,6 +96,7 @@ export async function finishStocktake(
       ),
     );
     announceChange(booker);
+    announce(booker, 'stocktake.finished', id, { permission: 'inventory' });
   }
   return lastStocktake(booker);
 }

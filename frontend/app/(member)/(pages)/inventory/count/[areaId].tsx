@@ -1,0 +1,1 @@
+export { CountAreaScreen as default } from '@/components/screens/count/CountAreaScreen';

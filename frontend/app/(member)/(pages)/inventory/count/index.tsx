@@ -1,0 +1,1 @@
+export { StocktakeScreen as default } from '@/components/screens/count/StocktakeScreen';

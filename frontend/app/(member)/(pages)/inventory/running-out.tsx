@@ -1,0 +1,1 @@
+export { RunningOutScreen as default } from '@/components/screens/inventory/RunningOutScreen';

@@ -1,0 +1,103 @@
+import type { Item } from '@shift/domain/api/items';
+import { nextToCount } from '@shift/domain/inventory/stocktake';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Screen } from '@/components/layouts/Screen';
+import { List } from '@/components/lists/List';
+import { MissingPage } from '@/components/screens/inventory/MissingPage';
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Heading';
+import { useT } from '@/hooks/i18n';
+import { idOf } from '@/hooks/items';
+import { useCan, useMe } from '@/hooks/session';
+import { Counter } from './Counter';
+import { PartRow } from './PartRow';
+import { isDone, useStocktake, type Place, type Stocktake } from './places';
+import { Progress, progressText } from './Progress';
+
+interface Props {
+  place: Place;
+  stocktake: Stocktake;
+}
+
+function EndOfShelf({
+  place,
+  stocktake: { places, parts },
+  onTurnTo,
+}: Props & { onTurnTo: (item: Item) => void }) {
+  const t = useT();
+  const nextPlace = [...places.slice(places.indexOf(place)), ...places].find(
+    (other) => other !== place && !isDone(other),
+  );
+  const sections = [
+    {
+      key: 'skipped',
+      title: t('count.skipped'),
+      items: place.shelf.filter(({ id }) => !place.counted.has(id)),
+    },
+    {
+      key: 'counted',
+      title: t('count.counted'),
+      items: place.shelf.filter(({ id }) => place.counted.has(id)),
+    },
+  ];
+  return (
+    <Screen
+      title={place.name}
+      scroll={false}
+      top={<Progress place={place} />}
+      footer={
+        <>
+          <Button
+            kind={nextPlace ? 'tonal' : 'primary'}
+            label={t('count.review')}
+            disabled={parts.length === 0}
+            onPress={() => router.dismissTo('/inventory/count/review')}
+          />
+          {nextPlace && (
+            <Button
+              label={t('count.nextArea', { name: nextPlace.name })}
+              onPress={() => router.setParams({ areaId: nextPlace.slug, item: undefined })}
+            />
+          )}
+        </>
+      }
+    >
+      <List
+        sections={sections}
+        keyOf={idOf}
+        header={
+          <Heading
+            title={progressText(t, place)}
+            subtitle={isDone(place) ? undefined : t('count.skippedHint')}
+          />
+        }
+        renderItem={(item) => <PartRow item={item} place={place} onPress={onTurnTo} />}
+      />
+    </Screen>
+  );
+}
+
+function Walk({ place, stocktake, startId }: Props & { startId: string | undefined }) {
+  const { member } = useMe();
+  const { shelf, counted } = place;
+  const [currentId, setCurrentId] = useState(() => {
+    const ownLast = [...counted.values()].filter(({ memberId }) => memberId === member.id).at(-1);
+    return startId ?? nextToCount(shelf, counted, ownLast?.itemId)?.id;
+  });
+  const item = shelf.find(({ id }) => id === currentId);
+  const shared = { place, stocktake, onTurnTo: (other?: Item) => setCurrentId(other?.id) };
+  return item ? <Counter item={item} {...shared} /> : <EndOfShelf {...shared} />;
+}
+
+export function CountAreaScreen() {
+  const { areaId, item } = useLocalSearchParams<{ areaId: string; item?: string }>();
+  const query = useStocktake();
+  const place = query.data?.places.find(({ slug }) => slug === areaId);
+  if (!useCan()('inventory')) return <Redirect href="/inventory/count" />;
+  return query.data && place ? (
+    <Walk key={areaId} place={place} stocktake={query.data} startId={item} />
+  ) : (
+    <MissingPage query={query} />
+  );
+}

@@ -1,0 +1,83 @@
+import type { Area, Item } from '@shift/domain/api/items';
+import { router, useLocalSearchParams } from 'expo-router';
+import { startTransition, useDeferredValue, useMemo, useState } from 'react';
+import { BookingDialog } from '@/components/screens/amount/BookingDialog';
+import { FilterChips } from '@/components/ui/Chip';
+import { SearchBar } from '@/components/ui/SearchBar';
+import { useT } from '@/hooks/i18n';
+import { useMovements } from '@/hooks/movements';
+import { useOutlooks } from '@/hooks/outlooks';
+import { useCan } from '@/hooks/session';
+import { haptics } from '@/services/haptics';
+import { AboveList } from './AboveList';
+import { filterOptions } from './filters';
+import { ItemResults } from './ItemResults';
+import type { StepperActions } from './Stepper';
+import { useSteadyRows } from './use-steady-rows';
+
+export function ItemBrowser({ items, areas }: { items: Item[]; areas: Area[] }) {
+  const t = useT();
+  const canManage = useCan()('inventory');
+  const outlookOf = useOutlooks();
+  const { tap } = useMovements();
+  const { asPlaced, hold, release } = useSteadyRows();
+  const { filter: wanted = 'all' } = useLocalSearchParams<{ filter?: string }>();
+  const [query, setQuery] = useState('');
+  const [typingFor, setTypingFor] = useState<Item | null>(null);
+  const searchedFor = useDeferredValue(query);
+
+  const options = useMemo(
+    () => filterOptions(t, items, areas, outlookOf, wanted),
+    [t, items, areas, outlookOf, wanted],
+  );
+  const filter = options.some(({ value }) => value === wanted) ? wanted : 'all';
+  const count = useMemo(() => items.filter((item) => !item.archived).length, [items]);
+
+  const actions = useMemo(
+    (): StepperActions => ({
+      canManage,
+      onNumber: setTypingFor,
+      onStep(item, step) {
+        haptics.tap();
+        hold(item);
+        tap(item, step);
+      },
+    }),
+    [canManage, hold, tap],
+  );
+
+  function search(text: string): void {
+    setQuery(text);
+    startTransition(release);
+  }
+
+  function choose(value: string): void {
+    router.setParams({ filter: value });
+    release();
+  }
+
+  return (
+    <>
+      <AboveList>
+        <SearchBar value={query} onChangeText={search} placeholder={t('inventory.search', { count })} />
+        {options.length > 1 && <FilterChips options={options} value={filter} onChange={choose} />}
+      </AboveList>
+      <ItemResults
+        items={items}
+        areas={areas}
+        filter={filter}
+        query={searchedFor}
+        outlookOf={outlookOf}
+        asPlaced={asPlaced}
+        actions={actions}
+      />
+      {typingFor && (
+        <BookingDialog
+          item={typingFor}
+          kind={canManage ? 'count' : 'use'}
+          onClose={() => setTypingFor(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Item } from '@shift/domain/api/items';
+import { groupForOverview, statusOf } from '@shift/domain/inventory/overview';
+import { searchItems } from '@shift/domain/inventory/search';
+import { lowItemsToList } from '@shift/domain/shopping/list';
+import { router } from 'expo-router';
+import { memo, useMemo } from 'react';
+import { EmptyState } from '@/components/ui/States';
+import { useT } from '@/hooks/i18n';
+import { useHasColumns } from '@/hooks/layout';
+import { addLowItemsToList } from '@/hooks/shopping';
+import { applyFilter } from './filters';
+import { ItemList, type ItemsProps } from './ItemList';
+import { ItemTable } from './ItemTable';
+
+interface Props extends Pick<ItemsProps, 'areas' | 'outlookOf' | 'asPlaced' | 'actions'> {
+  items: Item[];
+  filter: string;
+  query: string;
+}
+
+function NothingFound({
+  filter,
+  query,
+  canManage,
+}: Pick<Props, 'filter' | 'query'> & { canManage: boolean }) {
+  const t = useT();
+  const name = query.trim();
+  if (name === '' && filter === 'low')
+    return <EmptyState icon="check-circle-outline" title={t('inventory.nothingLow')} />;
+  const add = {
+    label: t('inventory.addNamed', { name }),
+    onPress: () => router.push({ pathname: '/inventory/new', params: { name } }),
+  };
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('common.noMatches')}
+      text={filter === 'all' ? undefined : t('inventory.tryAll')}
+      action={canManage && name !== '' && filter === 'all' ? add : undefined}
+    />
+  );
+}
+
+export const ItemResults = memo(function ItemResults({ items, filter, query, ...shared }: Props) {
+  const t = useT();
+  const Items = useHasColumns() ? ItemTable : ItemList;
+  const { areas, outlookOf, asPlaced, actions } = shared;
+
+  const groups = useMemo(() => {
+    const filtered = applyFilter(filter, items, outlookOf, asPlaced);
+    const found = query === '' ? filtered : searchItems(filtered, query);
+    const areaIds = areas.map(({ id }) => id);
+    if (areaIds.includes(filter)) return [{ key: filter, items: found }];
+    return groupForOverview(found, areaIds, (item) => statusOf(asPlaced(item), outlookOf(asPlaced(item))));
+  }, [items, filter, query, areas, outlookOf, asPlaced]);
+
+  const low = groups.find(({ key }) => key === 'low')?.items ?? [];
+  const listLow = { label: t('inventory.listAllLow'), onPress: () => addLowItemsToList(low) };
+  return (
+    <Items
+      {...shared}
+      groups={groups}
+      listLow={actions.canManage && lowItemsToList(low).length > 0 ? listLow : undefined}
+      empty={<NothingFound filter={filter} query={query} canManage={actions.canManage} />}
+    />
+  );
+});
