@@ -7,7 +7,7 @@ import { suppliers } from './suppliers';
 
 export const orders = pgTable(
   'orders',
-  { ...tenantColumns(), supplierId: uuid(), sentAt: instant().notNull(), closedAt: instant() },
+  { ...tenantColumns(), supplierId: uuid(), sentAt: instant().notNull(), deliveredAt: instant() },
   (order) => [tenantKey(order), belongsTo(order, order.supplierId, suppliers)],
 );
 export type OrderRow = typeof orders.$inferSelect;
