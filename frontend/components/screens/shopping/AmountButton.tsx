@@ -1,0 +1,24 @@
+import type { Described } from '@shift/domain/shopping/groups';
+import { Button } from '@/components/ui/Button';
+import { useT } from '@/hooks/i18n';
+import { useLineWording } from './use-line-wording';
+
+interface Props {
+  line: Described<unknown>;
+  amount: number;
+  onPress: () => void;
+}
+
+export function AmountButton({ line: { name, item }, amount, onPress }: Props) {
+  const t = useT();
+  const label = useLineWording().amount(amount, item);
+  return (
+    <Button
+      kind="outlined"
+      size="small"
+      label={label}
+      accessibilityLabel={t('shopping.changeAmount', { name, amount: label })}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { nextDelivery } from '@shift/domain/inventory/forecast';
+import { estimatedCents, type SupplierGroup } from '@shift/domain/shopping/groups';
+import { Row } from '@/components/lists/Row';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useFormat, useT } from '@/hooks/i18n';
+import { useToday } from '@/hooks/now';
+import { dotted } from '../inventory/item-texts';
+
+interface Props {
+  group: SupplierGroup;
+  /** Gets the lines that are not ticked, since those are bought already. */
+  onOrder: (group: SupplierGroup) => void;
+}
+
+export function GroupHeader({ group: { supplier, lines }, onOrder }: Props) {
+  const t = useT();
+  const format = useFormat();
+  const today = useToday();
+  const name = supplier?.name ?? t('suppliers.none');
+  const wanted = lines.filter((line) => !line.ticked);
+  const delivery = nextDelivery(supplier?.deliveryDays ?? [], today);
+  const cents = estimatedCents(lines);
+  const facts = dotted(
+    wanted.length < lines.length
+      ? t('shopping.tickedOf', { ticked: lines.length - wanted.length, total: lines.length })
+      : delivery && t('shopping.delivers', { day: format.relativeDay(delivery, today) }),
+    cents > 0 && t('shopping.about', { price: format.money(cents) }),
+  );
+
+  return (
+    <Row
+      actions={
+        wanted.length > 0 && (
+          <Button
+            kind="tonal"
+            size="small"
+            icon="share-variant"
+            label={t('orders.order')}
+            accessibilityLabel={`${t('orders.order')}: ${name}`}
+            onPress={() => onOrder({ supplier, lines: wanted })}
+          />
+        )
+      }
+    >
+      <Text role="heading" aria-level={2} variant="title" color="primary">
+        {name}
+      </Text>
+      {facts ? <Text variant="caption">{facts}</Text> : null}
+    </Row>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ShoppingLine } from '@shift/domain/api/shopping';
+import type { Described } from '@shift/domain/shopping/groups';
+import { Row } from '@/components/lists/Row';
+import { useT } from '@/hooks/i18n';
+import { useMemberName } from '@/hooks/members';
+import { changeLine } from '@/hooks/shopping';
+import { haptics } from '@/services/haptics';
+import { AmountButton } from './AmountButton';
+import { dotted } from '../inventory/item-texts';
+import { useLineWording } from './use-line-wording';
+
+interface Props {
+  line: Described<ShoppingLine>;
+  onEdit: (line: Described<ShoppingLine>) => void;
+}
+
+export function LineRow({ line, onEdit }: Props) {
+  const t = useT();
+  const wording = useLineWording();
+  const reporter = useMemberName()(line.reportedBy);
+
+  function toggle(): void {
+    haptics.tap();
+    changeLine(line, { ticked: !line.ticked }, line.name);
+  }
+
+  return (
+    <Row
+      title={line.name}
+      subtitle={dotted(
+        line.item ? wording.stock(line.item) : t('common.note'),
+        reporter && t('shopping.reportedBy', { name: reporter }),
+      )}
+      checked={line.ticked}
+      struck={line.ticked}
+      onPress={toggle}
+      actions={<AmountButton line={line} amount={line.amount} onPress={() => onEdit(line)} />}
+    />
+  );
+}
