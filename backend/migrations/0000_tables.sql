@@ -496,7 +496,7 @@ ALTER TABLE "wages" ADD CONSTRAINT "wages_member_id_fk" FOREIGN KEY ("business_i
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "checklist_runs_by_date" ON "checklist_runs" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "handled_edits_by_age" ON "handled_edits" USING btree ("handled_at");--> statement-breakpoint
-CREATE INDEX "items_changed" ON "items" USING btree ("business_id","changed_in");--> statement-breakpoint
+CREATE INDEX "items_changed" ON "items" USING btree ("changed_in","business_id");--> statement-breakpoint
 CREATE INDEX "items_low" ON "items" USING btree ("business_id") WHERE "items"."low";--> statement-breakpoint
 CREATE INDEX "placements_shelf" ON "placements" USING btree ("business_id","area_id","position");--> statement-breakpoint
 CREATE INDEX "movements_ledger" ON "movements" USING btree ("business_id","item_id","occurred_at","id");--> statement-breakpoint

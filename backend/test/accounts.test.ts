@@ -180,6 +180,15 @@ describe('a reset link', () => {
     expect((await useLink(forMira)).status).toBe(422);
   });
 
+  test('cannot follow an account out of the business', async () => {
+    const owner = await world.business();
+    expect((await askForLink(owner, await world.applicant(owner))).error.code).toBe('not_on_team');
+
+    const link = await askForLink(owner, await world.hire(owner));
+    await owner.call('DELETE /business', { body: { password: PASSWORD } });
+    expect((await useLink(link)).status).toBe(422);
+  });
+
   test('is not given out by the demo', async () => {
     const visitor = await world.demo();
     const member = (await visitor.call('GET /members')).find(

@@ -11,9 +11,9 @@ export const businessRoutes = [
   ),
   memberRoute('PATCH /business', 'settings', (caller, { body }) => changeBusiness(caller, body)),
   memberRoute('POST /business/company-code', 'staff', renewCompanyCode),
-  memberRoute('POST /business/handover', 'settings', (caller, { body }) => handOver(caller, body.memberId)),
+  memberRoute('POST /business/handover', 'owner', (caller, { body }) => handOver(caller, body.memberId)),
   stagedRoute('GET /business/export', 'owner', ({ transact }) => exportBusiness(transact)),
-  stagedRoute('DELETE /business', 'settings', async ({ server, user, transact }, { body }) => {
+  stagedRoute('DELETE /business', 'owner', async ({ server, user, transact }, { body }) => {
     await confirmPassword(server, user, body.password);
     await transact(closeBusiness);
   }),

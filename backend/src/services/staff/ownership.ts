@@ -1,5 +1,7 @@
 import { defaultPermissions, type Role } from '@shift/domain/permissions';
-import type { MemberRow } from '../../data/tables/members';
+import { isNotNull } from 'drizzle-orm';
+import { members, type MemberRow } from '../../data/tables/members';
+import { revokeResetLinks } from '../accounts/passwords';
 import { eraseBusiness } from '../erase-business';
 import { notAllowed, notInDemo } from '../refusal';
 import type { Caller } from '../scope';
@@ -31,5 +33,8 @@ export async function handOver(caller: Caller, successorId: string): Promise<voi
 
 export async function closeBusiness(caller: Caller): Promise<void> {
   await lockOwner(caller);
+  // The accounts live on, and must not stay open to a former employer's reset link.
+  for (const member of await caller.db.select().from(members).where(isNotNull(members.userId)))
+    await revokeResetLinks(caller, member);
   await eraseBusiness(caller, caller.business.id);
 }

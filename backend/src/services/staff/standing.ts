@@ -10,6 +10,7 @@ import { announce } from '../announcements';
 import { revokePersonalInvites } from '../invites';
 import { nextVersion } from '../last-write';
 import { found, notAllowed, notInDemo, Refusal } from '../refusal';
+import { requireActive } from '../roster/active-members';
 import type { Caller, Tenant } from '../scope';
 import { flagOpenEntryOf } from '../time/flags';
 import { lockMember } from './directory';
@@ -76,6 +77,7 @@ export async function createResetLink(
   const member = await lockMember(caller, id);
   if (!mayTakeOverLogin(caller.member, member)) throw notAllowed();
   if (caller.business.isDemo) throw notInDemo();
+  await requireActive(caller, [id]);
   if (!member.userId) throw new Refusal(409, 'no_login', 'That member has no login.');
   return issueResetLink(caller, member.userId, caller.member.id);
 }
