@@ -219,9 +219,15 @@ describe('the staff file', () => {
     await change(owner, emil, { permissions: ['events'] });
     expect((await change(emil, emil, { phone: 'first' }, madeOffline)).body.phone).toBe('first');
 
-    await change(owner, emil, { phone: 'later' });
-    const { body, headers } = await change(emil, emil, { phone: 'earlier' }, madeOffline);
+    await change(owner, emil, { phone: 'later', questionnaire: { taxId: 'later' } });
+    const { body, headers } = await change(
+      emil,
+      emil,
+      { phone: 'earlier', questionnaire: { taxId: 'earlier', healthInsurer: 'AOK' } },
+      madeOffline,
+    );
     expect([body.phone, headers.get(HEADERS.conflict)]).toEqual(['later', 'lost']);
+    expect((await fileOf(emil, emil)).questionnaire).toEqual({ taxId: 'later', healthInsurer: 'AOK' });
   });
 });
 

@@ -34,7 +34,13 @@ export async function addMemberWithoutLogin(
 }
 
 async function changeDetails(caller: Caller, current: MemberRow, details: Details): Promise<MemberRow> {
-  if (Object.keys(details).length === 0 || !editWins(caller, current)) return current;
+  if (Object.keys(details).length === 0) return current;
+  if (!editWins(caller, current)) {
+    // Answers that nobody else has given are in nobody's way, and are tedious to type twice.
+    return storeMember(caller, current, {
+      questionnaire: { ...details.questionnaire, ...current.questionnaire },
+    });
+  }
   const questionnaire = { ...current.questionnaire, ...details.questionnaire };
   return storeMember(caller, current, { ...details, questionnaire, ...editStamp(caller, current) });
 }
