@@ -47,7 +47,7 @@ function RunRows({ runs }: { runs: ChecklistRun[] }) {
 
 function Today({ agenda: { ofShift, daily, other } }: { agenda: Agenda }) {
   const t = useT();
-  const can = useCan();
+  const mayEdit = useCan()('checklists');
   const today = useToday();
   const tasks = [...ofShift, ...daily, ...other];
   const runs = useChecklistBoard().data?.runs ?? [];
@@ -64,7 +64,7 @@ function Today({ agenda: { ofShift, daily, other } }: { agenda: Agenda }) {
           <RunRows runs={further} />
         </Section>
       )}
-      {can('checklists') && tasks.length > 0 && (
+      {mayEdit && tasks.length > 0 && (
         <Button
           kind="text"
           icon="pencil-outline"

@@ -24,7 +24,7 @@ export function DayPicker({ date, onChange }: { date: LocalDate; onChange: (date
         <Button
           kind="text"
           icon="calendar"
-          label={isToday ? t('common.today') : format.date(date, 'day')}
+          label={isToday ? t('common.today') : `${format.weekday(date)} ${format.date(date)}`}
           onPress={() => setPicking(true)}
         />
       </Stack>

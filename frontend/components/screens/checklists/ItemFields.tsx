@@ -1,12 +1,15 @@
 import type { ChecklistItem } from '@shift/domain/api/checklists';
 import { CHECKLIST_LIMITS, ITEM_TYPES, type ChecklistKind } from '@shift/domain/checklists/checklist';
 import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { FieldGroup } from '@/components/forms/FieldGroup';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
 import { Columns, Inline, Stack } from '@/components/ui/Stack';
+import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
+import { useTheme } from '@/hooks/theme';
 import type { Form } from '@/hooks/use-form';
 import { newId } from '@/services/client';
 import { TemperatureField } from './TemperatureField';
@@ -19,6 +22,7 @@ export interface TemplateValues {
 
 export function ItemFields({ form }: { form: Form<TemplateValues> }) {
   const t = useT();
+  const { colors } = useTheme();
   const { fields, append, move, remove } = useFieldArray({ control: form.control, name: 'items' });
   const isFull = fields.length >= CHECKLIST_LIMITS.items;
 
@@ -34,7 +38,7 @@ export function ItemFields({ form }: { form: Form<TemplateValues> }) {
       {fields.map(({ id, type }, index) => {
         const label = t(`checklists.itemLabels.${type}`, { number: index + 1 });
         return (
-          <Stack key={id}>
+          <Stack key={id} style={[styles.item, { borderColor: colors.divider }]}>
             <Inline gap="xs" align="flex-start">
               <Stack grow>
                 <TextField
@@ -87,3 +91,7 @@ export function ItemFields({ form }: { form: Form<TemplateValues> }) {
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: SPACE.l, marginBottom: SPACE.xs, borderBottomWidth: 1 },
+});

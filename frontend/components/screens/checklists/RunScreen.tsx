@@ -37,9 +37,10 @@ export function RunScreen() {
   }
 
   const { run, isEditable } = opened.data;
+  const day = format.date(run.date, 'full');
   return (
     <Screen title={t('checklists.checklist')} footer={isEditable && <CompleteButton run={run} />}>
-      <Heading title={run.title} subtitle={format.date(run.date, 'full')} right={<RunTag run={run} />} />
+      <Heading title={run.title} subtitle={day} right={<RunTag run={run} />} />
       <Rows>
         {run.items.map((item) => {
           const ItemRow = item.type === 'check' ? CheckRow : TemperatureRow;

@@ -12,7 +12,7 @@ import { NotificationSection } from './NotificationSection';
 
 export function SettingsScreen() {
   const t = useT();
-  const can = useCan();
+  const runsBusiness = useCan()('settings');
   const { id, name } = useMe().member;
   return (
     <Screen title={t('nav.settings')}>
@@ -28,7 +28,7 @@ export function SettingsScreen() {
       <AppearanceRows />
       <NotificationSection />
       <KioskSettings />
-      {can('settings') && <BusinessSection />}
+      {runsBusiness && <BusinessSection />}
       <AccountSection />
     </Screen>
   );

@@ -13,7 +13,7 @@ import { toast } from '@/services/toast';
 
 export function AddMemberDialog({ onClose }: { onClose: () => void }) {
   const t = useT();
-  const can = useCan();
+  const setsWages = useCan()('wages');
   const [id] = useState(newId);
   const form = useForm('POST /members', {
     initial: { name: '', hourlyWageCents: null as number | null, pin: '' },
@@ -41,7 +41,7 @@ export function AddMemberDialog({ onClose }: { onClose: () => void }) {
         autoComplete="off"
         autoFocus
       />
-      {can('wages') && (
+      {setsWages && (
         <MoneyField form={form} name="hourlyWageCents" label={t('staff.wage')} hint={t('staff.wageHint')} />
       )}
       <TextField

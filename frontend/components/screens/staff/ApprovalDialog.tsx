@@ -12,7 +12,7 @@ import { toast } from '@/services/toast';
 
 export function ApprovalDialog({ applicant, onClose }: { applicant: Member; onClose: () => void }) {
   const t = useT();
-  const can = useCan();
+  const setsWages = useCan()('wages');
   const { id, name, email, hourlyWageCents } = applicant;
 
   const form = useForm('PATCH /members/:id', {
@@ -44,7 +44,7 @@ export function ApprovalDialog({ applicant, onClose }: { applicant: Member; onCl
       onClose={onClose}
     >
       <Text color="muted">{t('staff.wantsToJoin', { email: email ?? name })}</Text>
-      {can('wages') && (
+      {setsWages && (
         <MoneyField form={form} name="hourlyWageCents" label={t('staff.wage')} hint={t('staff.wageHint')} />
       )}
       {reject.errorMessage && <Banner tone="danger" text={reject.errorMessage} />}

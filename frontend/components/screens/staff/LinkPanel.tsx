@@ -1,4 +1,4 @@
-import { lazy, Suspense, useEffect, useEffectEvent, useState } from 'react';
+import { lazy, Suspense, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -23,8 +23,8 @@ export function LinkPanel({ create }: { create: () => Promise<OneTimeLink> }) {
   const { business } = useMe();
   const [link, setLink] = useState<OneTimeLink | null>(null);
   const creation = useAction(async () => setLink(await create()), { showsErrorInline: true });
-  const start = useEffectEvent(() => void creation.run());
-  useEffect(() => start(), []);
+  const [createFirst] = useState(() => creation.run);
+  useEffect(() => void createFirst(), [createFirst]);
 
   if (creation.errorMessage) {
     const retry = creation.error?.isPassing ? { label: t('common.retry'), onPress: creation.run } : undefined;

@@ -39,17 +39,18 @@ export function StaffRow({ member, onDecide }: { member: Member; onDecide: (appl
   }
 
   const opensFile = id === me.id || can('staff') || can('wages');
-  const lacksWage = can('wages') && status === 'active' && role !== 'owner';
+  const lacksLogin = status === 'active' && member.hasLogin === false;
+  const needsWage = can('wages') && status === 'active' && role !== 'owner';
   return (
     <Row
       {...person}
       subtitle={present([
-        t(`staff.roles.${role}`),
-        status === 'active' && member.hasLogin === false && t('staff.noLogin'),
+        (role !== 'employee' || !lacksLogin) && t(`staff.roles.${role}`),
+        lacksLogin && t('staff.noLogin'),
       ]).join(' · ')}
       right={
         hourlyWageCents === null
-          ? lacksWage && <Tag tone="warning" label={t('staff.noWage')} />
+          ? needsWage && <Tag tone="warning" label={t('staff.noWage')} />
           : format.money(hourlyWageCents)
       }
       chevron={opensFile}

@@ -22,15 +22,13 @@ const idOf = ({ id }: Member): string => id;
 export function StaffScreen() {
   const t = useT();
   const can = useCan();
-  const me = useMe().member;
+  const mayAdd = manages(useMe().member, { role: 'employee' });
   const members = useMembers();
   const [isAdding, setAdding] = useState(false);
 
   const footer = can('staff') && (
     <Columns minWidth={140} gap="s">
-      {manages(me, { role: 'employee' }) && (
-        <Button kind="tonal" label={t('staff.add')} onPress={() => setAdding(true)} />
-      )}
+      {mayAdd && <Button kind="tonal" label={t('staff.add')} onPress={() => setAdding(true)} />}
       <Button
         icon="account-plus-outline"
         label={t('invite.title')}
