@@ -1,0 +1,5 @@
+// A string must be the whole name, and a pattern may match a part. `scope` is a page or a locator.
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
