@@ -102,6 +102,8 @@ export default defineConfig(
               'aria-label',
             ],
           },
+          // A function's arguments are keys, formats and routes.
+          callees: { exclude: [/./] },
           words: { exclude: [/^\P{L}*$/u] },
         },
       ],

@@ -1,5 +1,5 @@
 import type { EndpointName } from '@shift/domain/api/catalogue';
-import { can } from '@shift/domain/permissions';
+import { can, type Authority } from '@shift/domain/permissions';
 import { enterAccount, sessionIdOf } from '../services/accounts/sessions';
 import { chargeDemoQuota } from '../services/demo/quota';
 import { notAllowed } from '../services/refusal';
@@ -35,6 +35,11 @@ export function accountRoute<Name extends EndpointName>(
   });
 }
 
+function admits(access: MemberAccess, member: Authority): boolean {
+  if (access === 'owner') return member.role === 'owner';
+  return access === 'member' || [access].flat().some((permission) => can(member, permission));
+}
+
 /** Checks the token at once, and returns the check of the member, which needs a transaction. */
 function memberCheck(
   call: Pick<Call, 'server' | 'bearer' | 'edit'>,
@@ -43,9 +48,7 @@ function memberCheck(
   const sessionId = sessionIdOf(call.server, call.bearer);
   return async (scope) => {
     const { user, member, business } = await enterAccount(scope, sessionId);
-    if (!business || member?.status !== 'active') throw notAllowed();
-    if (access !== 'member' && ![access].flat().some((permission) => can(member, permission)))
-      throw notAllowed();
+    if (!business || member?.status !== 'active' || !admits(access, member)) throw notAllowed();
     return { ...scope, business, member, user, edit: call.edit() };
   };
 }

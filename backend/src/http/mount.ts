@@ -7,6 +7,7 @@ import type { Server } from '../services/scope';
 import { describeRoute } from './openapi';
 import { readCall } from './read-call';
 import type { Reply, Route } from './route';
+import { createUploadQueue } from './upload-queue';
 
 function send(
   response: FastifyReply,
@@ -30,6 +31,7 @@ function send(
 }
 
 export function mountRoutes(app: FastifyInstance, server: Server, routes: Route[]): void {
+  const inTurn = createUploadQueue();
   for (const { name, access, handle } of routes) {
     const endpoint: Endpoint = endpoints[name];
     const [method, path] = name.split(' ') as [Method, string];
@@ -37,8 +39,10 @@ export function mountRoutes(app: FastifyInstance, server: Server, routes: Route[
       method,
       url: `/api${path}`,
       config: describeRoute(endpoint, path, access),
-      handler: async (request, response) =>
-        send(response, endpoint, await handle(await readCall(server, endpoint, request))),
+      async handler(request, response) {
+        const answer = async (): Promise<Reply> => handle(await readCall(server, endpoint, request));
+        return send(response, endpoint, await (endpoint.upload ? inTurn(request.ip, answer) : answer()));
+      },
     });
   }
 }

@@ -9,7 +9,8 @@ import { sessionIdOf } from '../services/accounts/sessions';
 import type { Download } from '../services/csv';
 import { invalidInput } from '../services/refusal';
 import type { Server } from '../services/scope';
-import type { Call, Reply, Upload } from './route';
+import { readJson, readUpload } from './read-body';
+import type { Call, Reply } from './route';
 
 const editHeaders = z.object({
   [HEADERS.editId]: id.optional(),
@@ -28,25 +29,6 @@ export function bearerOf(request: FastifyRequest): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-async function readUpload(
-  request: FastifyRequest,
-): Promise<{ file?: Upload; body: Record<string, unknown> }> {
-  const upload: { file?: Upload; body: Record<string, unknown> } = { body: {} };
-  if (!request.isMultipart()) return upload;
-  try {
-    for await (const part of request.parts()) {
-      if (part.type === 'field') upload.body[part.fieldname] = part.value;
-      else upload.file = { name: part.filename, content: await part.toBuffer() };
-    }
-  } catch (error) {
-    // The parser reports a malformed form as a plain error, without a status.
-    throw error instanceof Error && 'statusCode' in error
-      ? error
-      : invalidInput({ file: { code: 'invalid' } });
-  }
-  return upload;
-}
-
 function replyWith({ answer: schema }: Endpoint, answer: unknown): Reply {
   if (schema === 'file') return { download: answer as Download };
   return { json: schema && JSON.stringify(schema.parse(answer)) };
@@ -58,9 +40,7 @@ export async function readCall(server: Server, endpoint: Endpoint, request: Fast
   const headers = checked(editHeaders, request.headers);
   // Nobody gets to fill the memory with a file before showing a token.
   if (endpoint.upload) sessionIdOf(server, bearer);
-  const { file, body } = endpoint.upload
-    ? await readUpload(request)
-    : { file: undefined, body: request.body ?? {} };
+  const { file, body } = endpoint.upload ? await readUpload(request) : readJson(request);
   const ownId = request.method === 'POST' ? id.safeParse((body as { id?: unknown }).id).data : undefined;
 
   return {

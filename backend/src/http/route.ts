@@ -10,8 +10,8 @@ import type { Permission } from '@shift/domain/permissions';
 import type { Download } from '../services/csv';
 import type { Edit, Server } from '../services/scope';
 
-/** Any active member, or one who holds the permission, or one of the permissions. */
-export type MemberAccess = 'member' | Permission | Permission[];
+/** Any active member, an owner, or one who holds the permission, or one of the permissions. */
+export type MemberAccess = 'member' | 'owner' | Permission | Permission[];
 
 export type Access = 'anyone' | 'account' | 'kiosk' | MemberAccess;
 

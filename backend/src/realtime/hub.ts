@@ -5,10 +5,10 @@ import type { MemberRow } from '../data/tables/members';
 import { enterAccount } from '../services/accounts/sessions';
 import { EVERYTHING_CHANGED, LIVE_CHANNEL, type Announcement } from '../services/announcements';
 import { notSignedIn, Refusal } from '../services/refusal';
-import type { Server } from '../services/scope';
+import type { Account, Server } from '../services/scope';
 import { systemTransaction } from '../services/transactions';
 
-const MAX_SOCKETS_PER_MEMBER = 50;
+const MAX_SOCKETS_PER_ACCOUNT = 50;
 const MAX_UNSENT_BYTES = 1024 * 1024;
 const TRY_AGAIN_LATER = 1013;
 
@@ -50,16 +50,24 @@ function isFor(member: MemberRow, { type, id, audience }: Announcement): boolean
 /** Hands the events of every node to this node's sockets, each getting only what its member may see. */
 export async function startHub(server: Server): Promise<Hub> {
   const channels = new Map<string, Channel>();
+  const socketCounts = new Map<string, number>();
 
-  async function memberBehind(sessionId: string): Promise<MemberRow | null> {
-    const { member } = await systemTransaction(server, (scope) => enterAccount(scope, sessionId));
-    if (member?.status === 'inactive') throw notSignedIn();
-    return member;
+  async function accountBehind(sessionId: string): Promise<Account> {
+    const account = await systemTransaction(server, (scope) => enterAccount(scope, sessionId));
+    if (account.member?.status === 'inactive') throw notSignedIn();
+    return account;
+  }
+
+  function countSocket(userId: string, change: 1 | -1): number {
+    const count = (socketCounts.get(userId) ?? 0) + change;
+    if (count === 0) socketCounts.delete(userId);
+    else socketCounts.set(userId, count);
+    return count;
   }
 
   async function recheck(channel: Channel, subscriber: Subscriber): Promise<void> {
     try {
-      const member = await memberBehind(subscriber.sessionId);
+      const { member } = await accountBehind(subscriber.sessionId);
       if (member?.id !== subscriber.member.id) throw notSignedIn();
       subscriber.member = member;
     } catch (error) {
@@ -105,17 +113,16 @@ export async function startHub(server: Server): Promise<Hub> {
 
   return {
     async subscribe(socket, sessionId) {
-      const member = await memberBehind(sessionId);
-      if (!member) return send(socket, { type: 'ready' });
+      const { user, member } = await accountBehind(sessionId);
       if (socket.readyState !== socket.OPEN) return;
+      socket.once('close', () => countSocket(user.id, -1));
+      if (countSocket(user.id, 1) > MAX_SOCKETS_PER_ACCOUNT) return socket.close(SOCKET_CLOSE.tooMany);
+      if (!member) return send(socket, { type: 'ready' });
 
       const channel = channels.get(member.businessId) ?? {
         subscribers: new Set<Subscriber>(),
         lastStep: Promise.resolve(),
       };
-      const own = [...channel.subscribers].filter((other) => other.member.id === member.id);
-      if (own.length >= MAX_SOCKETS_PER_MEMBER) return socket.close(SOCKET_CLOSE.tooMany);
-
       const subscriber = { socket, sessionId, member };
       channel.subscribers.add(subscriber);
       channels.set(member.businessId, channel);

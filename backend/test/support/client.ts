@@ -8,6 +8,14 @@ function toForm({ name, content, type }, fields = {}) {
   return form;
 }
 
+/** A socket that has not signed in. `closed` gives the close code. */
+export async function openSocket(url) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/api/ws`);
+  const closed = new Promise((resolve) => socket.on('close', resolve).on('error', () => {}));
+  await once(socket, 'open');
+  return { socket, closed };
+}
+
 /** Calls the API over HTTP, as one person or, without tokens, as a stranger. */
 export function createClient(url, initialTokens = {}) {
   const tokens = { ...initialTokens };
@@ -51,9 +59,7 @@ export function createClient(url, initialTokens = {}) {
   /** Opens the socket. `events` fills as they arrive, and `closed` gives the close code. */
   async function listen() {
     await attempt('GET /me');
-    const socket = new WebSocket(`${url.replace('http', 'ws')}/api/ws`);
-    const closed = once(socket, 'close').then(([code]) => code);
-    await once(socket, 'open');
+    const { socket, closed } = await openSocket(url);
     socket.send(JSON.stringify({ type: 'auth', token: tokens.accessToken }));
     await Promise.race([once(socket, 'message'), closed]);
     const events = [];

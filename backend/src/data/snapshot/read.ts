@@ -9,12 +9,15 @@ export interface Batch {
   json: string;
 }
 
-type StoredTable = { name: string; holdsFiles: boolean; belongsToBusiness: boolean };
+export type StoredTable = { name: string; key: string[]; holdsFiles: boolean; belongsToBusiness: boolean };
 
 /** Asks the database itself, so that no table can be forgotten. */
 export async function storedTables(db: Db): Promise<StoredTable[]> {
   const { rows } = await db.execute<StoredTable>(sql`
     select relname as name,
+      (select json_agg(attname order by array_position(conkey, attnum))
+        from pg_constraint join pg_attribute on attrelid = conrelid and attnum = any (conkey)
+        where conrelid = pg_class.oid and contype = 'p') as key,
       exists (select from pg_attribute where attrelid = pg_class.oid and atttypid = 'bytea'::regtype) as "holdsFiles",
       relrowsecurity as "belongsToBusiness"
     from pg_class
@@ -35,4 +38,19 @@ export async function* batchesOf(db: Db, { name, holdsFiles }: StoredTable): Asy
     yield { table: name, json: `[${rows.map(({ json }) => json).join(',')}]` };
   }
   await db.execute(sql`close table_rows`);
+}
+
+export type StoredRow = Record<string, string | number | boolean | object | null>;
+
+/** The rows that follow one in the order of the key, for a reader who may not hold a transaction open. */
+export async function rowsAfter(db: Db, { name, key }: StoredTable, last?: StoredRow): Promise<StoredRow[]> {
+  const columns = sql.join(
+    key.map((column) => sql.identifier(column)),
+    sql`, `,
+  );
+  const { rows } = await db.execute<{ row: StoredRow }>(sql`
+    select row_to_json(stored.*) as row from ${sql.identifier(name)} as stored
+    where ${last ? sql`(${columns}) > ${key.map((column) => last[column])}` : sql`true`}
+    order by ${columns} limit ${ROWS_PER_BATCH}`);
+  return rows.map(({ row }) => row);
 }
