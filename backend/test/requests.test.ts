@@ -220,6 +220,15 @@ describe('a colleague with every permission but `requests`', () => {
       role: 'manager',
       permissions: PERMISSIONS.filter((name) => name !== 'requests'),
     });
+    // With hours of her own, she has a line in the time report.
+    const hours = {
+      memberId: mira.id,
+      clockIn: '2027-01-06T06:00:00Z',
+      clockOut: '2027-01-06T08:00:00Z',
+      editNote: 'Went home',
+    };
+    const entry = await owner.call('POST /timeentries', { body: { ...hours, breakMin: 0 } });
+    await owner.call('POST /timeentries/confirm', { body: { ids: [entry.id] } });
     const { events } = await colleague.listen();
 
     async function observe(type) {

@@ -16,6 +16,7 @@ export function rangeAround(date: LocalDate): DateRange {
   return { from, to: addDays(to, 1) };
 }
 
+/** The first day of a later or an earlier week or month. */
 export function turnPage(view: RosterView, date: LocalDate, pages: number): LocalDate {
-  return view === 'week' ? addDays(date, 7 * pages) : monthOf(date, pages).from;
+  return view === 'week' ? addDays(weekOf(date).from, 7 * pages) : monthOf(date, pages).from;
 }

@@ -17,7 +17,7 @@ import { presentShift } from './shifts';
 type NewShift = BodyOf<'POST /shifts'>;
 
 const refuseOverlap = refuseOn('shifts_no_overlap', () =>
-  new Refusal(409, 'shift_overlap', 'That member has another shift at that time.').at('memberId'),
+  new Refusal(409, 'shift_overlap', 'That member has another shift at that time.').at('start'),
 );
 
 function checkTimes(shift: ShiftTimes): void {

@@ -25,7 +25,7 @@ export async function shiftsIn(tenant: Tenant, range: DateRange, memberId?: stri
         memberId ? eq(shifts.memberId, memberId) : undefined,
       ),
     )
-    .orderBy(shifts.start, shifts.id);
+    .orderBy(shifts.start, shifts.roleLabel, shifts.memberId);
   return rows.map((row) => presentShift(tenant, row));
 }
 

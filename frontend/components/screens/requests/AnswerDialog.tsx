@@ -4,6 +4,7 @@ import { FormDialog } from '@/components/forms/FormDialog';
 import { TextField } from '@/components/forms/TextField';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/i18n';
+import { useMemberName } from '@/hooks/members';
 import { useForm } from '@/hooks/use-form';
 import { useAnswering, type Verdict } from './use-answering';
 import { useRequestLabel } from './use-request-label';
@@ -15,6 +16,7 @@ export interface Answering {
 
 export function AnswerDialog({ request, verdict, onClose }: Answering & { onClose: () => void }) {
   const t = useT();
+  const nameOf = useMemberName();
   const labelOf = useRequestLabel();
   const answer = useAnswering(request);
   const form = useForm('PATCH /requests/:id', {
@@ -33,10 +35,11 @@ export function AnswerDialog({ request, verdict, onClose }: Answering & { onClos
   return (
     <FormDialog
       form={form}
-      title={labelOf(request)}
+      title={nameOf(request.memberId)}
       submitLabel={isFirstAnswer ? verdicts.find(({ value }) => value === verdict)?.label : undefined}
       onClose={onClose}
     >
+      <Text>{labelOf({ ...request, memberId: undefined })}</Text>
       {request.comment ? <Text color="muted">{request.comment}</Text> : null}
       {!isFirstAnswer && (
         <ChipsField form={form} name="status" label={t('requests.changeAnswer')} options={verdicts} />

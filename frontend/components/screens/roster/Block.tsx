@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, RADIUS, SPACE, TOUCH_SIZE, type Colors } from '@/constants/theme';
 
-interface Props {
+export interface BlockProps {
   /** The first stands out. Empty ones are left out. */
   lines: (string | false)[];
   icon?: IconName;
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** The shape that shifts and markers share. */
-export function Block({ lines, icon, iconColor, accessibilityLabel, onPress, children, style }: Props) {
+export function Block({ lines, icon, iconColor, accessibilityLabel, onPress, children, style }: BlockProps) {
   const [title, ...details] = lines.filter(Boolean);
   const content = (
     <>
@@ -29,7 +29,7 @@ export function Block({ lines, icon, iconColor, accessibilityLabel, onPress, chi
         {details.map((detail, index) => (
           <View key={index} style={styles.line}>
             {icon && index === details.length - 1 && <Icon name={icon} size={14} color={iconColor} />}
-            <Text variant="small" color="muted" numberOfLines={2} style={styles.detail}>
+            <Text variant="small" color="muted" numberOfLines={1} style={styles.detail}>
               {detail}
             </Text>
           </View>
@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     borderRadius: RADIUS.s,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80, paddingHorizontal: 6, paddingVertical: SPACE.xs },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 80, paddingHorizontal: 5, paddingVertical: SPACE.xs },
   title: { fontSize: 13, lineHeight: 17 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   detail: { flexShrink: 1, fontFamily: FONTS.semiBold },

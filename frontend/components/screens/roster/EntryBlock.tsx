@@ -1,3 +1,4 @@
+import { daysBetween } from '@shift/domain/calendar';
 import type { PreferredEntry, RosterEntry, ShiftEntry, UnavailableEntry } from '@shift/domain/roster/entries';
 import { mayDecide } from '@shift/domain/roster/request';
 import { intervalText } from '@shift/domain/time/intervals';
@@ -8,7 +9,7 @@ import { Inline } from '@/components/ui/Stack';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useMe } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
-import { Block } from './Block';
+import { Block, type BlockProps } from './Block';
 import { useRosterTools } from './roster-context';
 
 interface Props<Entry> {
@@ -43,76 +44,75 @@ function ShiftBlock({ entry: { shift, date, memberId, meetsAbsence }, named }: P
   );
 }
 
-/** A marker's outline. For those who plan, it is also the way to add a shift there. */
-function useMarker({ date, memberId }: RosterEntry) {
+/** What is not a shift has only an outline. Unless it holds buttons, a tap on it adds a shift there. */
+function Marker({
+  entry: { date, memberId },
+  named,
+  lines,
+  ...block
+}: Props<RosterEntry> & Omit<BlockProps, 'style'>) {
   const t = useT();
   const format = useFormat();
   const { colors } = useTheme();
   const { canPlan, nameOf, open } = useRosterTools();
-  const about = { name: nameOf(memberId), date: format.date(date, 'day') };
-  return {
-    about,
-    style: [styles.marker, { borderColor: colors.outline }],
-    planning: (text: string) => ({
-      accessibilityLabel: `${text}. ${t('roster.addFor', about)}`,
-      onPress: canPlan ? () => open({ date, memberId }) : undefined,
-    }),
-  };
-}
-
-function UnavailableMarker({ entry, named }: Props<UnavailableEntry>) {
-  const t = useT();
-  const { about, style, planning } = useMarker(entry);
-  const text = t('roster.unavailable');
+  const name = nameOf(memberId);
   return (
     <Block
-      lines={[named && about.name, text, entry.halfDay && t('requests.halfDay')]}
-      style={style}
-      {...planning(text)}
+      {...block}
+      lines={[named && name, ...lines]}
+      accessibilityLabel={[...lines, t('roster.addFor', { name, date: format.date(date, 'day') })]
+        .filter(Boolean)
+        .join('. ')}
+      onPress={canPlan && !block.children ? () => open({ date, memberId }) : undefined}
+      style={[styles.marker, { borderColor: colors.outline }]}
     />
   );
 }
 
-function PreferredMarker({ entry, named }: Props<PreferredEntry>) {
+function UnavailableMarker(props: Props<UnavailableEntry>) {
   const t = useT();
-  const { member } = useMe();
-  const answer = useAnswering(entry.request);
-  const { about, style, planning } = useMarker(entry);
-  const { status, from, to } = entry.request;
-  const days = useFormat().dateRange({ from, to });
-  const text = t('requests.type.preferredDay');
-  const lines = [named && about.name, text];
+  return (
+    <Marker {...props} lines={[t('roster.unavailable'), props.entry.halfDay && t('requests.halfDay')]} />
+  );
+}
 
-  if (status !== 'pending' || !mayDecide(member, entry.request)) {
+function PreferredMarker(props: Props<PreferredEntry>) {
+  const t = useT();
+  const format = useFormat();
+  const { member } = useMe();
+  const { nameOf } = useRosterTools();
+  const { request } = props.entry;
+  const { memberId, status, from, to, halfDay } = request;
+  const answer = useAnswering(request);
+  const lines = [t('requests.type.preferredDay'), halfDay && t('requests.halfDay')];
+
+  if (status !== 'pending' || !mayDecide(member, request)) {
     const icon = status === 'approved' ? 'check' : undefined;
     return (
-      <Block
-        lines={[...lines, t(`requests.status.${status}`)]}
-        icon={icon}
-        iconColor="success"
-        style={style}
-        {...planning(text)}
-      />
+      <Marker {...props} lines={[...lines, t(`requests.status.${status}`)]} icon={icon} iconColor="success" />
     );
   }
-  const request = { name: about.name, date: days };
+  const about = { name: nameOf(memberId), date: format.dateRange(request) };
   return (
-    <Block lines={[...lines, from !== to && days]} style={style}>
+    <Marker
+      {...props}
+      lines={[...lines, from !== to && t('requests.days', { count: daysBetween(from, to) + 1 })]}
+    >
       <Inline wrap gap="none" style={styles.answers}>
         <IconButton
           icon="close"
           color="danger"
-          label={t('roster.declineFor', request)}
+          label={t('roster.declineFor', about)}
           onPress={() => answer('declined')}
         />
         <IconButton
           icon="check"
           color="success"
-          label={t('roster.approveFor', request)}
+          label={t('roster.approveFor', about)}
           onPress={() => answer('approved')}
         />
       </Inline>
-    </Block>
+    </Marker>
   );
 }
 

@@ -70,14 +70,14 @@ function Bars({ shifts, size, byRole }: Pick<Props, 'size' | 'byRole'> & { shift
         .map(([roleLabel, { length: count }]) => ({
           roleLabel,
           count,
-          brief: String(count),
+          brief: `${count}×`,
           detail: roleLabel,
         }))
     : shifts.map(({ roleLabel, start, memberId }) => ({
         roleLabel,
         count: 1,
         brief: format.time(start),
-        detail: nameOf(memberId),
+        detail: nameOf(memberId).split(' ')[0],
       }));
   const hidden = bars.slice(MAX_BARS[size]).reduce((sum, { count }) => sum + count, 0);
   return (

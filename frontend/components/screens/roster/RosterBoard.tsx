@@ -15,8 +15,7 @@ import type { Roster } from '@/hooks/roster';
 import { useCan, useMe } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
 import { MonthView } from './MonthView';
-import { RosterContext, type RosterTools, type Slot } from './roster-context';
-import type { RosterPage } from './RosterToolbar';
+import { RosterContext, type RosterPage, type RosterTools, type Slot } from './roster-context';
 import { WeekAgenda } from './WeekAgenda';
 import { WeekGrid } from './WeekGrid';
 
@@ -53,7 +52,7 @@ export const RosterBoard = memo(function RosterBoard({ roster, page, onChange, o
   const week = hasColumns ? (
     <WeekGrid {...days} people={roster.people.filter(({ id }) => isShown(id))} />
   ) : (
-    <WeekAgenda key={`${days.dates[0]} ${page.onlyMine}`} {...days} />
+    <WeekAgenda key={`${page.date} ${page.onlyMine}`} {...days} page={page} />
   );
 
   return (

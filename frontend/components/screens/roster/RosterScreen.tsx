@@ -10,9 +10,9 @@ import { useToday } from '@/hooks/now';
 import { useRoster } from '@/hooks/roster';
 import { useCan } from '@/hooks/session';
 import { CopyWeekDialog } from './CopyWeekDialog';
-import type { Slot } from './roster-context';
+import type { RosterPage, Slot } from './roster-context';
 import { RosterBoard } from './RosterBoard';
-import { RosterToolbar, type RosterPage } from './RosterToolbar';
+import { RosterToolbar } from './RosterToolbar';
 import { ShiftDetails } from './ShiftDetails';
 import { ShiftEditor } from './ShiftEditor';
 
@@ -25,6 +25,7 @@ function RosterFrom({ firstDate }: { firstDate: LocalDate }) {
   const roster = useRoster(page.view, page.date);
   const templates = useChecklistTemplates().data ?? [];
   const onCopy = canPlan && page.view === 'week' ? () => setCopying(true) : undefined;
+  const viewed = roster.data?.nearbyShifts.find(({ id }) => id === slot?.shift?.id);
   const close = (): void => setSlot(null);
 
   return (
@@ -32,16 +33,16 @@ function RosterFrom({ firstDate }: { firstDate: LocalDate }) {
       wide
       scroll={false}
       title={t('nav.roster')}
-      fab={canPlan && { label: t('roster.add'), onPress: () => setSlot({ date: page.date }) }}
+      fab={canPlan && roster.data && { label: t('roster.add'), onPress: () => setSlot({ date: page.date }) }}
     >
       <RosterToolbar page={page} onChange={setPage} onCopy={onCopy} />
       <Loaded query={roster}>
         {(data) => <RosterBoard roster={data} page={page} onChange={setPage} onOpen={setSlot} />}
       </Loaded>
-      {slot && canPlan && (
+      {slot && canPlan && roster.data && (
         <ShiftEditor slot={slot} roster={roster.data} templates={templates} onClose={close} />
       )}
-      {slot?.shift && !canPlan && <ShiftDetails shift={slot.shift} templates={templates} onClose={close} />}
+      {viewed && !canPlan && <ShiftDetails shift={viewed} templates={templates} onClose={close} />}
       {isCopying && <CopyWeekDialog date={page.date} onClose={() => setCopying(false)} />}
     </Screen>
   );

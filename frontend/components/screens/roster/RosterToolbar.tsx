@@ -1,5 +1,5 @@
 import { weekOf, type LocalDate } from '@shift/domain/calendar';
-import { ROSTER_VIEWS, turnPage, type RosterView } from '@shift/domain/roster/period';
+import { ROSTER_VIEWS, turnPage } from '@shift/domain/roster/period';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipRow } from '@/components/ui/Chip';
@@ -10,13 +10,7 @@ import { SPACE } from '@/constants/theme';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useHasColumns } from '@/hooks/layout';
 import { useToday } from '@/hooks/now';
-
-export interface RosterPage {
-  view: RosterView;
-  /** Any day of the week on screen, or the chosen day of the month. */
-  date: LocalDate;
-  onlyMine: boolean;
-}
+import type { RosterPage } from './roster-context';
 
 interface Props {
   page: RosterPage;

@@ -64,7 +64,7 @@ function RoleField({ form, shifts }: { form: Form<ShiftValues>; shifts: Shift[] 
 
 interface Props {
   slot: Slot;
-  roster: Roster | undefined;
+  roster: Roster;
   templates: ChecklistTemplate[];
   onClose: () => void;
 }
@@ -74,7 +74,7 @@ export function ShiftEditor({ slot, roster, templates, onClose }: Props) {
   const format = useFormat();
   const nameOf = useMemberName();
   const { shift } = slot;
-  const { nearbyShifts = [], people = [] } = roster ?? {};
+  const { nearbyShifts, people } = roster;
   const about = ({ memberId, start }: ShiftFields) => ({
     name: nameOf(memberId),
     date: format.date(start, 'day'),

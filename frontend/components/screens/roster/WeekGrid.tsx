@@ -137,11 +137,11 @@ export function WeekGrid({ people, dates, entries }: Days & { people: Member[] }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', minHeight: 54, borderBottomWidth: 1, overflow: 'hidden' },
+  row: { flexDirection: 'row', minHeight: 52, borderBottomWidth: 1, overflow: 'hidden' },
   header: { borderTopLeftRadius: RADIUS.m, borderTopRightRadius: RADIUS.m },
   last: { borderBottomLeftRadius: RADIUS.m, borderBottomRightRadius: RADIUS.m },
-  person: { width: '15%', justifyContent: 'center', paddingHorizontal: SPACE.m, paddingVertical: SPACE.xs },
-  cell: { flex: 1, gap: SPACE.xs, padding: SPACE.xs, borderLeftWidth: 1 },
+  person: { width: '14%', justifyContent: 'center', paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
+  cell: { flex: 1, gap: 2, padding: 2, borderLeftWidth: 1 },
   day: { alignItems: 'center', justifyContent: 'center' },
   hours: { fontSize: 12, lineHeight: 16 },
 });

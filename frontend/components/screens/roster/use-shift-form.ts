@@ -1,7 +1,7 @@
 import type { Shift } from '@shift/domain/api/shifts';
 import type { LocalDate, LocalTime } from '@shift/domain/calendar';
 import { overlaps, shiftProblem, spanAt, wallTimesOf } from '@shift/domain/roster/shift';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useMe } from '@/hooks/session';
 import type { ShiftFields } from '@/hooks/shifts';
@@ -76,7 +76,7 @@ export function useShiftForm(
     const problem = shiftProblem(fields);
     if (problem) throw refuse(problem.field, problem.code);
     const others = nearby.filter((other) => other.memberId === memberId && other.id !== slot.shift?.id);
-    if (others.some((other) => overlaps(fields, other))) throw refuse('memberId', 'shift_overlap');
+    if (others.some((other) => overlaps(fields, other))) throw refuse('start', 'shift_overlap');
     return fields;
   }
 
@@ -87,10 +87,10 @@ export function useShiftForm(
   });
 
   const chosenId = useWatch({ control: form.control, name: 'memberId' });
-  const suggestRole = useEffectEvent((memberId: string | null) => {
-    if (slot.shift || form.getFieldState('roleLabel').isDirty) return;
-    form.resetField('roleLabel', { defaultValue: lastShiftOf(memberId, slot.date, nearby)?.roleLabel ?? '' });
-  });
-  useEffect(() => suggestRole(chosenId), [chosenId]);
+  const usualRole = (slot.shift ?? lastShiftOf(chosenId, slot.date, nearby))?.roleLabel ?? '';
+  const { getFieldState, resetField } = form;
+  useEffect(() => {
+    if (!getFieldState('roleLabel').isDirty) resetField('roleLabel', { defaultValue: usualRole });
+  }, [usualRole, getFieldState, resetField]);
   return form;
 }
