@@ -155,12 +155,10 @@ CREATE TABLE "items" (
 --> statement-breakpoint
 CREATE TABLE "placements" (
 	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
-	"id" uuid NOT NULL,
 	"item_id" uuid NOT NULL,
 	"area_id" uuid NOT NULL,
 	"position" integer NOT NULL,
-	CONSTRAINT "placements_business_id_id_pk" PRIMARY KEY("business_id","id"),
-	CONSTRAINT "placements_item_area" UNIQUE("business_id","item_id","area_id")
+	CONSTRAINT "placements_business_id_item_id_area_id_pk" PRIMARY KEY("business_id","item_id","area_id")
 );
 --> statement-breakpoint
 CREATE TABLE "kiosks" (
@@ -498,7 +496,7 @@ CREATE INDEX "checklist_runs_by_date" ON "checklist_runs" USING btree ("business
 CREATE INDEX "handled_edits_by_age" ON "handled_edits" USING btree ("handled_at");--> statement-breakpoint
 CREATE INDEX "items_changed" ON "items" USING btree ("changed_in","business_id");--> statement-breakpoint
 CREATE INDEX "items_low" ON "items" USING btree ("business_id") WHERE "items"."low";--> statement-breakpoint
-CREATE INDEX "placements_shelf" ON "placements" USING btree ("business_id","area_id","position");--> statement-breakpoint
+CREATE INDEX "placements_shelf" ON "placements" USING btree ("area_id","business_id");--> statement-breakpoint
 CREATE INDEX "movements_ledger" ON "movements" USING btree ("business_id","item_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "movements_forecast" ON "movements" USING btree ("business_id","item_id","occurred_at") WHERE "movements"."kind" in ('count', 'receive');--> statement-breakpoint
 CREATE INDEX "movements_stocktake" ON "movements" USING btree ("business_id","stocktake_id") WHERE "movements"."stocktake_id" is not null;--> statement-breakpoint

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { FieldGroup } from '@/components/forms/FieldGroup';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
-import { OverflowMenu } from '@/components/ui/OverflowMenu';
+import { IconButton } from '@/components/ui/IconButton';
 import { Columns, Inline, Stack } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
@@ -39,7 +39,7 @@ export function ItemFields({ form }: { form: Form<TemplateValues> }) {
         const label = t(`checklists.itemLabels.${type}`, { number: index + 1 });
         return (
           <Stack key={id} style={[styles.item, { borderColor: colors.divider }]}>
-            <Inline gap="xs" align="flex-start">
+            <Inline gap="none" align="flex-start">
               <Stack grow>
                 <TextField
                   form={form}
@@ -49,21 +49,16 @@ export function ItemFields({ form }: { form: Form<TemplateValues> }) {
                   onSubmitEditing={undefined}
                 />
               </Stack>
-              <OverflowMenu
-                label={`${t('common.more')}: ${label}`}
-                items={[
-                  index > 0 && {
-                    icon: 'arrow-up',
-                    label: t('checklists.moveUp'),
-                    onPress: () => move(index, index - 1),
-                  },
-                  index < fields.length - 1 && {
-                    icon: 'arrow-down',
-                    label: t('checklists.moveDown'),
-                    onPress: () => move(index, index + 1),
-                  },
-                  { icon: 'close', danger: true, label: t('common.remove'), onPress: () => remove(index) },
-                ]}
+              <IconButton
+                icon="arrow-up"
+                label={`${t('checklists.moveUp')}: ${label}`}
+                disabled={index === 0}
+                onPress={() => move(index, index - 1)}
+              />
+              <IconButton
+                icon="close"
+                label={`${t('common.remove')}: ${label}`}
+                onPress={() => remove(index)}
               />
             </Inline>
             {type === 'temperature' && (

@@ -21,7 +21,7 @@ const LINKS = {
 export function AccessSection({ member }: { member: Member }) {
   const t = useT();
   const me = useMe().member;
-  const [dialog, setDialog] = useState<'permissions' | 'pin' | 'link' | null>(null);
+  const [dialog, setDialog] = useState<'permissions' | 'pin' | keyof typeof LINKS | null>(null);
   const close = (): void => setDialog(null);
   const subject = { ...member, permissions: member.permissions ?? [] };
   const link = member.hasLogin ? 'resetLink' : 'personalInvite';
@@ -51,13 +51,13 @@ export function AccessSection({ member }: { member: Member }) {
             chevron
             icon={LINKS[link].icon}
             title={t(`staff.links.${link}`)}
-            onPress={() => setDialog('link')}
+            onPress={() => setDialog(link)}
           />
         )}
       </Rows>
       {dialog === 'permissions' && <PermissionsDialog member={subject} onClose={close} />}
       {dialog === 'pin' && <PinDialog member={member} onClose={close} />}
-      {dialog === 'link' && (
+      {dialog === link && (
         <Dialog
           title={t(`staff.links.${link}`)}
           actions={[{ label: t('common.done'), onPress: close }]}
