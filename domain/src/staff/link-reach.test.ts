@@ -10,5 +10,5 @@ test.each([
   ['http://192.168.1.20:3000', 'unencrypted'],
   ['https://localhost.example.com', null],
 ])('a link to %s has the problem: %s', (url, problem) => {
-  expect(linkProblem(url)).toBe(problem);
+  expect(linkProblem(new URL(url))).toBe(problem);
 });

@@ -10,7 +10,7 @@ export function LinkNotice() {
   const { isDemo } = useMe().business;
   const address = useServerConfig().data?.publicUrl;
   if (isDemo) return <Banner text={t('invite.demo')} />;
-  const problem = address && linkProblem(address);
+  const problem = address && linkProblem(new URL(address));
   if (!problem) return null;
   return (
     <Banner
