@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { Screen } from '@/components/layouts/Screen';
-import { Row, Rows } from '@/components/lists/Row';
+import { Rows } from '@/components/lists/Row';
 import { Loaded } from '@/components/ui/States';
 import { useChecklistTemplates } from '@/hooks/checklists';
 import { useT } from '@/hooks/i18n';
 import { NoTemplates } from './NoTemplates';
-import { KIND_ICONS } from './wording';
+import { TemplateRow } from './TemplateRow';
 
 export function TemplatesScreen() {
   const t = useT();
@@ -23,15 +23,8 @@ export function TemplatesScreen() {
             <NoTemplates />
           ) : (
             <Rows>
-              {all.map(({ id, kind, title, items }) => (
-                <Row
-                  chevron
-                  key={id}
-                  icon={KIND_ICONS[kind]}
-                  title={title}
-                  subtitle={t('checklists.itemCount', { count: items.length })}
-                  onPress={() => open(id)}
-                />
+              {all.map((template) => (
+                <TemplateRow key={template.id} template={template} onPress={() => open(template.id)} />
               ))}
             </Rows>
           )
