@@ -64,6 +64,13 @@ describe('items', () => {
     expect((await manager.change(butter, { minQuantity: 9 }, earlier)).minQuantity).toBe(5);
   });
 
+  it('takes later use off a quantity that was edited offline', async () => {
+    const butter = await owner.add({ quantity: 10 });
+    await owner.book(butter, 'use', 2);
+    const edited = await owner.change(butter, { quantity: 8 }, { 'x-edited-at': addMs(START, -MINUTE_MS) });
+    expect(edited.quantity).toBe(6);
+  });
+
   it('shows an employee the stock without prices, and lets them change no item', async () => {
     const employee = await hire();
     const butter = await owner.add({ quantity: 5, packPriceCents: 189 });

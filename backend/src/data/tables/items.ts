@@ -8,8 +8,8 @@ import {
   integer,
   numeric,
   pgTable,
+  primaryKey,
   text,
-  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { editColumns, instant } from '../columns';
@@ -26,6 +26,9 @@ export const balanceColumns = () => ({
 });
 
 export const currentTransaction = sql`pg_current_xact_id()::text::bigint`;
+
+// Right after a large import the planner still takes a business for tiny, and any index that starts with the business
+// looks as good to it as the key. It would then scan all items once per item, so the other indexes start otherwise.
 
 export const items = pgTable(
   'items',
@@ -59,7 +62,7 @@ export const items = pgTable(
   (item) => [
     tenantKey(item),
     belongsTo(item, item.supplierId, suppliers),
-    index('items_changed').on(item.businessId, item.changedIn),
+    index('items_changed').on(item.changedIn, item.businessId),
     index('items_low')
       .on(item.businessId)
       .where(sql`${item.low}`),
@@ -77,17 +80,16 @@ export type AreaRow = typeof areas.$inferSelect;
 export const placements = pgTable(
   'placements',
   {
-    ...tenantColumns(),
+    businessId: tenantColumns().businessId,
     itemId: uuid().notNull(),
     areaId: uuid().notNull(),
     /** The item's place in the area's shelf order. */
     position: integer().notNull(),
   },
   (placement) => [
-    tenantKey(placement),
+    primaryKey({ columns: [placement.businessId, placement.itemId, placement.areaId] }),
     belongsTo(placement, placement.itemId, items).onDelete('cascade'),
     belongsTo(placement, placement.areaId, areas).onDelete('cascade'),
-    unique('placements_item_area').on(placement.businessId, placement.itemId, placement.areaId),
-    index('placements_shelf').on(placement.businessId, placement.areaId, placement.position),
+    index('placements_shelf').on(placement.areaId, placement.businessId),
   ],
 );

@@ -42,8 +42,8 @@ export async function createItems(caller: Caller, newItems: NewItem[]): Promise<
 }
 
 /** A count that waited on a device dates from when it was typed, so that use since then comes off it. */
-function timeOfQueuedEdit({ edit }: Caller): Instant | undefined {
-  return edit.seenVersion === undefined ? undefined : edit.madeAt;
+function timeOfQueuedEdit({ edit, now }: Caller): Instant | undefined {
+  return edit.madeAt < now ? edit.madeAt : undefined;
 }
 
 /** A field that is left out stays as it is, and a `quantity` is booked as a count. */

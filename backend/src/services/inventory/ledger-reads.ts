@@ -18,19 +18,25 @@ export interface Stretch {
 export const newestFirst = [desc(movements.occurredAt), desc(movements.id)];
 
 const stretches = sql`json_to_recordset(${sql.placeholder('stretches')}::text::json) as stretch (item uuid, since timestamptz)`;
-const isOfItem = eq(movements.itemId, sql`stretch.item`);
+const isInStretch = and(
+  eq(movements.itemId, sql`stretch.item`),
+  gte(movements.occurredAt, sql`stretch.since`),
+);
 
 const selectTails = prepared((db) => {
-  const lastMomentBefore = sql`coalesce((
-    select max(earlier.occurred_at) from ${movements} as earlier
-    where earlier.item_id = stretch.item and earlier.occurred_at < stretch.since), stretch.since)`;
+  // Under row-level security only a plain column can bound an index scan, and `offset 0` keeps this one plain.
+  const widened = sql`(
+    select item, coalesce((
+      select max(earlier.occurred_at) from ${movements} as earlier
+      where earlier.item_id = item and earlier.occurred_at < since), since) as since
+    from ${stretches} offset 0) as stretch`;
   const tail = db
     .select()
     .from(movements)
-    .where(and(isOfItem, gte(movements.occurredAt, lastMomentBefore)))
+    .where(isInStretch)
     .orderBy(...newestFirst)
     .as('tail');
-  return db.select().from(stretches).crossJoinLateral(tail).prepare('ledger_tails');
+  return db.select().from(widened).crossJoinLateral(tail).prepare('ledger_tails');
 });
 
 const selectCountsAndDeliveries = prepared((db) => {
@@ -38,14 +44,7 @@ const selectCountsAndDeliveries = prepared((db) => {
   const entry = db
     .select({ id, itemId, kind, amount, occurredAt })
     .from(movements)
-    .where(
-      and(
-        isOfItem,
-        gte(occurredAt, sql`stretch.since`),
-        sql`${kind} in ('count', 'receive')`,
-        isNull(movements.undoneAt),
-      ),
-    )
+    .where(and(isInStretch, sql`${kind} in ('count', 'receive')`, isNull(movements.undoneAt)))
     .orderBy(desc(occurredAt))
     .limit(FORECAST.maxEntries)
     .as('entry');

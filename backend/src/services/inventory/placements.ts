@@ -18,25 +18,25 @@ export async function placeItems(
   const wanted = wishes.flatMap(({ id, areaIds }) =>
     [...new Set(areaIds)].map((areaId) => ({ itemId: id, areaId })),
   );
-  const held = await db.select().from(placements).where(isAmong(placements.itemId, itemIds));
-  const [wantedKeys, heldKeys] = [new Set(wanted.map(placeKey)), new Set(held.map(placeKey))];
-
-  const leftIds = held.filter((place) => !wantedKeys.has(placeKey(place))).map(({ id }) => id);
-  if (leftIds.length > 0) await db.delete(placements).where(isAmong(placements.id, leftIds));
-
   const ends = await db
     .select({ areaId: placements.areaId, position: max(placements.position) })
     .from(placements)
     .groupBy(placements.areaId);
   const lastPositions = new Map(ends.map(({ areaId, position }) => [areaId, position]));
-  const entered = wanted
-    .filter((place) => !heldKeys.has(placeKey(place)))
-    .map((place) => {
-      const position = (lastPositions.get(place.areaId) ?? -1) + 1;
-      lastPositions.set(place.areaId, position);
-      return { ...place, position };
-    });
-  await insertMany(db, placements, entered);
+  const before = await db.delete(placements).where(isAmong(placements.itemId, itemIds)).returning();
+  const oldPositions = new Map(before.map((place) => [placeKey(place), place.position]));
+
+  function appendTo(areaId: string): number {
+    const position = (lastPositions.get(areaId) ?? -1) + 1;
+    lastPositions.set(areaId, position);
+    return position;
+  }
+
+  const rows = wanted.map((place) => ({
+    ...place,
+    position: oldPositions.get(placeKey(place)) ?? appendTo(place.areaId),
+  }));
+  await insertMany(db, placements, rows);
 }
 
 /** Locks the area, and reads its places in shelf order. */
@@ -57,16 +57,11 @@ export async function arrangeShelf(tenant: Tenant, areaId: string, change: Shelf
     .map((itemId, position) => ({ itemId, areaId, position }))
     .filter(({ itemId, position }) => oldPositions.get(itemId) !== position);
 
-  const moved = await lockItems(
-    tenant,
-    [...vacated, ...taken].map(({ itemId }) => itemId),
-  );
-  await tenant.db.delete(placements).where(
-    isAmong(
-      placements.id,
-      vacated.map(({ id }) => id),
-    ),
-  );
+  const movedIds = [...vacated, ...taken].map(({ itemId }) => itemId);
+  await lockItems(tenant, movedIds);
+  await tenant.db
+    .delete(placements)
+    .where(and(eq(placements.areaId, areaId), isAmong(placements.itemId, movedIds)));
   await insertMany(tenant.db, placements, taken);
-  await markItemsChanged(tenant, [...moved.keys()]);
+  await markItemsChanged(tenant, movedIds);
 }

@@ -1,7 +1,6 @@
 import type { Item } from '@shift/domain/api/items';
-import type { ReactNode } from 'react';
 import { Dialog } from '@/components/modals/Dialog';
-import type { ButtonProps } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/i18n';
@@ -15,10 +14,10 @@ interface Props {
   question: string;
   submitLabel: string;
   allowsZero: boolean;
+  /** Names a button that answers 0 in one tap. */
+  zeroLabel?: string;
   onSubmit: (amount: number) => void;
   onClose: () => void;
-  /** Between the question and the amount. */
-  children?: ReactNode;
 }
 
 export function AmountDialog({
@@ -35,12 +34,13 @@ export function AmountDialog({
   const amount = useAmount(item.packSize);
   const total = amount.total === 0 && !allowsZero ? null : amount.total;
 
-  function submit(): void {
-    if (total === null) return;
+  function answer(value: number | null): void {
+    if (value === null) return;
     onClose();
-    onSubmit(total);
+    onSubmit(value);
   }
 
+  const submit = (): void => answer(total);
   const actions: ButtonProps[] = [
     { label: t('common.cancel'), onPress: onClose },
     { label: submitLabel, disabled: total === null, onPress: submit },
@@ -48,14 +48,17 @@ export function AmountDialog({
   return (
     <Dialog title={item.name} onClose={onClose} actions={actions}>
       <Text>{question}</Text>
-      {children}
       <AmountFields item={item} amount={amount} onEnter={submit} />
       <AmountKeys amount={amount} onEnter={submit}>
         <Stack gap="none" grow>
           {amount.total !== null && <Text variant="strong">= {wording.amount(amount.total, item.unit)}</Text>}
-          <Text variant="caption">
-            {t('inventory.inStock', { amount: wording.amount(item.quantity, item.unit) })}
-          </Text>
+          {zeroLabel && amount.total === null ? (
+            <Button kind="tonal" label={zeroLabel} onPress={() => answer(0)} />
+          ) : (
+            <Text variant="caption">
+              {t('inventory.inStock', { amount: wording.amount(item.quantity, item.unit) })}
+            </Text>
+          )}
         </Stack>
       </AmountKeys>
     </Dialog>

@@ -22,7 +22,8 @@ export function AmountKeys({ amount, onEnter, children }: Props) {
       <Inline style={styles.topRow}>
         {children}
         <Button
-          label="+"
+          label=""
+          icon="plus"
           accessibilityLabel={t('count.plus')}
           kind="outlined"
           onPress={() => amount.press('+')}
@@ -36,5 +37,5 @@ export function AmountKeys({ amount, onEnter, children }: Props) {
 
 const styles = StyleSheet.create({
   topRow: { gap: 6 },
-  plus: { minWidth: 52 },
+  plus: { gap: 0 },
 });

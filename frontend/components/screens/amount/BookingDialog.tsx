@@ -1,9 +1,10 @@
 import type { Item } from '@shift/domain/api/items';
 import { WASTE_REASONS, type MovementKind, type WasteReason } from '@shift/domain/inventory/ledger';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/ui/Chip';
-import { Inline } from '@/components/ui/Stack';
+import { Dialog } from '@/components/modals/Dialog';
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/i18n';
 import { useMovements } from '@/hooks/movements';
 import { AmountDialog } from './AmountDialog';
@@ -14,10 +15,38 @@ interface Props {
   onClose: () => void;
 }
 
+function ReasonDialog({
+  item,
+  onChoose,
+  onClose,
+}: Omit<Props, 'kind'> & { onChoose: (reason: WasteReason) => void }) {
+  const t = useT();
+  return (
+    <Dialog
+      title={item.name}
+      onClose={onClose}
+      actions={[{ label: t('common.cancel'), kind: 'text', onPress: onClose }]}
+    >
+      <Text>{t('inventory.whatHappened')}</Text>
+      <Columns minWidth={130} gap="s">
+        {WASTE_REASONS.map((reason) => (
+          <Button
+            key={reason}
+            kind="tonal"
+            label={t(`inventory.reasons.${reason}`)}
+            onPress={() => onChoose(reason)}
+          />
+        ))}
+      </Columns>
+    </Dialog>
+  );
+}
+
 export function BookingDialog({ item, kind, onClose }: Props) {
   const t = useT();
   const { book } = useMovements();
-  const [reason, setReason] = useState<WasteReason | undefined>(kind === 'waste' ? 'other' : undefined);
+  const [reason, setReason] = useState<WasteReason>();
+  if (kind === 'waste' && !reason) return <ReasonDialog item={item} onChoose={setReason} onClose={onClose} />;
   return (
     <AmountDialog
       item={item}
@@ -26,24 +55,6 @@ export function BookingDialog({ item, kind, onClose }: Props) {
       allowsZero={kind === 'count'}
       onSubmit={(amount) => book(item, { kind, amount, reason })}
       onClose={onClose}
-    >
-      {kind === 'waste' && (
-        <Inline wrap role="radiogroup" style={styles.reasons}>
-          {WASTE_REASONS.map((option) => (
-            <Chip
-              key={option}
-              role="radio"
-              label={t(`inventory.reasons.${option}`)}
-              selected={option === reason}
-              onPress={() => setReason(option)}
-            />
-          ))}
-        </Inline>
-      )}
-    </AmountDialog>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { rowGap: 0 },
-});

@@ -1,5 +1,4 @@
 import type { Item } from '@shift/domain/api/items';
-import { Button } from '@/components/ui/Button';
 import { useT } from '@/hooks/i18n';
 import { reportRunningOut } from '@/hooks/movements';
 import { AmountDialog } from './AmountDialog';
@@ -14,7 +13,6 @@ export function RunningOutDialog({ item, onClose, onReported }: Props) {
   const t = useT();
 
   function report(left: number): void {
-    onClose();
     reportRunningOut(item, left);
     onReported?.();
   }
@@ -25,10 +23,9 @@ export function RunningOutDialog({ item, onClose, onReported }: Props) {
       question={t('runningOut.ask')}
       submitLabel={t('runningOut.send')}
       allowsZero
+      zeroLabel={t('runningOut.nothingLeft')}
       onSubmit={report}
       onClose={onClose}
-    >
-      <Button kind="tonal" label={t('runningOut.nothingLeft')} onPress={() => report(0)} />
-    </AmountDialog>
+    />
   );
 }

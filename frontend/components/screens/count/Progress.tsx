@@ -16,9 +16,9 @@ export function Progress({ place }: { place: Place }) {
       role="progressbar"
       aria-label={progressText(t, place)}
       aria-valuenow={percent}
-      style={{ backgroundColor: colors.container }}
+      style={{ backgroundColor: colors.divider }}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.accent }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.success }]} />
     </View>
   );
 }

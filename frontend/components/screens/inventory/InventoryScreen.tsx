@@ -4,10 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { useAreas } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
-import { useAllItems } from '@/hooks/items';
+import { useDeferredItems } from '@/hooks/items';
 import { useCan } from '@/hooks/session';
 import { together } from '@/hooks/together';
 import { ItemBrowser } from './ItemBrowser';
+import { FreshItems } from './Stepper';
 import { StockAtHand } from './StockAtHand';
 
 const addItem = (): void => router.push('/inventory/new');
@@ -30,11 +31,14 @@ function NoItemsYet({ canManage }: { canManage: boolean }) {
 }
 
 function Stock({ canManage }: { canManage: boolean }) {
-  const stock = together({ items: useAllItems(), areas: useAreas() });
+  const { fresh, ...items } = useDeferredItems();
+  const stock = together({ items, areas: useAreas() });
   return (
-    <Loaded query={stock}>
-      {(data) => (data.items.length > 0 ? <ItemBrowser {...data} /> : <NoItemsYet canManage={canManage} />)}
-    </Loaded>
+    <FreshItems value={fresh}>
+      <Loaded query={stock}>
+        {(data) => (data.items.length > 0 ? <ItemBrowser {...data} /> : <NoItemsYet canManage={canManage} />)}
+      </Loaded>
+    </FreshItems>
   );
 }
 
@@ -69,7 +73,7 @@ export function InventoryScreen() {
           label: t('suppliers.title'),
           onPress: () => router.push('/suppliers'),
         },
-        canManage && { icon: 'swap-vertical', label: t('import.title'), onPress: importItems },
+        canManage && { icon: 'swap-vertical', label: t('stockFiles.title'), onPress: importItems },
         canManage && {
           icon: 'chart-box-outline',
           label: t('stockReport.title'),

@@ -1,6 +1,6 @@
 import type { Area, Item } from '@shift/domain/api/items';
 import { router, useLocalSearchParams } from 'expo-router';
-import { startTransition, useDeferredValue, useMemo, useState } from 'react';
+import { memo, startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { BookingDialog } from '@/components/screens/amount/BookingDialog';
 import { FilterChips } from '@/components/ui/Chip';
 import { SearchBar } from '@/components/ui/SearchBar';
@@ -15,7 +15,7 @@ import { ItemResults } from './ItemResults';
 import type { StepperActions } from './Stepper';
 import { useSteadyRows } from './use-steady-rows';
 
-export function ItemBrowser({ items, areas }: { items: Item[]; areas: Area[] }) {
+export const ItemBrowser = memo(function ItemBrowser({ items, areas }: { items: Item[]; areas: Area[] }) {
   const t = useT();
   const canManage = useCan()('inventory');
   const outlookOf = useOutlooks();
@@ -60,7 +60,7 @@ export function ItemBrowser({ items, areas }: { items: Item[]; areas: Area[] }) 
     <>
       <AboveList>
         <SearchBar value={query} onChangeText={search} placeholder={t('inventory.search', { count })} />
-        {options.length > 1 && <FilterChips options={options} value={filter} onChange={choose} />}
+        <FilterChips options={options} value={filter} onChange={choose} />
       </AboveList>
       <ItemResults
         items={items}
@@ -80,4 +80,4 @@ export function ItemBrowser({ items, areas }: { items: Item[]; areas: Area[] }) 
       )}
     </>
   );
-}
+});

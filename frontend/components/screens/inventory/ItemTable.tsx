@@ -42,6 +42,8 @@ export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow
   const suppliers = useSuppliers().data;
   const showsAll = useWindowDimensions().width >= ALL_COLUMNS_FROM && actions.canManage;
   const items = useMemo(() => groups.flatMap((group) => group.items), [groups]);
+  const hasForecasts = items.some((item) => item.dailyUse !== null);
+  const hasPrices = items.some((item) => item.packPriceCents !== null);
 
   const columns = useMemo(() => {
     const supplierNames = new Map(suppliers?.map(({ id, name }) => [id, name]));
@@ -72,22 +74,23 @@ export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow
         sortBy: (item) => item.minQuantity,
         render: (item) => format.number(item.minQuantity),
       },
-      {
+      hasForecasts && {
         key: 'days',
         title: t('inventory.daysColumn'),
         width: 104,
         align: 'right',
         sortBy: (item) => daysOf(asPlaced(item)),
-        render: (item) => daysOf(item) ?? '–',
+        render: (item) => (daysOf(item) === 0 ? '< 1' : (daysOf(item) ?? '–')),
       },
-      showsAll && {
-        key: 'value',
-        title: t('inventory.value'),
-        width: 104,
-        align: 'right',
-        sortBy: (item) => valueOf(asPlaced(item)),
-        render: (item) => format.money(valueOf(item)),
-      },
+      showsAll &&
+        hasPrices && {
+          key: 'value',
+          title: t('inventory.value'),
+          width: 104,
+          align: 'right',
+          sortBy: (item) => valueOf(asPlaced(item)),
+          render: (item) => format.money(valueOf(item)),
+        },
       areas.length > 0 && {
         key: 'areas',
         title: t('areas.title'),
@@ -105,10 +108,13 @@ export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow
           render: supplierOf,
         },
     ]);
-  }, [t, format, suppliers, areas, outlookOf, asPlaced, actions, showsAll]);
+  }, [t, format, suppliers, areas, outlookOf, asPlaced, actions, showsAll, hasForecasts, hasPrices]);
 
   const header = items.length > 0 && (
-    <SectionHeader title={t('inventory.itemCount', { count: items.length })} action={listLow} />
+    <SectionHeader
+      title={t('inventory.itemCount', { count: items.length })}
+      action={listLow && { ...listLow, label: t('inventory.listEveryLow') }}
+    />
   );
   return <Table items={items} columns={columns} keyOf={idOf} header={header} empty={empty} />;
 }

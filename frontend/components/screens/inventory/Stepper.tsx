@@ -1,11 +1,11 @@
 import type { Item } from '@shift/domain/api/items';
 import { tapStepOf } from '@shift/domain/inventory/units';
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { FONTS, RADIUS, TOUCH_SIZE } from '@/constants/theme';
+import { FONTS, RADIUS, SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useStockWording } from '@/hooks/stock-wording';
 
@@ -18,7 +18,19 @@ export interface StepperActions {
   onNumber(item: Item): void;
 }
 
-export const Stepper = memo(function Stepper({ item, actions }: { item: Item; actions: StepperActions }) {
+interface Props {
+  item: Item;
+  actions: StepperActions;
+}
+
+/** A tap changes the number at once, while the list around it, which has thousands of rows to regroup, follows. */
+export const FreshItems = createContext<readonly Item[]>([]);
+
+export function Stepper({ item, actions }: Props) {
+  return <Buttons item={use(FreshItems).find(({ id }) => id === item.id) ?? item} actions={actions} />;
+}
+
+const Buttons = memo(function Buttons({ item, actions }: Props) {
   const t = useT();
   const wording = useStockWording();
   const { name, quantity, unit } = item;
@@ -61,12 +73,13 @@ export const Stepper = memo(function Stepper({ item, actions }: { item: Item; ac
 
 const styles = StyleSheet.create({
   number: {
-    minWidth: 52,
+    minWidth: 62,
+    marginHorizontal: -SPACE.xs,
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.s,
   },
   digits: { lineHeight: 22 },
-  unit: { maxWidth: 64, fontFamily: FONTS.regular },
+  unit: { maxWidth: 62, fontFamily: FONTS.regular },
 });

@@ -31,7 +31,7 @@ const WARNINGS: Warning[] = [
   },
 ];
 
-/** A filter is `all`, `archived`, one of the warnings or an area's id. One that finds nothing shows only while chosen. */
+/** A filter is `all`, `archived`, one of the warnings or an area's id. */
 export function filterOptions(
   t: Translate,
   items: Item[],
@@ -41,7 +41,7 @@ export function filterOptions(
 ): FilterOption[] {
   const warnings = WARNINGS.flatMap(({ holdsFor, ...option }) => {
     const { length } = items.filter((item) => !item.archived && holdsFor(item, outlookOf));
-    return length > 0 || option.value === chosen
+    return length > 0 || option.value === chosen || option.value === 'low'
       ? [{ ...option, label: `${t(`inventory.status.${option.value}`)} ${length}` }]
       : [];
   });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/forms/TextField';
 import { useField, type FieldProps } from '@/components/forms/use-field';
 import { Chip } from '@/components/ui/Chip';
-import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useStockWording } from '@/hooks/stock-wording';
 import type { ItemValues } from './use-item-form';
@@ -29,7 +29,7 @@ export function UnitField({ usual, ...field }: FieldProps<ItemValues> & { usual:
       <Text variant="label" color="muted">
         {field.label}
       </Text>
-      <Inline wrap style={styles.chips}>
+      <View style={styles.chips}>
         {[...new Set([...usual, value])].filter(Boolean).map((unit) => (
           <Chip
             key={unit}
@@ -40,11 +40,11 @@ export function UnitField({ usual, ...field }: FieldProps<ItemValues> & { usual:
           />
         ))}
         <Chip icon="pencil-outline" label={t('inventory.otherUnit')} onPress={startTyping} />
-      </Inline>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s },
 });
