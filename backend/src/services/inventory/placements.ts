@@ -1,5 +1,5 @@
 import { rearranged, type ShelfChange } from '@shift/domain/inventory/shelves';
-import { eq, max } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import { insertMany } from '../../data/queries';
 import { areas, placements } from '../../data/tables/items';
 import { found } from '../refusal';

@@ -27,7 +27,7 @@ export function AmountDialog({
   allowsZero,
   onSubmit,
   onClose,
-  children,
+  zeroLabel,
 }: Props) {
   const t = useT();
   const wording = useStockWording();

@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { Screen } from '@/components/layouts/Screen';
 import { MissingPage } from '@/components/screens/inventory/MissingPage';
 import { EmptyState } from '@/components/ui/States';
-import { arrangeShelf, removeArea, renameArea, useAreas } from '@/hooks/areas';
+import { removeArea, renameArea, useAreas } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
 import { idOf, useItems } from '@/hooks/items';
 import { together } from '@/hooks/together';
