@@ -1,7 +1,7 @@
 import type { Item } from '@shift/domain/api/items';
 import { nextToCount } from '@shift/domain/inventory/stocktake';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Screen } from '@/components/layouts/Screen';
 import { List } from '@/components/lists/List';
 import { MissingPage } from '@/components/screens/inventory/MissingPage';
@@ -10,6 +10,7 @@ import { Heading } from '@/components/ui/Heading';
 import { useT } from '@/hooks/i18n';
 import { idOf } from '@/hooks/items';
 import { useCan, useMe } from '@/hooks/session';
+import { goBack } from '@/services/navigation';
 import { Counter } from './Counter';
 import { PartRow } from './PartRow';
 import { isDone, useStocktake, type Place, type Stocktake } from './places';
@@ -57,7 +58,7 @@ function EndOfShelf({
           {nextPlace && (
             <Button
               label={t('count.nextArea', { name: nextPlace.name })}
-              onPress={() => router.setParams({ areaId: nextPlace.slug, item: undefined })}
+              onPress={() => router.setParams({ areaId: nextPlace.slug })}
             />
           )}
         </>
@@ -78,13 +79,19 @@ function EndOfShelf({
   );
 }
 
-function Walk({ place, stocktake, startId }: Props & { startId: string | undefined }) {
+/** Goes on where the member left off. With `onlyId`, it counts that item again and returns to the review. */
+function Walk({ place, stocktake, onlyId }: Props & { onlyId: string | undefined }) {
   const { member } = useMe();
   const { shelf, counted } = place;
   const [currentId, setCurrentId] = useState(() => {
     const ownLast = [...counted.values()].filter(({ memberId }) => memberId === member.id).at(-1);
-    return startId ?? nextToCount(shelf, counted, ownLast?.itemId)?.id;
+    return onlyId ?? nextToCount(shelf, counted, ownLast?.itemId)?.id;
   });
+  const isRecounted = onlyId !== undefined && currentId !== onlyId;
+  useEffect(() => {
+    if (isRecounted) goBack('/inventory/count/review');
+  }, [isRecounted]);
+
   const item = shelf.find(({ id }) => id === currentId);
   const shared = { place, stocktake, onTurnTo: (other?: Item) => setCurrentId(other?.id) };
   return item ? <Counter item={item} {...shared} /> : <EndOfShelf {...shared} />;
@@ -96,7 +103,7 @@ export function CountAreaScreen() {
   const place = query.data?.places.find(({ slug }) => slug === areaId);
   if (!useCan()('inventory')) return <Redirect href="/inventory/count" />;
   return query.data && place ? (
-    <Walk key={areaId} place={place} stocktake={query.data} startId={item} />
+    <Walk key={areaId} place={place} stocktake={query.data} onlyId={item} />
   ) : (
     <MissingPage query={query} />
   );

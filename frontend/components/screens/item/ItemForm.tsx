@@ -4,6 +4,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import { Row, Rows } from '@/components/lists/Row';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Columns, Stack } from '@/components/ui/Stack';
@@ -16,6 +17,7 @@ import type { ItemValues } from './use-item-form';
 interface Props {
   form: Form<ItemValues>;
   title: string;
+  notice?: string;
   children?: ReactNode;
 }
 
@@ -33,11 +35,12 @@ function hasDetails({
 }
 
 /** A name, a quantity and a minimum. All else stays folded away until somebody wants it. */
-export function ItemForm({ form, title, children }: Props) {
+export function ItemForm({ form, title, notice, children }: Props) {
   const t = useT();
   const [showsDetails, setShowsDetails] = useState(() => hasDetails(form.getValues()));
   return (
     <FormScreen form={form} title={title} permission="inventory">
+      {notice ? <Banner tone="success" text={notice} /> : null}
       <Card>
         <Stack gap="l">
           <TextField

@@ -8,23 +8,28 @@ import { toast } from '@/services/toast';
 import { ItemForm } from './ItemForm';
 import { BLANK_ITEM, useItemForm, type ItemValues } from './use-item-form';
 
-interface Props {
+interface Round {
   initial: ItemValues;
-  isInSeries: boolean;
-  onNext: (initial: ItemValues) => void;
+  /** The name of the item that was added just before. */
+  previous?: string;
 }
 
-function NewItem({ initial, isInSeries, onNext }: Props) {
+function NewItem({ initial, previous, onNext }: Round & { onNext: (round: Round) => void }) {
   const t = useT();
-  const [addsAnother, setAddsAnother] = useState(isInSeries);
+  const [addsAnother, setAddsAnother] = useState(previous !== undefined);
   const form = useItemForm(initial, async (values) => {
+    const { name, areaIds, supplierId } = values;
     await createItem(values);
-    toast.show(t('inventory.added', { name: values.name }));
-    if (addsAnother) onNext({ ...BLANK_ITEM, areaIds: values.areaIds, supplierId: values.supplierId });
-    else goBack('/inventory');
+    if (addsAnother) return onNext({ initial: { ...BLANK_ITEM, areaIds, supplierId }, previous: name });
+    toast.show(t('inventory.added', { name }));
+    goBack('/inventory');
   });
   return (
-    <ItemForm form={form} title={t('inventory.newItem')}>
+    <ItemForm
+      form={form}
+      title={t('inventory.newItem')}
+      notice={previous && t('inventory.added', { name: previous })}
+    >
       <Toggle inset label={t('inventory.addAnother')} value={addsAnother} onChange={setAddsAnother} />
     </ItemForm>
   );
@@ -32,13 +37,6 @@ function NewItem({ initial, isInSeries, onNext }: Props) {
 
 export function NewItemScreen() {
   const { name = '' } = useLocalSearchParams<{ name?: string }>();
-  const [{ round, initial }, setForm] = useState({ round: 0, initial: { ...BLANK_ITEM, name } });
-  return (
-    <NewItem
-      key={round}
-      initial={initial}
-      isInSeries={round > 0}
-      onNext={(next) => setForm({ round: round + 1, initial: next })}
-    />
-  );
+  const [round, setRound] = useState<Round>({ initial: { ...BLANK_ITEM, name } });
+  return <NewItem key={round.previous} {...round} onNext={setRound} />;
 }

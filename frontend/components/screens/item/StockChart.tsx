@@ -24,7 +24,7 @@ function forecastEnd(quantity: number, daysLeft: number | undefined): CurvePoint
   return { days, quantity: quantity * (1 - days / daysLeft) };
 }
 
-/** Drawn here, because the chart library spaces its points evenly and movements come when they come. */
+/** Drawn here, because the chart library has no time axis. */
 export function StockChart({ item, daysLeft }: { item: Item; daysLeft: number | undefined }) {
   const t = useT();
   const format = useFormat();

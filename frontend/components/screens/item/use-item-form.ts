@@ -27,32 +27,7 @@ export const BLANK_ITEM: ItemValues = {
 };
 
 export function valuesOf(item: Item): FilledItem {
-  const {
-    name,
-    quantity,
-    minQuantity,
-    unit,
-    targetQuantity,
-    packSize,
-    packUnit,
-    packPriceCents,
-    supplierId,
-    barcode,
-  } = item;
-  const areaIds = item.placements.map(({ areaId }) => areaId);
-  return {
-    name,
-    quantity,
-    minQuantity,
-    unit,
-    targetQuantity,
-    packSize,
-    packUnit,
-    packPriceCents,
-    supplierId,
-    barcode,
-    areaIds,
-  };
+  return { ...item, areaIds: item.placements.map(({ areaId }) => areaId) };
 }
 
 export function useItemForm(
