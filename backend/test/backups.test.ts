@@ -7,6 +7,7 @@ import Papa from 'papaparse';
 import { afterAll, describe, expect, test } from 'vitest';
 import { embeddedDatabaseJobs } from '../src/jobs/embedded-database';
 import { runDueJobs } from '../src/jobs/runner';
+import { writeBackupFile } from '../src/services/backups/backup-file';
 import { backupPath, restoreBackup, writeBackup } from '../src/services/backups/backups';
 import { readTables } from './support/tables';
 import { startWorld } from './support/world';
@@ -102,5 +103,19 @@ describe('a backup', () => {
       'nightly-2027-01-08',
       'nightly-2027-01-09',
     ]);
+  });
+
+  test('of a newer release is refused, and one of an older release is migrated', async () => {
+    const writeAt = (schemaVersion) =>
+      writeBackupFile(file, { schemaVersion, createdAt: world.clock.now(), secretFingerprint: '' }, [
+        { table: 'access_codes', json: '[{"code":"FROMTHEPAST"}]' },
+      ]);
+    await writeAt(9999);
+    await expect(restoreBackup(server, file)).rejects.toThrow('newer release');
+
+    await writeAt(1);
+    await restoreBackup(server, file);
+    const founder = await world.business({ accessCode: 'FROMTHEPAST' });
+    expect((await readTables(server.driver)).businesses).toMatchObject([{ id: founder.business.id }]);
   });
 });

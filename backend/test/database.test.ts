@@ -2,7 +2,9 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { migrate } from '../src/data/migrate';
 import { confineTo } from '../src/data/transaction';
+import { embeddedDatabaseJobs } from '../src/jobs/embedded-database';
 import { runDueJobs } from '../src/jobs/runner';
+import { POSTGRES_URL } from './support/database';
 import { readTables } from './support/tables';
 import { startWorld } from './support/world';
 
@@ -107,3 +109,26 @@ test('a job runs once when it falls due, makes up a missed run once, and outlive
   expect(runs).toEqual(['06T10:00', '07T04:00', '11T09:00']);
   expect(errors).toHaveLength(3);
 });
+
+test.skipIf(POSTGRES_URL)(
+  'upkeep counts a table that has grown, frees the room of deleted rows, and leaves small tables alone',
+  async () => {
+    const run = (job) => embeddedDatabaseJobs.find(({ name }) => name === job).run(world.server);
+    const stateOf = async (table) =>
+      (
+        await asSystem(
+          sql`select reltuples as rows, pg_relation_size(oid)::integer as bytes from pg_class where relname = ${table}`,
+        )
+      )[0];
+
+    await asSystem(sql`insert into access_codes select generate_series(1, 20000)::text`);
+    await run('analyze');
+    expect((await stateOf('access_codes')).rows).toBeGreaterThanOrEqual(20_000);
+
+    await asSystem(sql`delete from access_codes`);
+    await run('vacuum');
+    await run('checkpoint');
+    expect(await stateOf('access_codes')).toEqual({ rows: 0, bytes: 0 });
+    expect((await stateOf('password_resets')).rows).toBe(-1);
+  },
+);

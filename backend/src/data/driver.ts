@@ -1,11 +1,8 @@
-import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type pg from 'pg';
 
-/** Drizzle on one connection. `execute` answers `{ rows }` on both databases. */
-export type Db = PgDatabase<RowsResult>;
-
-interface RowsResult extends PgQueryResultHKT {
-  type: Record<'rows', this['row'][]>;
-}
+/** Drizzle on one connection. */
+export type Db = NodePgDatabase;
 
 export interface Connection {
   db: Db;
@@ -28,3 +25,11 @@ export interface Driver {
 }
 
 export class DatabaseUnavailable extends Error {}
+
+// A broken connection also fails its running query, which is where it is handled.
+export const ignoreBreak = (): void => {};
+
+export function connectionOn(client: pg.Client | pg.PoolClient): Connection {
+  client.on('error', ignoreBreak);
+  return { db: drizzle({ client, casing: 'snake_case' }), exec: (sql) => client.query(sql) };
+}

@@ -1,35 +1,29 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
-import { DatabaseUnavailable, type Connection, type Db, type Driver, type Listener } from './driver';
+import {
+  connectionOn,
+  DatabaseUnavailable,
+  ignoreBreak,
+  type Connection,
+  type Driver,
+  type Listener,
+} from './driver';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 const RELISTEN_DELAY_MS = 500;
 
-// A broken connection also fails its running query, which is where it is handled.
-const ignore = (): void => {};
-
 export function openPostgres(connectionString: string): Driver {
   const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   const pool = new pg.Pool({ ...config, max: POOL_SIZE });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  pool.on('error', ignoreBreak);
 
   const connections = new WeakMap<pg.PoolClient, Connection>();
   let listening: pg.Client | undefined;
   let closed = false;
 
-  function connectionOn(client: pg.PoolClient): Connection {
-    const connection = connections.get(client) ?? {
-      db: drizzle({ client, casing: 'snake_case' }) as unknown as Db,
-      exec: (sql) => client.query(sql),
-    };
-    connections.set(client, connection);
-    return connection;
-  }
-
   async function listen(channel: string, listener: Listener): Promise<void> {
-    const client = new pg.Client(config).on('error', ignore);
+    const client = new pg.Client(config).on('error', ignoreBreak);
     client.on('notification', ({ payload }) => listener.onMessage(payload ?? ''));
     await client.connect();
     await client.query(`listen ${client.escapeIdentifier(channel)}`);
@@ -50,8 +44,10 @@ export function openPostgres(connectionString: string): Driver {
           cause,
         });
       });
+      const connection = connections.get(client) ?? connectionOn(client);
+      connections.set(client, connection);
       try {
-        return await work(connectionOn(client));
+        return await work(connection);
       } finally {
         client.release();
       }

@@ -1,15 +1,16 @@
+import { analyzeGrownTables, vacuumTables } from '../data/upkeep';
 import { writeNightlyBackup } from '../services/backups/backups';
 import type { Job } from './job';
 
-const runSql =
-  (statement: string): Job['run'] =>
-  ({ driver }) =>
-    driver.withConnection(({ exec }) => exec(statement));
-
 /** What a PostgreSQL server and its operator would see to. */
 export const embeddedDatabaseJobs: Job[] = [
-  { name: 'checkpoint', schedule: '*/5 * * * *', run: runSql('checkpoint') },
-  { name: 'vacuum', schedule: '7 * * * *', run: runSql('vacuum (analyze)') },
+  {
+    name: 'checkpoint',
+    schedule: '*/5 * * * *',
+    run: ({ driver }) => driver.withConnection(({ exec }) => exec('checkpoint')),
+  },
+  { name: 'analyze', schedule: '* * * * *', run: ({ driver }) => driver.withConnection(analyzeGrownTables) },
+  { name: 'vacuum', schedule: '7 * * * *', run: ({ driver }) => driver.withConnection(vacuumTables) },
   {
     name: 'back up',
     // After the sample businesses have been wiped.

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from '../driver';
 
-const ROWS_PER_BATCH = 500;
+const ROWS_PER_BATCH = 2000;
 
 /** Some rows of one table, as a JSON array. */
 export interface Batch {

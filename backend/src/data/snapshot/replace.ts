@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Connection } from '../driver';
 import { applyMigrations, lockSchema } from '../migrate';
+import { analyzeGrownTables } from '../upkeep';
 import type { Batch } from './read';
 
 const OWN_SCHEMA = sql`current_schema()::regnamespace`;
@@ -47,5 +48,5 @@ export async function replaceAllData(
   await exec(addForeignKeys);
 
   await applyMigrations(connection);
-  await exec('analyze');
+  await analyzeGrownTables(connection);
 }
