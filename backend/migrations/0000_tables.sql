@@ -511,8 +511,8 @@ CREATE UNIQUE INDEX "shopping_lines_open" ON "shopping_lines" USING btree ("busi
 CREATE INDEX "corrections_by_entry" ON "corrections" USING btree ("business_id","entry_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "corrections_one_pending" ON "corrections" USING btree ("business_id","entry_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "entry_changes_by_entry" ON "entry_changes" USING btree ("business_id","entry_id");--> statement-breakpoint
-CREATE INDEX "time_entries_by_date" ON "time_entries" USING btree ("business_id","date");--> statement-breakpoint
-CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("business_id","member_id","date");--> statement-breakpoint
+CREATE INDEX "time_entries_by_date" ON "time_entries" USING btree ("business_id","date") WHERE status <> 'voided';--> statement-breakpoint
+CREATE INDEX "time_entries_by_member" ON "time_entries" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "time_entries_unconfirmed" ON "time_entries" USING btree ("business_id","date") WHERE status in ('open', 'closed', 'edited');--> statement-breakpoint
 CREATE INDEX "time_entries_voided" ON "time_entries" USING btree ("business_id","date") WHERE status = 'voided';--> statement-breakpoint
 CREATE INDEX "time_entries_with_coordinates" ON "time_entries" USING btree ("clock_in") WHERE in_lat is not null or out_lat is not null;--> statement-breakpoint

@@ -218,7 +218,7 @@ describe('the queue', () => {
 
     expect((await review({ from: '2027-01-04' })).entries).toMatchObject([
       {
-        memberName: 'Emil Employee',
+        memberId: emil.id,
         planned: { start: shift.start, end: shift.end },
         remarks: ['short_break', 'far_from_plan'],
         workedMin: 420,
@@ -236,7 +236,7 @@ describe('the queue', () => {
     });
     await owner.call('PATCH /requests/:id', on(sickness, { status: 'approved' }));
 
-    expect((await review()).missedShifts).toMatchObject([{ id: missed.id, memberName: 'Emil Employee' }]);
+    expect((await review()).missedShifts).toMatchObject([{ id: missed.id, memberId: emil.id }]);
     await addEntry(owner, emil, '2027-01-05 09:00-14:00');
     expect((await review()).missedShifts).toEqual([]);
   });

@@ -223,7 +223,9 @@ it.each([0, 6, 12, 18])(
       entries.filter(({ status, remarks }) => status === 'closed' && remarks.length === 0).length,
     ).toBeGreaterThan(1);
 
-    const atWork = entries.filter(({ status }) => status === 'open').map(({ memberName }) => memberName);
+    const isAtWork = ({ memberId }) =>
+      entries.some((entry) => entry.memberId === memberId && entry.status === 'open');
+    const atWork = members.filter(isAtWork).map(({ name }) => name);
     expect(atWork).not.toEqual([]);
     expect(atWork.join()).not.toMatch(/Lena|Mira/);
   },

@@ -57,13 +57,12 @@ export type TimeEntry = z.output<typeof timeEntry>;
 const plannedShift = z.object({ id: z.string(), start: z.string(), end: z.string(), breakMin: z.number() });
 
 const reviewedEntry = timeEntry.extend({
-  memberName: z.string(),
   remarks: z.array(z.enum(REMARKS)),
   planned: plannedShift.nullable(),
 });
 export type ReviewedEntry = z.output<typeof reviewedEntry>;
 
-const missedShift = plannedShift.extend({ memberId: z.string(), memberName: z.string(), date: z.string() });
+const missedShift = plannedShift.extend({ memberId: z.string(), date: z.string() });
 export type MissedShift = z.output<typeof missedShift>;
 
 const review = z.object({
@@ -99,7 +98,6 @@ export type EntryDetail = z.output<typeof entryDetail>;
 const correction = z.object({
   id: z.string(),
   memberId: z.string(),
-  memberName: z.string(),
   /** Null when a missing entry is asked for, until it is approved. */
   entryId: z.string().nullable(),
   /** The entry's times that the correction would replace, or did. */

@@ -21,7 +21,7 @@ export interface Earnings {
 const FURTHEST_FROM_PAID: EntryStatus[] = ['open', 'edited', 'closed', 'confirmed', 'voided'];
 
 /** A running entry counts up to now. One whose clock-out was forgotten counts nothing, since its end is unknown. */
-function earnedSoFar(entry: TimeEntry, now: Instant): Totals {
+export function earnedSoFar(entry: TimeEntry, now: Instant): Totals {
   if (entry.status !== 'open' || ranTooLong(entry, now)) return entry;
   const workedMin = minutesSoFar(entry, now);
   return { workedMin, breakMin: entry.breakMin, earningsCents: payCents(workedMin, entry.hourlyWageCents) };

@@ -46,6 +46,16 @@ export function withTimes(entry: RunningTimes, times: NewTimes): RunningTimes & 
   };
 }
 
+/** Only what differs, so that an edit which arrives late leaves a newer clock-out or break alone. */
+export function changedTimes(
+  before: EntryTimes | undefined,
+  after: EntryTimes,
+): { [Field in keyof EntryTimes]?: NonNullable<EntryTimes[Field]> } {
+  const changed = <Field extends keyof EntryTimes>(field: Field) =>
+    after[field] === before?.[field] ? undefined : (after[field] ?? undefined);
+  return { clockIn: changed('clockIn'), clockOut: changed('clockOut'), breakMin: changed('breakMin') };
+}
+
 export interface TypedTimes {
   date: LocalDate;
   start: LocalTime;

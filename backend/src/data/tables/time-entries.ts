@@ -61,8 +61,11 @@ export const timeEntries = pgTable(
   (entry) => [
     tenantKey(entry),
     belongsTo(entry, entry.memberId, members),
-    index('time_entries_by_date').on(entry.businessId, entry.date),
-    index('time_entries_by_member').on(entry.businessId, entry.memberId, entry.date),
+    // With stale statistics, a foreign key's check would scan any whole index that starts with the business.
+    index('time_entries_by_date')
+      .on(entry.businessId, entry.date)
+      .where(sql`status <> 'voided'`),
+    index('time_entries_by_member').on(entry.memberId, entry.date),
     index('time_entries_unconfirmed')
       .on(entry.businessId, entry.date)
       .where(sql`status in ('open', 'closed', 'edited')`),

@@ -5,7 +5,6 @@ import { can } from '@shift/domain/permissions';
 import { MAX_PENDING_CORRECTIONS, RECENT_DAYS, timesOf, type EntryTimes } from '@shift/domain/time/entry';
 import { withTimes, type NewTimes } from '@shift/domain/time/entry-times';
 import { and, desc, eq, gt, or, type SQL } from 'drizzle-orm';
-import { members } from '../../data/tables/members';
 import {
   corrections,
   timeEntries,
@@ -24,15 +23,13 @@ const isPending = eq(corrections.status, 'pending');
 
 async function readCorrections({ db }: Caller, condition: SQL | undefined): Promise<Correction[]> {
   const rows = await db
-    .select({ correction: corrections, memberName: members.name, entry: timeEntries })
+    .select({ correction: corrections, entry: timeEntries })
     .from(corrections)
-    .innerJoin(members, eq(members.id, corrections.memberId))
     .leftJoin(timeEntries, and(eq(timeEntries.id, corrections.entryId), isPending))
     .where(condition)
     .orderBy(desc(corrections.createdAt), corrections.id);
-  return rows.map(({ correction, memberName, entry }) => ({
+  return rows.map(({ correction, entry }) => ({
     ...correction,
-    memberName,
     before: entry ? timesOf(entry) : correction.before,
   }));
 }

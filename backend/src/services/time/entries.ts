@@ -38,15 +38,9 @@ function historyOf({ db }: Tenant, entryId: string): Promise<EntryChange[]> {
 }
 
 export async function describeEntry(caller: Caller, id: string): Promise<EntryDetail> {
-  const { entry, memberName } = found(
-    await caller.db
-      .select({ entry: timeEntries, memberName: members.name })
-      .from(timeEntries)
-      .innerJoin(members, eq(members.id, timeEntries.memberId))
-      .where(eq(timeEntries.id, id)),
-  );
+  const entry = found(await caller.db.select().from(timeEntries).where(eq(timeEntries.id, id)));
   if (!maySeeHoursOf(caller.member, entry.memberId)) throw notAllowed();
   const day = { from: entry.date, to: entry.date };
-  const { entries } = await judge(caller, [{ id: entry.memberId, name: memberName }], day, [entry]);
+  const { entries } = await judge(caller, [entry.memberId], day, [entry]);
   return { ...entry, ...found(entries), history: await historyOf(caller, id) };
 }

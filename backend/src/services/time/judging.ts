@@ -55,11 +55,10 @@ async function disputedEntryIds({ db }: Tenant): Promise<Set<string>> {
 /** Gives the rows, which lie in the range, their remarks and planned times, and finds the shifts nobody clocked. */
 export async function judge(
   caller: Caller,
-  people: { id: string; name: string }[],
+  memberIds: string[],
   range: DateRange,
   rows: TimeEntryRow[],
 ): Promise<Judgement> {
-  const memberIds = people.map(({ id }) => id);
   const around = { from: addDays(range.from, -CONTEXT_DAYS), to: addDays(range.to, CONTEXT_DAYS) };
   const clocked = await entriesByMember(caller, memberIds, around);
   const planned = await shiftsByMember(caller, memberIds, around);
@@ -68,7 +67,7 @@ export async function judge(
   const rowsByMember = groupBy(rows, (row) => row.memberId);
 
   const judgement: Judgement = { entries: [], missedShifts: [] };
-  for (const { id: memberId, name: memberName } of people) {
+  for (const memberId of memberIds) {
     const { verdicts, missed } = judgeEntries(
       {
         entries: clocked.get(memberId) ?? [],
@@ -84,9 +83,9 @@ export async function judge(
         wageOn(wagesSeenBy(caller.member, wages, memberId), row.date),
         caller.now,
       );
-      judgement.entries.push({ ...entry, memberName, remarks: [], planned: null, ...verdicts.get(row.id) });
+      judgement.entries.push({ ...entry, remarks: [], planned: null, ...verdicts.get(row.id) });
     }
-    for (const shift of missed) judgement.missedShifts.push({ ...shift, memberId, memberName });
+    for (const shift of missed) judgement.missedShifts.push({ ...shift, memberId });
   }
   return judgement;
 }

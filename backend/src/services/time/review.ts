@@ -43,21 +43,13 @@ async function reviewBatch(
   range: DateRange,
   recent: DateRange,
 ): Promise<Judgement> {
+  const memberIds = people.map(({ id }) => id);
   const rows = await caller.db
     .select()
     .from(timeEntries)
-    .where(
-      and(
-        isUnconfirmed,
-        isWithin(range),
-        inArray(
-          timeEntries.memberId,
-          people.map(({ id }) => id),
-        ),
-      ),
-    );
+    .where(and(isUnconfirmed, isWithin(range), inArray(timeEntries.memberId, memberIds)));
   const from = rows.reduce((oldest, { date }) => (date < oldest ? date : oldest), recent.from);
-  return judge(caller, people, { from, to: range.to }, rows);
+  return judge(caller, memberIds, { from, to: range.to }, rows);
 }
 
 export async function reviewEntries(

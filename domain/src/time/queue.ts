@@ -1,0 +1,16 @@
+import type { ReviewedEntry, TimeEntry } from '../api/time-entries';
+import { can } from '../permissions';
+import { maySettlePayOf, type Viewer } from './access';
+import { isPending } from './entry';
+
+export function mayConfirm(viewer: Viewer, entry: TimeEntry): boolean {
+  return isPending(entry.status) && can(viewer, 'time') && maySettlePayOf(viewer, entry.memberId);
+}
+
+/** What one tap confirms. */
+export function withoutRemarks(viewer: Viewer, entries: readonly ReviewedEntry[]): ReviewedEntry[] {
+  return entries.filter((entry) => entry.remarks.length === 0 && mayConfirm(viewer, entry));
+}
+
+/** Someone who is simply at work, and needs nothing from a manager yet. */
+export const isAtWork = (entry: TimeEntry): boolean => entry.status === 'open' && !entry.flagged;

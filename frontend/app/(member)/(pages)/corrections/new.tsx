@@ -1,0 +1,1 @@
+export { AskForCorrectionScreen as default } from '@/components/screens/corrections/AskForCorrectionScreen';

@@ -1,0 +1,1 @@
+export { TimeReportScreen as default } from '@/components/screens/time-report/TimeReportScreen';
