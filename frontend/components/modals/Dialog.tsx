@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { present, type Optional } from '@/components/ui/optional';
+import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
@@ -23,50 +24,35 @@ export function Dialog({ title, onClose, actions, bare, notice, children }: Dial
   const { colors } = useTheme();
   const buttons = present(actions);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
-          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
-            {title}
-          </Text>
-          {bare ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          )}
-          {notice ? <View style={styles.content}>{notice}</View> : null}
-          <View style={styles.actions}>
-            {buttons.map((button, index) => (
-              <Button
-                key={button.label}
-                kind={index === buttons.length - 1 ? 'primary' : 'text'}
-                {...button}
-              />
-            ))}
-          </View>
+    <Overlay label={title} onClose={onClose} style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+          {title}
+        </Text>
+        {bare ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {notice ? <View style={styles.content}>{notice}</View> : null}
+        <View style={styles.actions}>
+          {buttons.map((button, index) => (
+            <Button key={button.label} kind={index === buttons.length - 1 ? 'primary' : 'text'} {...button} />
+          ))}
         </View>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </KeyboardAvoidingView>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  outside: { ...StyleSheet.absoluteFillObject, cursor: 'auto' },
+  backdrop: { alignItems: 'center', justifyContent: 'center' },
   dialog: {
     zIndex: 1,
     width: '90%',
