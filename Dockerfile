@@ -1,7 +1,7 @@
 FROM node:22-slim AS build
 WORKDIR /source
 COPY . .
-RUN npm ci --ignore-scripts && npm pack && npm install --global --prefix /opt/app ./*.tgz
+RUN npm pack && npm install --global --prefix /opt/app ./*.tgz
 
 FROM node:22-slim
 COPY --from=build /opt/app /opt/app

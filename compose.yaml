@@ -25,6 +25,8 @@ services:
 
   database:
     image: postgres:17
+    # Keeps the values of a refused row out of the log.
+    command: postgres -c log_error_verbosity=terse
     restart: unless-stopped
     environment:
       POSTGRES_USER: shift

@@ -45,7 +45,9 @@ const TARGETS: Record<string, Target> = {
     output: 'frontend/dist',
     // Progress goes to stderr, because scripts read the tarball's name from the output of `npm pack`.
     build: () =>
-      execSync('npm run --silent build:web', { stdio: ['ignore', process.stderr, process.stderr] }),
+      execSync('node --import tsx frontend/scripts/build-web.ts', {
+        stdio: ['ignore', process.stderr, process.stderr],
+      }),
   },
 };
 

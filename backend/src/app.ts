@@ -8,6 +8,7 @@ import { answerError } from './http/errors';
 import { mountRoutes } from './http/mount';
 import { serveOpenApi } from './http/openapi';
 import { protect } from './http/protection';
+import { keepJsonUnparsed } from './http/read-body';
 import { serveWebApp } from './http/web-app';
 import { serveSocket } from './realtime/socket';
 import type { Server } from './services/scope';
@@ -40,6 +41,7 @@ export async function buildApp(server: Server): Promise<FastifyInstance> {
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 2 },
   });
+  keepJsonUnparsed(app);
   await app.register(multipart, {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 64 * 1024 },
   });

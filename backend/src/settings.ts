@@ -10,6 +10,10 @@ const list = z.string().transform((text) =>
     .map((entry) => entry.trim())
     .filter(Boolean),
 );
+const proxy = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must be an IP address or range',
+);
 const count = z.coerce.number().int().min(0);
 
 const schema = z
@@ -34,7 +38,7 @@ const schema = z
       .string()
       .regex(/^https?:\/\/[^\s;,']+$/, 'must be an http(s) address')
       .optional(),
-    TRUSTED_PROXIES: list.default([]),
+    TRUSTED_PROXIES: list.pipe(z.array(proxy)).default([]),
     CORS_ORIGINS: list.default([]),
     CALLS_PER_MINUTE: count.min(1).default(30_000),
     MAX_DEMOS: count.default(200),

@@ -1,11 +1,12 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import secureJson from 'secure-json-parse';
 import { invalidInput, Refusal } from '../services/refusal';
 import type { Upload } from './route';
 
 /** More than there are ids in a body of full size. Validation takes memory for each wrong entry. */
 const MAX_LIST_ENTRIES = 30_000;
 
-interface Content {
+interface Form {
   body: unknown;
   file?: Upload;
 }
@@ -21,14 +22,33 @@ function hasTooManyEntries(body: unknown): boolean {
   return false;
 }
 
-export function readJson(request: FastifyRequest): Content {
-  if (request.isMultipart()) throw new Refusal(400, 'malformed', 'This call takes JSON, not a form.');
-  if (hasTooManyEntries(request.body))
-    throw invalidInput({ '': { code: 'too_long', limit: MAX_LIST_ENTRIES } });
-  return { body: request.body ?? {} };
+const notJson = (): Refusal => new Refusal(400, 'malformed', 'The body must be JSON.');
+
+function parseJson(bytes: Buffer): unknown {
+  try {
+    return secureJson.parse(bytes);
+  } catch {
+    throw notJson();
+  }
 }
 
-export async function readUpload(request: FastifyRequest): Promise<Content> {
+/** Leaves bodies to `readJson`. Parsed, one can take twenty times its size, too much for a call that still waits. */
+export function keepJsonUnparsed(app: FastifyInstance): void {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
+}
+
+export function readJson(request: FastifyRequest): unknown {
+  if (request.isMultipart()) throw notJson();
+  const bytes = request.body as Buffer | undefined;
+  const body = bytes?.length ? parseJson(bytes) : {};
+  if (hasTooManyEntries(body)) throw invalidInput({ '': { code: 'too_long', limit: MAX_LIST_ENTRIES } });
+  return body;
+}
+
+export async function readUpload(request: FastifyRequest): Promise<Form> {
   const body: Record<string, unknown> = {};
   let file: Upload | undefined;
   // The parser would wait for ever for a sender who left while it was not their turn.

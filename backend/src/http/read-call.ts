@@ -40,25 +40,24 @@ export async function readCall(server: Server, endpoint: Endpoint, request: Fast
   const headers = checked(editHeaders, request.headers);
   // Nobody gets to fill the memory with a file before showing a token.
   if (endpoint.upload) sessionIdOf(server, bearer);
-  const { file, body } = endpoint.upload ? await readUpload(request) : readJson(request);
-  const ownId = request.method === 'POST' ? id.safeParse((body as { id?: unknown }).id).data : undefined;
+  const form = endpoint.upload && (await readUpload(request));
 
   return {
     server,
     bearer,
     address: request.ip,
-    editId: request.method === 'GET' ? undefined : (ownId ?? headers[HEADERS.editId]),
+    editId: request.method === 'GET' ? undefined : headers[HEADERS.editId],
     edit: () => ({
       madeAt: onServerClock(headers[HEADERS.editedAt], headers[HEADERS.deviceTime], receivedAt),
       seenVersion: headers[HEADERS.seenVersion],
     }),
     input() {
-      if (endpoint.upload && !file) throw invalidInput({ file: { code: 'required' } });
+      if (form && !form.file) throw invalidInput({ file: { code: 'required' } });
       return {
         params: endpoint.params && checked(endpoint.params, request.params),
         query: endpoint.query && checked(endpoint.query, request.query),
-        body: endpoint.body && checked(endpoint.body, body),
-        file,
+        body: endpoint.body && checked(endpoint.body, form ? form.body : readJson(request)),
+        file: form?.file,
       } as ReturnType<Call['input']>;
     },
     reply: (answer) => replyWith(endpoint, answer),

@@ -8,6 +8,11 @@ import type { Call, Handler, Reply } from './route';
 /** Finds out who is calling and confines the transaction to their business, or refuses. */
 export type Identify<Context> = (scope: Scope) => Promise<{ context: Context; senderId: string }>;
 
+/** A create that carries its own id needs no other. */
+function ownIdOf(endpoint: EndpointName, input: object): string | undefined {
+  return endpoint.startsWith('POST ') ? (input as { body?: { id?: string } }).body?.id : undefined;
+}
+
 /**
  * Runs a call in one transaction of one business, at most once per edit id.
  *
@@ -25,7 +30,8 @@ export async function tenantCall<Name extends EndpointName, Context extends Tena
     return await systemTransaction(call.server, async (scope) => {
       const { context, senderId } = await identify(scope);
       const input = call.input();
-      if (call.editId) key = { businessId: context.business.id, id: call.editId, senderId, endpoint };
+      const id = ownIdOf(endpoint, input) ?? call.editId;
+      if (id) key = { businessId: context.business.id, id, senderId, endpoint };
       await chargeDemoQuota(context, endpoint, input);
 
       const reply = call.reply(await handler(context, input));
@@ -37,6 +43,6 @@ export async function tenantCall<Name extends EndpointName, Context extends Tena
   } catch (error) {
     const earlier = key && (await recallEdit(call.server, key));
     if (!earlier) throw error;
-    return { ...earlier, json: earlier.answer ?? JSON.stringify({ id: call.editId }) };
+    return { ...earlier, json: earlier.answer ?? JSON.stringify({ id: key?.id }) };
   }
 }
