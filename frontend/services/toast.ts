@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+export const TOAST_MS = 4000;
+
 export interface Toast {
   id: number;
   text: string;

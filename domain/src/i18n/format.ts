@@ -19,6 +19,8 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
   /** Wednesday */
   weekdayLong: { weekday: 'long' },
+  /** Jan */
+  monthShort: { month: 'short' },
   /** January 2027 */
   month: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

@@ -22,13 +22,14 @@ export function SelectField<Value, Values extends FieldValues>({
   options,
 }: FieldProps<Values> & { options: readonly Option<Value>[] }) {
   const { colors } = useTheme();
-  const { value, onChange, error } = useField<Value, Values>(form, name);
+  const { value, onChange, error, inputRef } = useField<Value, Values>(form, name);
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
 
   return (
     <View>
       <Touchable
+        ref={inputRef}
         aria-label={chosen ? `${label}: ${chosen.label}` : label}
         disabled={disabled}
         onPress={() => setOpen(true)}

@@ -1,32 +1,42 @@
 import { Drawer } from 'expo-router/drawer';
+import { lazy, Suspense } from 'react';
 import { DrawerMenu } from '@/components/navigation/DrawerMenu';
 import { DRAWER_WIDTH } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useIsWide } from '@/hooks/layout';
 import { useLocalPush } from '@/hooks/notifications';
+import { useCan } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
 
+const StockAtHand = lazy(async () => ({
+  default: (await import('@/components/screens/inventory/StockAtHand')).StockAtHand,
+}));
+
 export function MemberLayout() {
+  const can = useCan();
   const t = useT();
   const { colors } = useTheme();
   const isWide = useIsWide();
   useLocalPush();
   return (
-    <Drawer
-      drawerContent={(props) => <DrawerMenu {...props} />}
-      screenOptions={{
-        headerShown: false,
-        drawerType: isWide ? 'permanent' : 'front',
-        drawerStyle: {
-          width: isWide ? DRAWER_WIDTH : '80%',
-          backgroundColor: colors.brand,
-          borderRightColor: colors.brandDeep,
-        },
-        overlayColor: colors.scrim,
-        overlayAccessibilityLabel: t('common.close'),
-        // The same swipe goes back a page on iOS.
-        swipeEnabled: false,
-      }}
-    />
+    <>
+      <Suspense>{can('inventory') && <StockAtHand />}</Suspense>
+      <Drawer
+        drawerContent={(props) => <DrawerMenu {...props} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: isWide ? 'permanent' : 'front',
+          drawerStyle: {
+            width: isWide ? DRAWER_WIDTH : '80%',
+            backgroundColor: colors.brand,
+            borderRightColor: colors.brandDeep,
+          },
+          overlayColor: colors.scrim,
+          overlayAccessibilityLabel: t('common.close'),
+          // The same swipe goes back a page on iOS.
+          swipeEnabled: false,
+        }}
+      />
+    </>
   );
 }

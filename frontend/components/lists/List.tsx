@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader, type SectionHeading } from '@/components/ui/Section';
 import { RADIUS, SPACE } from '@/constants/theme';
@@ -27,6 +27,8 @@ export interface ListProps<Item> {
   footer?: ReactNode;
   empty?: ReactElement;
   onEndReached?: () => void;
+  /** The search or filter. When it changes, the list starts from the top again. */
+  resetKey?: string;
 }
 
 function cellsOf<Item>(sections: readonly ListSection<Item>[], keyOf: (item: Item) => string): Cell<Item>[] {
@@ -57,6 +59,7 @@ export function List<Item>({
   footer,
   empty,
   onEndReached,
+  resetKey,
 }: ListProps<Item>) {
   const { colors } = useTheme();
   const cells = useMemo(
@@ -64,6 +67,9 @@ export function List<Item>({
     [sections, items, keyOf],
   );
   const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
+
+  const list = useRef<FlashListRef<Cell<Item>>>(null);
+  useEffect(() => list.current?.scrollToTop(), [resetKey]);
 
   function renderCell({ item: cell }: { item: Cell<Item> }): ReactElement {
     if (cell.type === 'heading')
@@ -80,6 +86,7 @@ export function List<Item>({
 
   return (
     <FlashList
+      ref={list}
       data={cells}
       renderItem={renderCell}
       keyExtractor={(cell) => cell.key}

@@ -27,7 +27,7 @@ interface Sort {
   descending: boolean;
 }
 
-interface Props<Item> extends Pick<ListProps<Item>, 'keyOf' | 'header' | 'footer' | 'empty'> {
+interface Props<Item> extends Pick<ListProps<Item>, 'keyOf' | 'header' | 'footer' | 'empty' | 'resetKey'> {
   items: readonly Item[];
   columns: readonly Column<Item>[];
   initialSort?: Sort;

@@ -4,14 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { APP_BAR_HEIGHT, RADIUS, RAISED_SHADOW, SPACE, TOUCH_SIZE } from '@/constants/theme';
+import { RADIUS, RAISED_SHADOW, SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useTheme } from '@/hooks/theme';
-import { toast, useToast } from '@/services/toast';
+import { toast, TOAST_MS, useToast } from '@/services/toast';
 
-const SHOWN_MS = 4000;
-/** Errors take longer to read, and Undo takes longer to reach. */
-const SHOWN_LONGER_MS = 7000;
+/** Errors take longer to read. */
+const ERROR_SHOWN_MS = 7000;
 
 export function ToastHost() {
   const t = useT();
@@ -23,7 +22,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!current) return;
     AccessibilityInfo.announceForAccessibility(current.text);
-    const timer = setTimeout(toast.hide, current.isError || current.onUndo ? SHOWN_LONGER_MS : SHOWN_MS);
+    const timer = setTimeout(toast.hide, current.isError ? ERROR_SHOWN_MS : TOAST_MS);
     return () => clearTimeout(timer);
   }, [current]);
 
@@ -33,7 +32,7 @@ export function ToastHost() {
   }
 
   return (
-    <View role="status" style={[styles.holder, { top: top + APP_BAR_HEIGHT + SPACE.s }]}>
+    <View role="status" style={[styles.holder, { top: top + SPACE.xs }]}>
       {current && (
         <View style={[styles.toast, { backgroundColor: current.isError ? colors.alert : colors.text }]}>
           <Text color={ink} style={styles.text}>
@@ -58,8 +57,9 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   holder: {
     position: 'absolute',
-    left: SPACE.l,
-    right: SPACE.l,
+    // Over the app bar, so that it hides none of the page, and clear of the way back.
+    left: TOUCH_SIZE + SPACE.s,
+    right: SPACE.xs,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

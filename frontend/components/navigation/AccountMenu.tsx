@@ -8,7 +8,6 @@ import { SPACE } from '@/constants/theme';
 import { useBadgeCounts } from '@/hooks/dashboard';
 import { useT } from '@/hooks/i18n';
 import { useMe } from '@/hooks/session';
-import { signOutWithCare } from '@/hooks/sign-out';
 import { useTheme, useThemeChoice } from '@/hooks/theme';
 
 export function AccountMenu() {

@@ -29,7 +29,9 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
   const [showsManagement, setShowsManagement] = useState(true);
 
   const managed = SECTIONS.filter(({ managedWith }) => managedWith?.some(can));
-  const everyday = SECTIONS.filter((section) => !managed.includes(section) && !section.managersOnly);
+  const everyday = SECTIONS.filter(
+    (section) => !managed.includes(section) && (section.needs?.some(can) ?? true),
+  );
 
   function open(path: Section['path']): void {
     navigation.closeDrawer();

@@ -10,15 +10,15 @@ export interface Section {
   badge?: keyof ReturnType<typeof useBadgeCounts>;
   /** With one of these, the section stands in the management group. */
   managedWith?: Permission[];
-  /** Hidden from those who do not manage it. */
-  managersOnly?: boolean;
+  /** Hidden from those who have none of these. */
+  needs?: Permission[];
 }
 
 export const SECTIONS: Section[] = [
   { path: '/clock', label: 'nav.clock', icon: 'clock-outline' },
   { path: '/roster', label: 'nav.roster', icon: 'calendar-month-outline' },
   { path: '/inventory', label: 'nav.inventory', icon: 'package-variant', badge: 'lowStock' },
-  { path: '/shopping', label: 'nav.shopping', icon: 'cart-outline' },
+  { path: '/shopping', label: 'nav.shopping', icon: 'cart-outline', needs: ['inventory'] },
   { path: '/checklists', label: 'nav.checklists', icon: 'format-list-checks' },
   {
     path: '/requests',
@@ -35,7 +35,7 @@ export const SECTIONS: Section[] = [
     icon: 'chart-bar',
     badge: 'timeToConfirm',
     managedWith: ['time'],
-    managersOnly: true,
+    needs: ['time'],
   },
   {
     path: '/staff',
@@ -43,7 +43,7 @@ export const SECTIONS: Section[] = [
     icon: 'account-group-outline',
     badge: 'waitingMembers',
     managedWith: ['staff', 'wages'],
-    managersOnly: true,
+    needs: ['staff', 'wages'],
   },
   { path: '/events', label: 'nav.events', icon: 'calendar-star', managedWith: ['events'] },
 ];
@@ -52,7 +52,13 @@ export const SETTINGS: Section = { path: '/settings', label: 'nav.settings', ico
 export const HOME: Section = { path: '/', label: 'nav.home', icon: 'home-outline' };
 export const DASHBOARD: Section = { path: '/', label: 'nav.dashboard', icon: 'view-dashboard-outline' };
 
+const BELONGS_TO: Record<string, Section['path']> = {
+  '/suppliers': '/shopping',
+  '/corrections': '/earnings',
+};
+
 /** The drawer's page that the address belongs to. */
 export function sectionPathOf(pathname: string): Section['path'] {
-  return [...SECTIONS, SETTINGS].find(({ path }) => `${pathname}/`.startsWith(`${path}/`))?.path ?? '/';
+  const first = `/${pathname.split('/')[1]}`;
+  return BELONGS_TO[first] ?? [...SECTIONS, SETTINGS].find(({ path }) => path === first)?.path ?? '/';
 }
