@@ -1,3 +1,4 @@
-import type { Route } from '../http/route';
+import { memberRoute } from '../http/guards';
+import { describeDashboard } from '../services/dashboard';
 
-export const dashboardRoutes: Route[] = [];
+export const dashboardRoutes = [memberRoute('GET /dashboard', 'member', describeDashboard)];

@@ -46,21 +46,17 @@ export function createLocalGateway(
     onMessage(listener) {
       const session = client.session.getState();
       if (session.status !== 'member') return () => undefined;
-      const openedAt = client.clock.now();
       return watch(client, notificationList, undefined, (all) => {
         claimUnseen(session.me.member.id, all).then(
           (notifications) => {
-            const wereMissed = notifications.some(({ createdAt }) => createdAt < openedAt);
-            if (notifications.length > 0) listener({ notifications, wereMissed });
+            if (notifications.length > 0) listener({ notifications });
           },
           () => undefined,
         );
       });
     },
 
-    async showLocal(notification) {
-      if ((await system.permission()) === 'granted') await system.show(notification);
-    },
+    showLocal: system.show,
 
     async forget() {
       await Promise.all([storage.removeItem(SEEN_KEY), system.clear()]);

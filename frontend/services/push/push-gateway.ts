@@ -11,8 +11,6 @@ export interface LocalNotification {
 
 export interface PushMessage {
   notifications: Notification[];
-  /** They came while the app was closed. */
-  wereMissed: boolean;
 }
 
 /** Where a push vendor would plug in. */

@@ -53,7 +53,7 @@ export const systemNotifications: SystemNotifications = {
   async show({ id, title, body, href }) {
     const channelId = await notifee.createChannel({
       id: 'general',
-      name: t('notifications.title'),
+      name: t('nav.notifications'),
       importance: AndroidImportance.HIGH,
     });
     // Android reads a notification's text as HTML.
