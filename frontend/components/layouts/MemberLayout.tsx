@@ -8,9 +8,7 @@ import { useLocalPush } from '@/hooks/notifications';
 import { useCan } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
 
-const StockAtHand = lazy(async () => ({
-  default: (await import('@/components/screens/inventory/StockAtHand')).StockAtHand,
-}));
+const CellarKit = lazy(() => import('./CellarKit'));
 
 export function MemberLayout() {
   const can = useCan();
@@ -20,7 +18,7 @@ export function MemberLayout() {
   useLocalPush();
   return (
     <>
-      <Suspense>{can('inventory') && <StockAtHand />}</Suspense>
+      <Suspense>{can('inventory') && <CellarKit />}</Suspense>
       <Drawer
         drawerContent={(props) => <DrawerMenu {...props} />}
         screenOptions={{
