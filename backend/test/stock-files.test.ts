@@ -236,6 +236,14 @@ describe('the stock report', () => {
     expect(totals).toEqual([0, 900, 700, 0]);
   });
 
+  test("takes neither a new item's first count nor an unbooked delivery for negative use", async () => {
+    const [butter, salt] = [await owner.add(), await owner.add({ name: 'Salt', quantity: 1 })];
+    await owner.book(butter, 'count', 50);
+    await owner.book(butter, 'count', 30);
+    await owner.book(salt, 'count', 9);
+    expect((await owner.call('GET /reports/usage')).lines).toMatchObject([{ name: 'Butter', used: 20 }]);
+  });
+
   test('adds up use and waste, with what counts found missing and without what was undone', async () => {
     const butter = await owner.add({ unit: 'kg', quantity: 10, packPriceCents: 800 });
     await owner.book(butter, 'receive', 5);

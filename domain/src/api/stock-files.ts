@@ -48,6 +48,7 @@ const itemValues = item
   })
   .extend({ supplier: z.string().nullable(), areas: z.array(z.string()) })
   .partial();
+export type ItemValues = z.output<typeof itemValues>;
 
 const plannedRow = z.object({
   row: z.number(),

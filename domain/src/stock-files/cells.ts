@@ -15,11 +15,14 @@ export interface TableRow {
 /** What stands between the names of an item's areas. */
 export const AREA_SEPARATOR = ' | ';
 
+const MAY_NEED_CLEANING = /^[ '=]| $| {2}|[^ -~¡-ſ]/;
 const NOTHING = /^([-–—?]+|n\/a|#n\/[av]|null)?$/i;
 
 /** The cell as one line, without the apostrophe or the `="…"` by which spreadsheets keep text from being read as something else. */
 export function textOf(cell: Cell | undefined): string {
-  return String(cell ?? '')
+  const text = String(cell ?? '');
+  if (!MAY_NEED_CLEANING.test(text)) return text;
+  return text
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\s\u0000-\u001f]+/g, ' ')
     .trim()

@@ -1,9 +1,8 @@
+import type { ItemValues } from '../api/stock-files';
 import { barcodeKey, nameKey } from '../inventory/search';
 import { differsBeyondNoise, type Entry, type EntryRules } from './entries';
 import type { ImportDoubt } from './fields';
 import type { ListedItem } from './listed-item';
-
-export type ItemValues = Partial<Omit<ListedItem, 'id' | 'archived'>>;
 
 export interface Differences {
   /** The fields that the entry sets to something new. */

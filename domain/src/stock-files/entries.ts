@@ -42,6 +42,7 @@ export interface EntryRules {
 type Marks = Map<NumberField, DecimalMark | null>;
 
 const SHOWN_VALUE_LENGTH = 40;
+const OTHER_CURRENCY = /[$£₺]|zł|\b(usd|gbp|chf|pln|ron|lei|tl)\b/i;
 /** What Excel makes of a long barcode. The digits are gone for good. */
 const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$/i;
 
@@ -91,6 +92,7 @@ function readEntry(
   function number(field: NumberField, max: number): number | undefined {
     if (isBlank(cells[columnOf(field)])) return undefined;
     const spelled = spelledNumber(cells[columnOf(field)]);
+    if (OTHER_CURRENCY.test(textOf(cells[columnOf(field)]))) return refuse('import_other_currency', field);
     const takesUnit = AMOUNT_FIELDS.some((each) => each === field);
     if (!spelled || (spelled.unit && !takesUnit)) return refuse('import_not_a_number', field);
     if (spelled.unit) {

@@ -42,6 +42,7 @@ export const IMPORT_PROBLEMS = [
   'import_out_of_range',
   'import_too_long',
   'import_other_unit',
+  'import_other_currency',
   'import_duplicate',
   'import_several_matches',
 ] as const;

@@ -37,8 +37,8 @@ function claimItems(entries: readonly Entry[], items: readonly ListedItem[], rul
   const only = ([item, other]: ListedItem[]): ListedItem | undefined => (other ? undefined : item);
 
   const ways: ((entry: Entry) => ListedItem | undefined)[] = [
+    (entry) => only(sameCode(entry).filter((item) => !contradict(item.name, entry.name))),
     (entry) => sameCode(entry).find((item) => changesOf(entry, item).length === 0),
-    (entry) => only(sameCode(entry).filter((item) => nameKey(item.name) === nameKey(entry.name))),
     (entry) => only(sameCode(entry)),
     (entry) => sameName(entry).find((item) => changesOf(entry, item).length === 0),
     (entry) => only(sameName(entry).filter((item) => !changesOf(entry, item).includes('unit'))),
@@ -66,7 +66,7 @@ function claimItems(entries: readonly Entry[], items: readonly ListedItem[], rul
 }
 
 const contradict = (one?: string, other?: string): boolean =>
-  Boolean(one && other && nameKey(one) !== nameKey(other));
+  Boolean(one && other && one !== other && nameKey(one) !== nameKey(other));
 
 /** Rows of one name are different goods if their units or barcodes differ. */
 function areSameGoods(one: Entry, other: Entry): boolean {

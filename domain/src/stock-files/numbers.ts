@@ -20,7 +20,8 @@ const MAX_LENGTH = 60;
 
 /** Null for what is no number under either mark. */
 export function spelledNumber(cell: Cell | undefined): SpelledNumber | null {
-  if (typeof cell === 'number') return { readings: { '.': cell, ',': cell }, unit: '' };
+  if (typeof cell === 'number' || /^\d+$/.test(cell ?? ''))
+    return { readings: { '.': Number(cell), ',': Number(cell) }, unit: '' };
   const text = textOf(cell)
     .replace('−', '-')
     .replace(/€|euros?|eur/i, '')

@@ -109,7 +109,8 @@ describe('rows', () => {
     ['import_name_missing', ['Name;Qty', ';2', 'Salt;1']],
     ['import_out_of_range', ['Name;Qty', 'Flour;-2']],
     ['import_out_of_range', ['Name;Pack size;Unit price', 'Flour;1000000;1000']],
-    ['import_not_a_number', ['Name;Price', 'Flour;3 USD']],
+    ['import_not_a_number', ['Name;Price', 'Flour;3 each']],
+    ['import_other_currency', ['Name;Price', 'Flour;$3']],
     ['import_other_unit', ['Name;Qty;Unit', 'Flour;500 g;kg']],
     ['import_too_long', ['Name', 'x'.repeat(121)]],
   ])('%s stops %j', (code, lines) => {
@@ -126,6 +127,11 @@ describe('rows', () => {
     ['restored', ['Name', 'Cola'], [{ name: 'Cola', archived: true }]],
   ])('%s makes %j doubtful', (doubt, lines, items) => {
     expect(plan(lines, items).rows[0].doubts).toEqual([doubt]);
+  });
+
+  test('a row of units under the header and a drawn line are no items', () => {
+    const { rows, problems } = plan(['Name;Qty;Price', ';kg;€', 'Flour;1;2', '=====', 'Salt;2;1']);
+    expect([rows.map(({ name }) => name), problems]).toEqual([['Flour', 'Salt'], []]);
   });
 
   test('a price per unit becomes the price of the pack', () => {

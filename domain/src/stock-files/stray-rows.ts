@@ -19,7 +19,14 @@ function isTotal(row: TableRow, { mapping, rows }: Body): boolean {
   return isBareLastRow || row.cells.some(isTotalWord);
 }
 
-const isComment = ({ cells }: TableRow): boolean => /^(#|\/\/) /.test(textOf(cells[0]));
+const holds = ({ cells }: TableRow, pattern: RegExp): boolean =>
+  cells.some((cell) => pattern.test(String(cell)));
+
+/** A comment, a drawn line, or the header's second row with the units. */
+function isTrimming(row: TableRow, { header, mapping }: Body): boolean {
+  if (/^(#|\/\/) /.test(textOf(row.cells[0])) || !holds(row, /[\p{L}\d]/u)) return true;
+  return row.number - 1 === header?.number && isBlank(cellAt(row, mapping.name)) && !holds(row, /\d/);
+}
 
 /** The lone cells at the end that a blank row or a total sets apart from the items. */
 function closingRemarks(rows: readonly TableRow[], stray: ReadonlySet<TableRow>): TableRow[] {
@@ -38,7 +45,7 @@ export function strayRows(body: Body, isItemName: (name: string) => boolean): Se
   const headerKeys = header?.cells.map(titleKey);
   const isHeader = ({ cells }: TableRow): boolean =>
     headerKeys?.every((key, column) => key === titleKey(cells[column])) ?? false;
-  const stray = new Set(rows.filter((row) => isTotal(row, body) || isHeader(row) || isComment(row)));
+  const stray = new Set(rows.filter((row) => isTotal(row, body) || isHeader(row) || isTrimming(row, body)));
   const candidates = [...stray, ...closingRemarks(rows, stray)];
   return new Set(candidates.filter((row) => !isItemName(textOf(cellAt(row, mapping.name)))));
 }

@@ -1,8 +1,7 @@
-import type { ImportOptions, ImportPreview, PlannedRow } from '@shift/domain/api/stock-files';
+import type { ImportOptions, ImportPreview, ItemValues, PlannedRow } from '@shift/domain/api/stock-files';
 import { nameKey } from '@shift/domain/inventory/search';
 import { isBlank } from '@shift/domain/stock-files/cells';
 import { IMPORT_LIMITS } from '@shift/domain/stock-files/limits';
-import type { Named } from '@shift/domain/stock-files/listed-item';
 import { planImport, previewOf, type ImportPlan } from '@shift/domain/stock-files/plan';
 import { createAreas } from '../inventory/areas';
 import { changeItems, createItems, type ItemChange } from '../inventory/items';
@@ -10,7 +9,7 @@ import { requireRoom } from '../inventory/room';
 import type { Caller } from '../scope';
 import { lockShopping } from '../shopping/lines';
 import { createSuppliers } from '../shopping/suppliers';
-import { readCatalogue, type Catalogue } from './catalogue';
+import { readCatalogue, type Catalogue, type Named } from './catalogue';
 import type { Source } from './read-file';
 import { emptyFile, oversizedFile, refusalOf } from './refusals';
 import { vocabularyFor } from './vocabulary';
@@ -41,11 +40,7 @@ async function carryOut(caller: Caller, rows: PlannedRow[], { suppliers, areas }
     areas,
     (fresh) => createAreas(caller, fresh),
   );
-  const fieldsOf = ({
-    supplier,
-    areas: areaNames,
-    ...fields
-  }: PlannedRow['values']): Omit<ItemChange, 'id'> => ({
+  const fieldsOf = ({ supplier, areas: areaNames, ...fields }: ItemValues): Omit<ItemChange, 'id'> => ({
     ...fields,
     ...(supplier && { supplierId: supplierId(supplier) }),
     ...(areaNames && { areaIds: areaNames.map(areaId) }),

@@ -5,7 +5,7 @@ import type { MovementKind } from '@shift/domain/inventory/ledger';
 import { sum, valueCents } from '@shift/domain/inventory/quantity';
 import type { ListedItem } from '@shift/domain/stock-files/listed-item';
 import { totalCents, USAGE_DAYS } from '@shift/domain/stock-files/report';
-import { and, eq, gte, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, not, or, sql } from 'drizzle-orm';
 import { items } from '../../data/tables/items';
 import { movements, type MovementRow } from '../../data/tables/movements';
 import { resolveRange, today } from '../date-range';
@@ -56,7 +56,8 @@ function usageOf(item: ListedItem, totals: Pick<MovementRow, 'kind' | 'reason' |
   const waste = totals.flatMap(({ reason, amount }) =>
     reason ? [{ reason, amount, valueCents: valueCents(amount, item) }] : [],
   );
-  const used = amountOf('use', 'count');
+  // Counts that find more than was ever booked in point to a delivery, not to negative use.
+  const used = Math.max(0, amountOf('use', 'count'));
   return {
     itemId: item.id,
     name: item.name,
@@ -77,10 +78,12 @@ export async function stockUsage(caller: Caller, asked: Partial<DateRange>): Pro
   const total = sql`sum(case when ${kind} = 'count' then ${expected} - ${amount} else ${amount} end)`.mapWith(
     Number,
   );
+  const isOpeningCount = sql`(${kind} = 'count' and ${expected} = 0 and not exists (
+    select from ${movements} as earlier where earlier.item_id = ${itemId} and earlier.occurred_at < ${occurredAt}))`;
   const totals = await caller.db
     .select({ itemId, kind, reason, amount: total })
     .from(movements)
-    .where(and(gte(occurredAt, start), lt(occurredAt, end), isNull(movements.undoneAt)))
+    .where(and(gte(occurredAt, start), lt(occurredAt, end), isNull(movements.undoneAt), not(isOpeningCount)))
     .groupBy(itemId, kind, reason);
 
   const byItem = groupBy(totals, (row) => row.itemId);

@@ -76,6 +76,6 @@ export function ColumnCards({ preview: { columns, mapping, isGuessed }, onChange
 
 const styles = StyleSheet.create({
   cards: { gap: SPACE.s, paddingBottom: SPACE.xs },
-  card: { gap: 0, padding: SPACE.m },
+  card: { minWidth: 136, gap: 0, padding: SPACE.m },
   cell: { maxWidth: 130 },
 });

@@ -2,6 +2,7 @@ import type { ImportProblem } from '@shift/domain/stock-files/fields';
 import { DECIMAL_MARKS, spelledNumber, type DecimalMark } from '@shift/domain/stock-files/numbers';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Stack';
 import { useT } from '@/hooks/i18n';
 
 interface Props {
@@ -18,17 +19,19 @@ export function NumberQuestion({ problems, onAnswer }: Props) {
 
   return (
     <Banner tone="warning" title={t('stockFiles.numberQuestion', { value })}>
-      {DECIMAL_MARKS.map((mark) => (
-        <Button
-          key={mark}
-          kind="outlined"
-          size="small"
-          label={t(value.includes(mark) ? 'stockFiles.asDecimals' : 'stockFiles.asThousands', {
-            number: Math.round(readings[mark] ?? 0),
-          })}
-          onPress={() => onAnswer(mark)}
-        />
-      ))}
+      <Stack gap="s">
+        {DECIMAL_MARKS.map((mark) => (
+          <Button
+            key={mark}
+            kind="outlined"
+            size="small"
+            label={t(value.includes(mark) ? 'stockFiles.asDecimals' : 'stockFiles.asThousands', {
+              number: Math.round(readings[mark] ?? 0),
+            })}
+            onPress={() => onAnswer(mark)}
+          />
+        ))}
+      </Stack>
     </Banner>
   );
 }

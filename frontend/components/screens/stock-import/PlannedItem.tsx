@@ -1,11 +1,9 @@
-import type { PlannedRow } from '@shift/domain/api/stock-files';
+import type { ItemValues, PlannedRow } from '@shift/domain/api/stock-files';
 import type { ReactNode } from 'react';
 import { Row } from '@/components/lists/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useStockWording } from '@/hooks/stock-wording';
-
-type Values = PlannedRow['values'];
 
 export function PlannedItem({ planned, actions }: { planned: PlannedRow; actions: ReactNode }) {
   const t = useT();
@@ -14,7 +12,7 @@ export function PlannedItem({ planned, actions }: { planned: PlannedRow; actions
   const { name, unit, values, before, doubts, status } = planned;
   const isNew = status === 'created';
 
-  function shown(field: keyof Values, source: Values): string {
+  function shown(field: keyof ItemValues, source: ItemValues): string {
     const value = source[field];
     if (Array.isArray(value)) return value.join(', ') || '–';
     if (typeof value === 'number')
@@ -23,9 +21,9 @@ export function PlannedItem({ planned, actions }: { planned: PlannedRow; actions
     return field === 'unit' || field === 'packUnit' ? wording.unit(value, 1) : value;
   }
 
-  const isTold = (field: keyof Values): boolean =>
+  const isTold = (field: keyof ItemValues): boolean =>
     isNew && (field === 'name' || (field === 'unit' && 'quantity' in values));
-  const facts = (Object.keys(values) as (keyof Values)[])
+  const facts = (Object.keys(values) as (keyof ItemValues)[])
     .filter((field) => !isTold(field))
     .map(
       (field) =>
