@@ -1,10 +1,10 @@
 import { punchByPhone } from '../backend/test/support/punches';
 import { DOOR, expect, standAt, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const PUNCH = '**/api/timeentries/clock';
 
 const inBerlin = (day, time) => `2027-01-${day}T${time}:00+01:00`;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 let mira;
 test.beforeEach(async ({ world }) => {

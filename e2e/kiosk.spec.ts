@@ -1,8 +1,8 @@
 import { punchByPhone } from '../backend/test/support/punches';
 import { DESKTOP, expect, PASSWORD, test } from './support/fixtures';
+import { button } from './support/locators';
 
 const inBerlin = (day, time) => `2027-01-${day}T${time}+01:00`;
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const tile = (page, name) => page.getByRole('button', { name });
 
 async function startKiosk(page) {

@@ -41,6 +41,17 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "assistant_messages" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "assistant_messages_business_id_id_pk" PRIMARY KEY("business_id","id"),
+	CONSTRAINT "assistant_messages_in_order" UNIQUE("business_id","member_id","created_at")
+);
+--> statement-breakpoint
 CREATE TABLE "businesses" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -86,6 +97,18 @@ CREATE TABLE "checklist_templates" (
 	"edited_at" timestamp(3) with time zone,
 	"edited_by" uuid,
 	CONSTRAINT "checklist_templates_business_id_id_pk" PRIMARY KEY("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"date" date NOT NULL,
+	"note" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"edited_at" timestamp(3) with time zone,
+	"edited_by" uuid,
+	CONSTRAINT "events_business_id_id_pk" PRIMARY KEY("business_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "handled_edits" (
@@ -436,10 +459,13 @@ CREATE TABLE "wages" (
 --> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_runs" ADD CONSTRAINT "checklist_runs_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_runs" ADD CONSTRAINT "checklist_runs_template_id_fk" FOREIGN KEY ("business_id","template_id") REFERENCES "public"."checklist_templates"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_runs" ADD CONSTRAINT "checklist_runs_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "checklist_templates" ADD CONSTRAINT "checklist_templates_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handled_edits" ADD CONSTRAINT "handled_edits_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -493,6 +519,7 @@ ALTER TABLE "wages" ADD CONSTRAINT "wages_business_id_businesses_id_fk" FOREIGN 
 ALTER TABLE "wages" ADD CONSTRAINT "wages_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "checklist_runs_by_date" ON "checklist_runs" USING btree ("business_id","date");--> statement-breakpoint
+CREATE INDEX "events_by_date" ON "events" USING btree ("business_id","date");--> statement-breakpoint
 CREATE INDEX "handled_edits_by_age" ON "handled_edits" USING btree ("handled_at");--> statement-breakpoint
 CREATE INDEX "items_changed" ON "items" USING btree ("changed_in","business_id");--> statement-breakpoint
 CREATE INDEX "items_low" ON "items" USING btree ("business_id") WHERE "items"."low";--> statement-breakpoint

@@ -23,6 +23,7 @@ import {
   DOT_RADIUS_PX,
   FILL_OPACITY,
   GRID_PX,
+  isLabelOnLeft,
   MARGIN_PX,
   PIN_PATH,
   type Scene,
@@ -109,8 +110,8 @@ function Layers(scene: Scene) {
             {fix.label ? (
               <Tooltip
                 permanent
-                direction={index % 2 === 0 ? 'right' : 'left'}
-                offset={[index % 2 === 0 ? DOT_RADIUS_PX : -DOT_RADIUS_PX, 0]}
+                direction={isLabelOnLeft(fix, scene) ? 'left' : 'right'}
+                offset={[isLabelOnLeft(fix, scene) ? -DOT_RADIUS_PX : DOT_RADIUS_PX, 0]}
               >
                 {fix.label}
               </Tooltip>

@@ -10,6 +10,7 @@ import {
   DOT_RADIUS_PX,
   FILL_OPACITY,
   GRID_PX,
+  isLabelOnLeft,
   MARGIN_PX,
   PIN_PATH,
   type Scene,
@@ -72,7 +73,12 @@ export function PlainMap(scene: Scene) {
             <G key={index} transform={placedAt(fix)} fill={colorOf(fix, colors)}>
               <Circle r={(fix.accuracyM ?? 0) * pxPerM} fillOpacity={FILL_OPACITY} />
               <Circle r={DOT_RADIUS_PX} stroke={colors.surface} strokeWidth={3} />
-              <Text y={-2 * DOT_RADIUS_PX} textAnchor="middle" fontFamily={FONTS.bold}>
+              <Text
+                x={(isLabelOnLeft(fix, scene) ? -2 : 2) * DOT_RADIUS_PX}
+                alignmentBaseline="central"
+                textAnchor={isLabelOnLeft(fix, scene) ? 'end' : 'start'}
+                fontFamily={FONTS.bold}
+              >
                 {fix.label}
               </Text>
             </G>

@@ -32,3 +32,9 @@ export function boundsOf({ fence, fixes }: Scene): Bounds {
 export function colorOf(fix: MapFix, colors: Colors): string {
   return fix.refused ? colors.danger : colors.success;
 }
+
+/** Labels point away from each other, and a single one away from the pin. */
+export function isLabelOnLeft(fix: MapFix, { fence, fixes }: Scene): boolean {
+  if (fixes.length === 1) return fix.lng < fence.lng;
+  return fix === fixes.reduce((westmost, other) => (other.lng < westmost.lng ? other : westmost));
+}

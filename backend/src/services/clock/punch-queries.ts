@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import { prepared } from '../../data/queries';
 import { timeEntries } from '../../data/tables/time-entries';
 import { wages } from '../../data/tables/wages';
@@ -53,6 +53,8 @@ export const closeEntry = prepared((db) => {
     .where(isOpenEntryOf(given('memberId')))
     .for('no key update')
     .as('before');
+  // With the id alone, a table without statistics gets a plan that runs the subquery once for every entry.
+  const isThatEntry = and(eq(timeEntries.id, before.id), isOpenEntryOf(given('memberId')));
   return db
     .update(timeEntries)
     .set({
@@ -71,7 +73,7 @@ export const closeEntry = prepared((db) => {
       outFence: givenFor(timeEntries.outFence, 'fence'),
     })
     .from(before)
-    .where(eq(timeEntries.id, before.id))
+    .where(isThatEntry)
     .returning({ ...entryWithWage, breakMinBefore: before.breakMin, breakStartBefore: before.breakStartedAt })
     .prepare('clock_out');
 });

@@ -47,7 +47,7 @@ export function TodayEntries({ entries }: { entries: TimeEntry[] }) {
             onPress={() => router.push(`/time-entries/${entry.id}`)}
             actions={
               <IconButton
-                tinted
+                color="primary"
                 icon="coffee-outline"
                 label={t('clock.enterBreak')}
                 disabled={entry.status === 'confirmed'}
