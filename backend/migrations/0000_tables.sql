@@ -45,11 +45,12 @@ CREATE TABLE "assistant_messages" (
 	"business_id" uuid DEFAULT nullif(current_setting('app.business_id', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"member_id" uuid NOT NULL,
+	"position" integer NOT NULL,
 	"role" text NOT NULL,
 	"text" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "assistant_messages_business_id_id_pk" PRIMARY KEY("business_id","id"),
-	CONSTRAINT "assistant_messages_in_order" UNIQUE("business_id","member_id","created_at")
+	CONSTRAINT "assistant_messages_in_order" UNIQUE("business_id","member_id","position")
 );
 --> statement-breakpoint
 CREATE TABLE "businesses" (

@@ -1,7 +1,6 @@
 import type { Notification } from '@shift/domain/api/notifications';
 import { useEffect } from 'react';
-import { client, enqueue } from '@/services/client';
-import { t } from '@/services/i18n';
+import { client } from '@/services/client';
 import { pushGateway } from '@/services/push/gateway';
 import { notificationList } from '@/services/push/notification-list';
 import { startPush } from '@/services/push/start-push';
@@ -12,12 +11,6 @@ import { useResource, type ResourceState } from './use-resource';
 /** Newest first. */
 export function useNotifications(): ResourceState<Notification[]> {
   return useResource(notificationList);
-}
-
-export function markRead(notifications: Notification[]): void {
-  const ids = notifications.filter(({ readAt }) => !readAt).map(({ id }) => id);
-  if (ids.length === 0) return;
-  enqueue('POST /notifications/read', { body: { ids } }, { label: t('nav.notifications'), isQuiet: true });
 }
 
 /** Mounted once, for as long as a member is signed in. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Notification } from '@shift/domain/api/notifications';
 import { TOPIC_OF, type NotificationContent } from '@shift/domain/notifications';
-import { and, arrayContains, desc, eq, inArray, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { insertMany } from '../data/queries';
 import { members } from '../data/tables/members';
 import { notifications } from '../data/tables/notifications';
@@ -10,7 +10,28 @@ import type { Caller, Tenant } from './scope';
 
 const LISTED_NOTIFICATIONS = 500;
 
-/** Stores the notifications for each active member of the audience who has not switched their topic off. */
+/** Reaches only active members with a login, and leaves out the topics that they have switched off. */
+async function deliver(
+  tenant: Tenant,
+  isAddressed: SQL | undefined,
+  contentsFor: (memberId: string) => NotificationContent[],
+): Promise<void> {
+  const recipients = await tenant.db
+    .select({ id: members.id, mutedTopics: members.mutedTopics })
+    .from(members)
+    .where(and(isAddressed, eq(members.status, 'active'), isNotNull(members.userId)));
+
+  const rows = recipients.flatMap(({ id: recipientId, mutedTopics }) =>
+    contentsFor(recipientId)
+      .filter(({ type }) => !mutedTopics.some((topic) => topic === TOPIC_OF[type]))
+      .map((content) => ({ id: randomUUID(), recipientId, content, createdAt: tenant.now })),
+  );
+  await insertMany(tenant.db, notifications, rows);
+  for (const { id, recipientId } of rows)
+    announce(tenant, 'notification.created', id, { memberId: recipientId });
+}
+
+/** Tells everyone in the audience the same. */
 export async function notify(
   tenant: Tenant,
   { permission, memberId, except }: Audience & { except?: string },
@@ -21,26 +42,16 @@ export async function notify(
     permission ? or(eq(members.role, 'owner'), arrayContains(members.permissions, [permission])) : sql`false`,
     memberId ? eq(members.id, memberId) : undefined,
   );
-  const recipients = await tenant.db
-    .select({ id: members.id, mutedTopics: members.mutedTopics })
-    .from(members)
-    .where(
-      and(
-        isAddressed,
-        eq(members.status, 'active'),
-        isNotNull(members.userId),
-        except ? ne(members.id, except) : undefined,
-      ),
-    );
+  await deliver(tenant, and(isAddressed, except ? ne(members.id, except) : undefined), () => contents);
+}
 
-  const rows = recipients.flatMap(({ id: recipientId, mutedTopics }) =>
-    contents
-      .filter(({ type }) => !mutedTopics.some((topic) => topic === TOPIC_OF[type]))
-      .map((content) => ({ id: randomUUID(), recipientId, content, createdAt: tenant.now })),
-  );
-  await insertMany(tenant.db, notifications, rows);
-  for (const { id, recipientId } of rows)
-    announce(tenant, 'notification.created', id, { memberId: recipientId });
+/** Tells each member something of their own. */
+export async function notifyEach(
+  tenant: Tenant,
+  byMember: Map<string, NotificationContent[]>,
+): Promise<void> {
+  if (byMember.size === 0) return;
+  await deliver(tenant, inArray(members.id, [...byMember.keys()]), (id) => byMember.get(id) ?? []);
 }
 
 export async function listNotifications({ db, member }: Caller): Promise<Notification[]> {

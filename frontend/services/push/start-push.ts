@@ -4,13 +4,17 @@ import { Platform } from 'react-native';
 import { api } from '../client';
 import type { Unsubscribe } from '../device/device';
 import { useI18n } from '../i18n';
-import { bundle } from './bundles';
+import { bundle, type Bundle } from './bundles';
 import { pushGateway } from './gateway';
+import { markRead } from './mark-read';
 import type { PushMessage } from './push-gateway';
 import { systemNotifications } from './system-notifications';
 import { word, type Words } from './wording';
 
 const SHOWN_ONE_BY_ONE = 3;
+
+/** What is in the tray, by the page that it opens. */
+const shown = new Map<string, Bundle>();
 
 /** Whatever does not reach the system's tray is still in the list, and counted as unread. */
 const leaveToList = (): void => undefined;
@@ -35,7 +39,17 @@ async function show({ notifications }: PushMessage, timezone: string): Promise<v
     format: createFormat(language, timezone),
     nameOf: (memberId) => members.find(({ id }) => id === memberId)?.name ?? '',
   };
-  for (const one of bundles.reverse()) await pushGateway.showLocal(word(one, words));
+  for (const one of bundles.reverse()) {
+    const notification = word(one, words);
+    shown.set(notification.href, one);
+    await pushGateway.showLocal(notification);
+  }
+}
+
+function open(href: string): void {
+  markRead(shown.get(href) ?? []);
+  shown.delete(href);
+  router.navigate(href);
 }
 
 /** Hands what arrives to the system's tray, and opens what is tapped there. */
@@ -43,7 +57,7 @@ export function startPush(timezone: string): Unsubscribe {
   registerDevice().catch(leaveToList);
   const stops = [
     pushGateway.onMessage((message) => void show(message, timezone).catch(leaveToList)),
-    systemNotifications.onTap((href) => router.navigate(href)),
+    systemNotifications.onTap(open),
   ];
   return () => stops.forEach((stop) => stop());
 }

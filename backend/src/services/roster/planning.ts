@@ -8,7 +8,7 @@ import { insertMany } from '../../data/queries';
 import { shifts } from '../../data/tables/shifts';
 import { announce } from '../announcements';
 import { editStamp, editWins } from '../last-write';
-import { notify } from '../notifications';
+import { notifyEach } from '../notifications';
 import { found, notFound, Refusal, refuseOn } from '../refusal';
 import type { Caller } from '../scope';
 import { requireActive } from './active-members';
@@ -31,19 +31,16 @@ function checkTimes(shift: ShiftTimes): void {
 async function publish(caller: Caller, changed: (Span & { id: string; memberId: string })[]): Promise<void> {
   for (const { id } of changed) announce(caller, 'shift.changed', id);
   const coming = changed.filter(({ end, memberId }) => end > caller.now && memberId !== caller.member.id);
-  const firstStarts = new Map(
-    coming
-      .sort(byStart)
-      .reverse()
-      .map(({ memberId, start }) => [memberId, start]),
+  const latestFirst = coming.sort(byStart).reverse();
+  await notifyEach(
+    caller,
+    new Map(
+      latestFirst.map(({ memberId, start }) => [
+        memberId,
+        [{ type: 'shift_changed', date: localDate(start, caller.business.timezone) }],
+      ]),
+    ),
   );
-  for (const [memberId, start] of firstStarts) {
-    await notify(
-      caller,
-      { memberId },
-      { type: 'shift_changed', date: localDate(start, caller.business.timezone) },
-    );
-  }
 }
 
 export async function addShifts(caller: Caller, planned: NewShift[]): Promise<Shift[]> {

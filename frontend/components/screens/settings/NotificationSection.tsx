@@ -1,6 +1,7 @@
 import { NOTIFICATION_TOPICS, type NotificationTopic } from '@shift/domain/notifications';
 import type { Permission } from '@shift/domain/permissions';
 import { Rows } from '@/components/lists/Row';
+import { PushPermission } from '@/components/screens/notifications/PushPermission';
 import { Section } from '@/components/ui/Section';
 import { Toggle } from '@/components/ui/Toggle';
 import { useT } from '@/hooks/i18n';
@@ -20,6 +21,7 @@ export function NotificationSection() {
 
   return (
     <Section title={t('nav.notifications')}>
+      <PushPermission />
       <Rows>
         {topics.map((topic) => (
           <Toggle
