@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '@shift/domain/api/catalogue';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@shift/domain/calendar';
+import { addedByHand, afterEdit, afterVoiding } from '@shift/domain/time/entry-edits';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { addConfirmed, addEntry, confirmation, planShift, punchAt, times, work } from './support/hours';
 import { DOOR, PASSWORD } from './support/people';
@@ -160,6 +161,25 @@ it('a voided entry stays on record, earns nothing and frees its time', async () 
     refusal(409, 'entry_voided'),
   );
   expect((await addEntry(owner, emil, '2027-01-05 10:00-11:00')).workedMin).toBe(60);
+});
+
+it('the app foresees offline what the server makes of adding, editing and voiding', async () => {
+  const added = {
+    id: randomUUID(),
+    memberId: owner.id,
+    ...times('2027-01-05 00:30-04:00 10'),
+    editNote: 'Added',
+  };
+  expect(await owner.call('POST /timeentries', { body: added })).toEqual(
+    addedByHand(added, owner.business, START),
+  );
+
+  const entry = await addConfirmed(owner, emil, '2027-01-05 00:30-04:00');
+  const edit = { ...times('2027-01-04 23:00-04:00 15'), editNote: 'Edited' };
+  const edited = await owner.call('PATCH /timeentries/:id', on(entry, edit));
+  expect(edited).toEqual({ ...afterEdit(entry, edit, 'Europe/Berlin'), updatedAt: edited.updatedAt });
+  const voided = await owner.call('POST /timeentries/:id/void', on(entry, { editNote: 'Voided' }));
+  expect(voided).toEqual({ ...afterVoiding(edited, 'Voided'), updatedAt: voided.updatedAt });
 });
 
 describe('confirming', () => {

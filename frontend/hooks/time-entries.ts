@@ -36,7 +36,13 @@ const entries = defineResource('GET /timeentries', {
 });
 
 const review = defineResource('GET /timeentries/review', {
-  refreshOn: ['timeentry.changed', 'correction.changed', 'shift.changed', 'absence.changed'],
+  refreshOn: [
+    'timeentry.changed',
+    'correction.changed',
+    'shift.changed',
+    'absence.changed',
+    'member.changed',
+  ],
   overlays: {
     'POST /timeentries': (queue, { body }, context) => withAdded(queue, body, context),
     'PATCH /timeentries/:id': (queue, { params, body }, { me }) => ({

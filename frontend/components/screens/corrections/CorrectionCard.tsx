@@ -1,6 +1,6 @@
 import type { Correction } from '@shift/domain/api/time-entries';
 import type { CorrectionStatus } from '@shift/domain/time/entry';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TimesChange } from '@/components/screens/time-entries/TimesChange';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -39,49 +39,51 @@ export function CorrectionCard({ correction, onDecide }: Props) {
   };
 
   return (
-    <Card stripe={TONES[status]}>
-      <Inline wrap justify="space-between">
-        <Text variant="strong">{isOwn ? subject.date : `${subject.name} · ${subject.date}`}</Text>
-        <Tag label={t(`corrections.status.${status}`)} tone={TONES[status]} />
-      </Inline>
-      <Inline wrap align="flex-end" justify="flex-end">
-        <Stack gap="xs" style={styles.wish}>
-          <TimesChange before={before} after={after} />
-          {entryId === null && <Text variant="caption">{t('corrections.missing')}</Text>}
-          <Text>{reason}</Text>
-        </Stack>
-        {status === 'pending' && (
-          <Inline wrap justify="flex-end" style={styles.buttons}>
-            {isOwn && (
-              <Button
-                kind="text"
-                size="small"
-                label={t('corrections.withdraw')}
-                onPress={() => withdrawCorrection(id, t('corrections.of', subject))}
-              />
-            )}
-            {mayDecide && (
-              <Button
-                kind="outlined"
-                size="small"
-                label={t('common.decline')}
-                onPress={() => onDecide('declined')}
-              />
-            )}
-            {mayDecide && (
-              <Button
-                kind="tonal"
-                size="small"
-                icon="check"
-                label={t('common.approve')}
-                onPress={() => onDecide('approved')}
-              />
-            )}
-          </Inline>
-        )}
-      </Inline>
-      {reply ? <Banner tone="neutral" icon="reply" text={reply} /> : null}
-    </Card>
+    <View role="group" aria-label={t('corrections.of', subject)}>
+      <Card stripe={TONES[status]}>
+        <Inline wrap justify="space-between">
+          <Text variant="strong">{isOwn ? subject.date : `${subject.name} · ${subject.date}`}</Text>
+          <Tag label={t(`corrections.status.${status}`)} tone={TONES[status]} />
+        </Inline>
+        <Inline wrap align="flex-end" justify="flex-end">
+          <Stack gap="xs" style={styles.wish}>
+            <TimesChange before={before} after={after} />
+            {entryId === null && <Text variant="caption">{t('corrections.missing')}</Text>}
+            <Text>{reason}</Text>
+          </Stack>
+          {status === 'pending' && (
+            <Inline wrap justify="flex-end" style={styles.buttons}>
+              {isOwn && (
+                <Button
+                  kind="text"
+                  size="small"
+                  label={t('corrections.withdraw')}
+                  onPress={() => withdrawCorrection(id, t('corrections.of', subject))}
+                />
+              )}
+              {mayDecide && (
+                <Button
+                  kind="outlined"
+                  size="small"
+                  label={t('common.decline')}
+                  onPress={() => onDecide('declined')}
+                />
+              )}
+              {mayDecide && (
+                <Button
+                  kind="tonal"
+                  size="small"
+                  icon="check"
+                  label={t('common.approve')}
+                  onPress={() => onDecide('approved')}
+                />
+              )}
+            </Inline>
+          )}
+        </Inline>
+        {reply ? <Banner tone="neutral" icon="reply" text={reply} /> : null}
+      </Card>
+    </View>
   );
 }
 

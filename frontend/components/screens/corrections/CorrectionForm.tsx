@@ -1,7 +1,7 @@
 import type { TimeEntry } from '@shift/domain/api/time-entries';
 import { monthOf } from '@shift/domain/calendar';
 import { changedTimes } from '@shift/domain/time/entry-times';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FieldGroup } from '@/components/forms/FieldGroup';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -36,9 +36,11 @@ export function CorrectionForm({ chosen }: { chosen?: TimeEntry }) {
     toBody(values) {
       const entry = entryWith(values.entryId);
       const times = checkedTimes(values, timezone, entry);
+      // A running entry may still get a break, which the correction must not wipe out.
+      const running = entry?.status === 'open' ? entry : undefined;
       return {
         entryId: entry?.id,
-        ...changedTimes(entry, times),
+        ...changedTimes(running, times),
         clockIn: times.clockIn,
         reason: values.reason,
       };
@@ -50,15 +52,16 @@ export function CorrectionForm({ chosen }: { chosen?: TimeEntry }) {
     },
   });
 
-  const entryId = useWatch({ control: form.control, name: 'entryId' });
-  const showTimesOf = useEffectEvent((id: string) =>
+  function showChosenTimes(): void {
+    const values = form.getValues();
     form.reset(
-      { ...form.getValues(), ...timesValues(entryWith(id), today, timezone) },
+      { ...values, ...timesValues(entryWith(values.entryId), today, timezone) },
       { keepDefaultValues: true },
-    ),
-  );
-  useEffect(() => showTimesOf(entryId), [entryId]);
+    );
+  }
+  useEffect(() => form.watch((_, { name }) => name === 'entryId' && showChosenTimes()).unsubscribe);
 
+  const entryId = useWatch({ control: form.control, name: 'entryId' });
   const options = entries.map((entry) => ({
     value: entry.id,
     label: `${date(entry.date, 'day')} · ${span(entry)}`,

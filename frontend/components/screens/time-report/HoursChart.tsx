@@ -14,7 +14,7 @@ const LABEL_HEIGHT = 16;
 const AXIS_HEIGHT = 32;
 const MAX_BAR_WIDTH = 68;
 /** The room that a figure such as "31" needs, and one such as "Wed 6". */
-const LABEL_WIDTH = { short: 26, long: 46 };
+const LABEL_WIDTH = { short: 21, long: 46 };
 
 export const HoursChart = memo(function HoursChart({
   report,
@@ -27,7 +27,8 @@ export const HoursChart = memo(function HoursChart({
   const format = useFormat();
   const { colors } = useTheme();
   const { unit, bars } = barsOf(report.rows, soFar(report, useToday()));
-  const tallest = Math.max(60, ...bars.map((bar) => bar.workedMin));
+  const tallest = Math.max(1, ...bars.map((bar) => bar.workedMin));
+  const peak = bars.find((bar) => bar.workedMin === tallest);
   const periodOf = ({ date }: Bar): string =>
     unit === 'day' ? format.date(date, 'day') : format.month(date);
   const spoken = bars
@@ -41,7 +42,7 @@ export const HoursChart = memo(function HoursChart({
     const labelEvery = Math.ceil(LABEL_WIDTH.short / slot);
 
     function nameOf({ date }: Bar): string {
-      if (unit === 'month') return date.slice(5, 7);
+      if (unit === 'month') return format.date(date, 'monthShort');
       const day = String(Number(date.slice(8)));
       return isRoomy ? `${format.weekday(date)} ${day}` : day;
     }
@@ -50,7 +51,7 @@ export const HoursChart = memo(function HoursChart({
       labelComponent: () =>
         index % labelEvery === Math.floor(labelEvery / 2) && <ChartLabel text={nameOf(bar)} />,
       topLabelComponent: () =>
-        labelEvery === 1 &&
+        (labelEvery === 1 || bar === peak) &&
         bar.workedMin > 0 && <ChartLabel text={format.number(bar.workedMin / 60, isRoomy ? 1 : 0)} />,
     }));
 
