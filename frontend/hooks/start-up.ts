@@ -9,6 +9,7 @@ import { restoreLanguage, useI18n } from '@/services/i18n';
 import { declareLanguage } from '@/services/web-app/declare-language';
 import { keepInstalled } from '@/services/web-app/keep-installed';
 import { useSession } from './session';
+import { restoreTheme } from './theme';
 
 const FONT_FILES = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold, ...MaterialCommunityIcons.font };
 
@@ -22,6 +23,7 @@ export function useStartUp(): boolean {
   const isReady = (hasFonts || fontError !== null) && isLoaded && status !== 'loading';
 
   useEffect(() => {
+    void restoreTheme();
     void restoreLanguage();
     keepInstalled();
   }, []);
