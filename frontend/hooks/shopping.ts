@@ -6,12 +6,12 @@ import { lowItemsToList } from '@shift/domain/shopping/list';
 import { enqueue, newId } from '@/services/client';
 import { t } from '@/services/i18n';
 import type { QueuedEdit } from '@/services/outbox/editing';
-import { toast } from '@/services/toast';
+import { toast, TOAST_MS } from '@/services/toast';
 
 type NewLine = Pick<WantedLine, 'id' | 'amount'> & Partial<ShoppingLine>;
 
 /** A booking waits in the queue for as long as its Undo shows. */
-export const BOOKING_HOLD_MS = 4500;
+export const BOOKING_HOLD_MS = TOAST_MS + 500;
 
 export const wantedOf = ({ id, itemId, text, amount, supplierId }: ShoppingLine): WantedLine => ({
   id,

@@ -2,9 +2,11 @@ import type { Item } from '@shift/domain/api/items';
 import { amountToList } from '@shift/domain/inventory/reorder';
 import { findByName, searchItems } from '@shift/domain/inventory/search';
 import { LIMITS } from '@shift/domain/limits';
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { List } from '@/components/lists/List';
 import { Row } from '@/components/lists/Row';
+import { present } from '@/components/ui/optional';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { Pill, Tag } from '@/components/ui/Tag';
 import { SPACE } from '@/constants/theme';
@@ -28,17 +30,20 @@ const amountToAdd = (item: Item): number => (item.onShoppingList ? (item.packSiz
 export function AddBar({ query, onChange, items }: Props) {
   const t = useT();
   const wording = useLineWording();
+  const input = useRef<TextInput>(null);
   const text = query.trim();
   const matches = text ? searchItems(items, text) : [];
   const surest = text
     ? (findByName(matches, text) ?? (matches.length === 1 ? matches[0] : undefined))
     : undefined;
-  const offers = [...new Set(surest ? [surest, ...matches] : matches)].slice(0, MAX_MATCHES);
+  const beginning = matches.filter(({ name }) => name.toLowerCase().startsWith(text.toLowerCase()));
+  const offers = [...new Set(present([surest, ...beginning, ...matches]))].slice(0, MAX_MATCHES);
 
   function add(choice: Item | typeof NOTE): void {
     if (choice === NOTE) addNoteToList(text);
     else addItemToList(choice, amountToAdd(choice));
     onChange('');
+    input.current?.focus();
   }
 
   function addIfClear(): void {
@@ -53,6 +58,7 @@ export function AddBar({ query, onChange, items }: Props) {
           icon="plus"
           placeholder={t('shopping.addPlaceholder')}
           value={query}
+          ref={input}
           onChangeText={onChange}
           onSubmitEditing={addIfClear}
           blurOnSubmit={false}

@@ -1,5 +1,7 @@
 import type { Described } from '@shift/domain/shopping/groups';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useLineWording } from './use-line-wording';
 
@@ -19,6 +21,11 @@ export function AmountButton({ line: { name, item }, amount, onPress }: Props) {
       label={label}
       accessibilityLabel={t('shopping.changeAmount', { name, amount: label })}
       onPress={onPress}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { minWidth: 84, maxWidth: 130, paddingHorizontal: SPACE.s },
+});

@@ -1,13 +1,15 @@
 import type { Item } from '@shift/domain/api/items';
 import type { Order } from '@shift/domain/api/orders';
 import type { ShoppingLine } from '@shift/domain/api/shopping';
+import { dueDate } from '@shift/domain/shopping/delivery';
 import { groupBySupplier, type Described, type SupplierGroup } from '@shift/domain/shopping/groups';
 import { lineKey, lowItemsToList } from '@shift/domain/shopping/list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { List, type ListSection } from '@/components/lists/List';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/States';
-import { useLanguage, useT } from '@/hooks/i18n';
+import { useFormat, useT } from '@/hooks/i18n';
+import { useToday } from '@/hooks/now';
 import { useOrders } from '@/hooks/orders';
 import { addLowItemsToList } from '@/hooks/shopping';
 import { useSuppliers } from '@/hooks/suppliers';
@@ -26,7 +28,8 @@ function keyOf(entry: Entry): string {
 
 export function GroupedList({ lines, items }: { lines: Described<ShoppingLine>[]; items: Item[] }) {
   const t = useT();
-  const language = useLanguage();
+  const { language, timezone } = useFormat();
+  const today = useToday();
   const suppliers = useSuppliers().data;
   const orders = useOrders().data ?? [];
   const [edited, setEdited] = useState<Described<ShoppingLine> | null>(null);
@@ -37,12 +40,24 @@ export function GroupedList({ lines, items }: { lines: Described<ShoppingLine>[]
   );
   const unlistedLow = useMemo(() => lowItemsToList(items).length, [items]);
 
+  function isDue(order: Order): boolean {
+    const deliveryDays = suppliers?.find(({ id }) => id === order.supplierId)?.deliveryDays ?? [];
+    const due = dueDate(order, deliveryDays, timezone);
+    return due !== null && due <= today;
+  }
+
+  // With the driver at the door, nobody should have to scroll for the order.
   const sections: ListSection<Entry>[] = [
+    { key: 'due', items: orders.filter(isDue).map((order) => ({ order })) },
     ...groups.map((group) => ({
       key: group.supplier?.id ?? 'anywhere',
       items: [{ group }, ...group.lines.map((line) => ({ line }))],
     })),
-    { key: 'orders', title: t('orders.onOrder'), items: orders.map((order) => ({ order })) },
+    {
+      key: 'orders',
+      title: t('orders.onOrder'),
+      items: orders.filter((order) => !isDue(order)).map((order) => ({ order })),
+    },
   ];
 
   function renderEntry(entry: Entry): ReactElement {

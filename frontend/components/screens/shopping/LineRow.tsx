@@ -17,7 +17,7 @@ interface Props {
 export function LineRow({ line, onEdit }: Props) {
   const t = useT();
   const wording = useLineWording();
-  const reporter = useMemberName()(line.reportedBy);
+  const [reporter] = useMemberName()(line.reportedBy).split(' ');
 
   function toggle(): void {
     haptics.tap();

@@ -5,8 +5,11 @@ import { Screen } from '@/components/layouts/Screen';
 import { Loaded } from '@/components/ui/States';
 import { useLanguage, useT } from '@/hooks/i18n';
 import { useItems, useItemsById } from '@/hooks/items';
+import { useOrders } from '@/hooks/orders';
 import { addLowItemsToList, clearLines } from '@/hooks/shopping';
 import { useShoppingList } from '@/hooks/shopping-list';
+import { useSuppliers } from '@/hooks/suppliers';
+import { together } from '@/hooks/together';
 import { AddBar } from './AddBar';
 import { FinishButton } from './FinishButton';
 import { GroupedList } from './GroupedList';
@@ -16,6 +19,7 @@ export function ShoppingScreen() {
   const language = useLanguage();
   const list = useShoppingList();
   const items = useItems();
+  const everything = together({ list, items, suppliers: useSuppliers(), orders: useOrders() });
   const itemsById = useItemsById();
   const [query, setQuery] = useState('');
   const lines = useMemo(
@@ -50,8 +54,8 @@ export function ShoppingScreen() {
       ]}
       footer={ticked.length > 0 && !isAdding && <FinishButton ticked={ticked} />}
     >
-      <Loaded query={list.data ? items : { ...list, data: undefined }}>
-        {(inUse) => (
+      <Loaded query={everything}>
+        {({ items: inUse }) => (
           <>
             <AddBar query={query} onChange={setQuery} items={inUse} />
             {!isAdding && <GroupedList lines={lines} items={inUse} />}

@@ -31,7 +31,8 @@ export function UsageReport({ tabs }: { tabs: ReactNode }) {
   const wording = useStockWording();
   const today = useToday();
   const printer = usePrinter();
-  const [range, setRange] = useState<DateRange>({ from: addDays(today, 1 - USAGE_DAYS), to: today });
+  const [chosen, setRange] = useState<DateRange | null>(null);
+  const range = chosen ?? { from: addDays(today, 1 - USAGE_DAYS), to: today };
 
   const asUse = (line: UsageLine): Figure => ({
     line,

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@shift/domain/calendar';
 import { useState, type ReactNode } from 'react';
 import { ChipRow } from '@/components/ui/Chip';
 import { useT } from '@/hooks/i18n';
@@ -10,7 +11,9 @@ import { usePrinter } from './use-printer';
 
 export function ValueReport({ tabs }: { tabs: ReactNode }) {
   const t = useT();
-  const [date, setDate] = useState(useToday());
+  const today = useToday();
+  const [chosen, setDate] = useState<LocalDate | null>(null);
+  const date = chosen ?? today;
   const report = useStockValue(date);
   const printer = usePrinter();
 

@@ -7,7 +7,6 @@ import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { useT } from '@/hooks/i18n';
 import { useSuppliers } from '@/hooks/suppliers';
-import { dotted } from '../inventory/item-texts';
 import { SupplierDialog } from './SupplierDialog';
 import { useWeekdays } from './use-weekdays';
 
@@ -20,10 +19,9 @@ export function SuppliersScreen() {
 
   function summaryOf({ deliveryDays, contact }: Supplier): string {
     const days = weekdays.filter(({ value }) => deliveryDays.includes(value)).map(({ label }) => label);
-    return dotted(
-      days.length > 0 ? t('shopping.delivers', { day: days.join(', ') }) : t('suppliers.noDays'),
-      contact,
-    );
+    const schedule =
+      days.length > 0 ? t('shopping.delivers', { day: days.join(', ') }) : t('suppliers.noDays');
+    return `${schedule}\n${contact}`.trim();
   }
 
   return (
