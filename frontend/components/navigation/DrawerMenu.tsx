@@ -35,7 +35,8 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
 
   function open(path: Section['path']): void {
     navigation.closeDrawer();
-    if (path !== pathname) openSection(path, pathname === '/');
+    // In one step with the closing, the new page would take the place of the last in the browser's history.
+    if (path !== pathname) requestAnimationFrame(() => openSection(path, pathname === '/'));
   }
 
   const linkTo = ({ path, label, icon, badge }: Section): ReactElement => (
