@@ -52,3 +52,13 @@ export function linesOf(csv) {
   if (errors.length > 0) throw new Error(JSON.stringify(errors));
   return data;
 }
+
+/** The input of a call about one record. */
+export const on = ({ id }, body) => ({ params: { id }, body });
+
+export const refusal = (status, code) => ({ status, error: { code } });
+
+export const detailOf = (entry, viewer) => viewer.call('GET /timeentries/:id', on(entry));
+
+export const notificationsOf = async (person, type) =>
+  (await person.call('GET /notifications')).filter((one) => one.type === type);
