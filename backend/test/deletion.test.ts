@@ -42,6 +42,7 @@ const TRACES = {
   editNote: 'her bus was late',
   reason: 'I took my son to school',
   pushToken: 'push-token-of-quirina',
+  question: 'Am I free for my custody hearing on Friday?',
   latitude: '48.137777',
 };
 
@@ -57,6 +58,7 @@ async function busyEmployee(owner) {
   });
   await her.call('PUT /me/pin', { body: { pin: '0070' } });
   await her.call('POST /devices', { body: { token: TRACES.pushToken } });
+  await her.call('POST /assistant', { body: { question: TRACES.question } });
 
   const sick = await her.call('POST /requests', {
     body: { id: randomUUID(), type: 'sick', from: '2027-01-04', to: '2027-01-04', comment: TRACES.comment },
@@ -162,6 +164,7 @@ describe('deleting an account', () => {
       ),
     );
     expect(rows.map(({ name }) => name).sort()).toEqual([
+      'assistant_messages',
       'checklist_runs',
       'corrections',
       'counted_parts',

@@ -4,6 +4,7 @@ import { members, type MemberRow } from '../../data/tables/members';
 import { notifications } from '../../data/tables/notifications';
 import { shoppingLines } from '../../data/tables/shopping';
 import { asSystem } from '../../data/transaction';
+import { eraseChat } from '../assistant/chat';
 import { dropRunAuthorship } from '../checklists/runs';
 import { dropStockAuthorship } from '../inventory/authorship';
 import { notify } from '../notifications';
@@ -15,7 +16,7 @@ import { anonymiseEntries } from '../time/erasure';
 import { changeStanding, storeMember } from './standing';
 
 /** A feature that stores a member's words or authorship adds its eraser here. */
-const ERASERS = [anonymiseEntries, eraseFromRoster, dropStockAuthorship, dropRunAuthorship];
+const ERASERS = [anonymiseEntries, eraseFromRoster, dropStockAuthorship, dropRunAuthorship, eraseChat];
 
 /** "Former employee 3", in the language of the owner, who reads the payroll. */
 async function nextNeutralName({ db, business }: Tenant): Promise<string> {

@@ -1,0 +1,55 @@
+import type { AssistantMessage } from '@shift/domain/api/assistant';
+import { reachFrom, toOwnRequest, toOwnShift, type AssistantContext } from '@shift/domain/assistant/context';
+import { daysBetween } from '@shift/domain/calendar';
+import type { Language } from '@shift/domain/languages';
+import { askModel } from '../../external/chat-model';
+import { today } from '../date-range';
+import { Refusal } from '../refusal';
+import { listRequests } from '../roster/requests';
+import { shiftsIn } from '../roster/shifts';
+import type { Caller } from '../scope';
+import { countAttempt } from '../throttle';
+import { answerByRules } from './answers';
+import { storeExchange } from './chat';
+import { instructionsFor } from './instructions';
+
+const MODEL_QUESTIONS = { attempts: 30, minutes: 10 };
+
+async function contextOf(caller: Caller): Promise<AssistantContext> {
+  const { member, business, now } = caller;
+  const reach = reachFrom(today(caller));
+  const shifts = await shiftsIn(caller, reach, member.id);
+  const requests = await listRequests(caller, { ...reach, memberId: member.id });
+  return {
+    now,
+    today: today(caller),
+    timezone: business.timezone,
+    shifts: shifts.map(toOwnShift),
+    requests: requests.map(toOwnRequest).sort((one, other) => daysBetween(other.from, one.from)),
+  };
+}
+
+/** Anyone can open a sample business, so all of them together count as one member. */
+function countModelQuestion(caller: Caller): Promise<void> {
+  const asker = caller.business.isDemo ? 'demo' : caller.member.id;
+  return countAttempt(caller, { key: ['assistant', asker], ...MODEL_QUESTIONS });
+}
+
+/** Holds no transaction while a model writes. A question that gets no answer is not stored. */
+export async function ask(
+  transact: <Result>(work: (caller: Caller) => Promise<Result>) => Promise<Result>,
+  question: string,
+  language: Language,
+): Promise<AssistantMessage> {
+  const { modelUrl, context } = await transact(async (caller) => {
+    const { ASSISTANT_URL } = caller.server.settings;
+    if (ASSISTANT_URL) await countModelQuestion(caller);
+    return { modelUrl: ASSISTANT_URL, context: await contextOf(caller) };
+  });
+  const answer = modelUrl
+    ? await askModel(modelUrl, instructionsFor(context, language), question).catch(() => {
+        throw new Refusal(503, 'assistant_unavailable', 'Assistant unavailable, try later.');
+      })
+    : answerByRules(question, context, language);
+  return transact((caller) => storeExchange(caller, question, answer));
+}

@@ -1,0 +1,40 @@
+import type { Vocabulary } from '../vocabulary';
+
+export const fr: Vocabulary = {
+  phrases: {
+    work: `service, shift, créneau, poste, travail*, ai travaillé, boss*, taf*, commenc*, fini*,
+      termin*, embauch*, repren*, quelle heure, dois venir`,
+    schedule: 'services, shifts, créneaux, planning, horaire*, emploi du temps, quels jours',
+    hours: 'heures, combien de temps',
+    off: 'libre*, repos, off, jour* de congé*, travaille pas',
+    request: 'demande*, approuv*, accept*, refus*, valid*, accord*, en attente, statut',
+    leave: 'congé*, vacances',
+    sick: 'malad*, arrêt',
+    preferredDay: 'préfér*, souhait*',
+    tips: 'conseil*, astuce*, suggestion*, recommand*, assez, repos entre, trop, attention, problème*',
+    pay: 'salaire, paie, paye*, gagn*, argent, heures sup*',
+    colleagues: 'qui, collègue*, quelqu un',
+    change: 'annul*, supprim*, échang*, changer, déplac*, modifier, ajout*, pose, poser, demander',
+    unrelated: 'météo, quel temps, pleu*, menu, clients, réservation*, livraison*, recette*',
+    help: 'aide*, bonjour, bonsoir, salut, que peux tu',
+    thanks: 'merci',
+    days: 'jours',
+    week: 'semaine, semaines',
+    weekend: 'week end, weekend',
+    month: 'mois',
+    this: 'ce, cette',
+    next: 'prochain*, suivant*, qui vient',
+    afterNext: 'd après',
+    last: 'derni*, passé*, précédent*',
+    ago: 'il y a',
+    pastTense: 'ai travaillé, étais',
+    nothing: 'à #',
+  },
+  series: {
+    nearDay: `avant hier; hier; aujourd hui, aujourdhui, ce soir, ce matin, ce midi, cet après midi;
+      demain; après demain`,
+    weekday: 'lundi*; mardi*; mercredi*; jeudi*; vendredi*; samedi*; dimanche*',
+    monthName: 'janv*; févr*; mars; avril; mai; juin; juillet; août; septembre; octobre; novembre; décembre',
+    smallNumber: 'une; deux; trois; quatre',
+  },
+};

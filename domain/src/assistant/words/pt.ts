@@ -1,0 +1,42 @@
+import type { Vocabulary } from '../vocabulary';
+
+export const pt: Vocabulary = {
+  phrases: {
+    work: `turno, trabalh*, trabalhei, entro, entrar, começ*, saio, sair, acabo, termino, serviço,
+      escalad*, que horas`,
+    schedule: 'turnos, horário*, escala, que dias, quais dias',
+    hours: 'horas, quanto tempo, carga horária',
+    off: 'folg*, livre*, dia* de descanso, não trabalho',
+    request: 'pedido*, solicitaç*, aprova*, recusa*, rejeita*, aceit*, pendente*, estado',
+    leave: 'férias, licença',
+    sick: 'baixa, doen*, atestado',
+    preferredDay: 'preferid*, preferência*',
+    tips: `dica*, conselho*, sugest*, recomend*, descanso suficiente, descanso entre, demais,
+      demasiado, problema*, atenção, cuidado`,
+    pay: 'salário, ordenado, ganh*, receb*, pagamento, dinheiro, horas extra*',
+    colleagues: 'quem, colega*, alguém, trabalha',
+    change: `cancela, cancelar, cancele, apaga*, troca, trocar, troque, muda, mudar, mude, altera,
+      alterar, marca, marcar, pedir`,
+    unrelated: 'o tempo, chov*, ementa, cardápio, clientes, reserva*, entrega*, receita*',
+    help: 'ajuda*, olá, oi, bom dia, boa tarde, boa noite',
+    thanks: 'obrigad*, valeu',
+    days: 'dias',
+    week: 'semana, semanas',
+    weekend: 'fim de semana, fds',
+    month: 'mês',
+    this: 'est*, nest*, dest*, essa, nessa',
+    next: 'próxim*, que vem, seguinte',
+    afterNext: 'depois da próxima',
+    last: 'passad*, últim*, anterior',
+    ago: 'há, atrás',
+    pastTense: 'trabalhei, tive, fiz',
+    nothing: 'às #',
+  },
+  series: {
+    nearDay: 'anteontem; ontem; hoje, esta noite, esta tarde; amanhã; depois de amanhã',
+    weekday: 'segunda*; terça*; quarta*; quinta*; sexta*; sábado*; domingo*',
+    monthName:
+      'janeiro; fevereiro; março; abril; maio; junho; julho; agosto; setembro; outubro; novembro; dezembro',
+    smallNumber: 'uma; dois, duas; três; quatro',
+  },
+};
