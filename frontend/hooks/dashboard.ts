@@ -1,6 +1,7 @@
 import type { Dashboard } from '@shift/domain/api/dashboard';
 import { MINUTE_MS } from '@shift/domain/calendar';
 import { defineResource } from '@/services/cache/resource';
+import { bundle } from '@/services/push/bundles';
 import { useNotifications } from './notifications';
 import { useCan, useMe } from './session';
 import { useResource, type ResourceState } from './use-resource';
@@ -37,6 +38,6 @@ export function useBadgeCounts(): BadgeCounts {
     requests: data?.pendingRequestCount ?? 0,
     timeToConfirm: data?.timeToConfirmCount ?? 0,
     waitingMembers: data?.waitingMemberCount ?? 0,
-    unread: notifications.filter(({ readAt }) => !readAt).length,
+    unread: bundle(notifications.filter(({ readAt }) => !readAt)).length,
   };
 }

@@ -2,7 +2,6 @@ import type { Shift } from '@shift/domain/api/shifts';
 import { addDays, weekOf } from '@shift/domain/calendar';
 import { shiftAtHand } from '@shift/domain/checklists/day';
 import { createAbsenceCheck } from '@shift/domain/roster/absence';
-import { rangeAround } from '@shift/domain/roster/period';
 import { useMembers } from './members';
 import { useNow, useToday } from './now';
 import { useUnavailableDays } from './requests';
@@ -37,10 +36,11 @@ export function useOwnShifts(): ResourceState<OwnShifts> {
   };
 }
 
-/** Everyone's shifts around today. It waits for the members, so that no row shows without its name. */
+/** Everyone's shifts from yesterday to tomorrow. It waits for the members, so that no row shows without its name. */
 export function useTeamShifts(): ResourceState<TeamShifts> {
   const { timezone } = useMe().business;
-  const range = rangeAround(useToday());
+  const today = useToday();
+  const range = { from: addDays(today, -1), to: addDays(today, 1) };
   const { data, ...state } = together({
     shifts: useShifts(range),
     absences: useUnavailableDays(range),

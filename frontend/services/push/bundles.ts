@@ -4,17 +4,10 @@ import type { NotificationType } from '@shift/domain/notifications';
 
 const TOGETHER_MS = MINUTE_MS;
 /** One stocktake or one evening of planning causes many of these. */
-const BUNDLED_TYPES: NotificationType[] = ['low_stock', 'runs_out_soon', 'shift_changed'];
+const BUNDLED_TYPES: NotificationType[] = ['low_stock', 'runs_out_soon', 'shift_changed', 'request_made'];
 
 /** Notifications that show as one message, newest first. */
 export type Bundle = [Notification, ...Notification[]];
-
-function belongsTo([newest]: Bundle, notification: Notification): boolean {
-  return (
-    msBetween(notification.createdAt, newest.createdAt) <= TOGETHER_MS &&
-    !newest.readAt === !notification.readAt
-  );
-}
 
 /** Takes and returns the newest first. */
 export function bundle(notifications: Notification[]): Bundle[] {
@@ -22,7 +15,7 @@ export function bundle(notifications: Notification[]): Bundle[] {
   const latestOfType = new Map<NotificationType, Bundle>();
   for (const notification of notifications) {
     const latest = latestOfType.get(notification.type);
-    if (latest && belongsTo(latest, notification)) {
+    if (latest && msBetween(notification.createdAt, latest[0].createdAt) <= TOGETHER_MS) {
       latest.push(notification);
       continue;
     }

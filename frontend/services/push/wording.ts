@@ -50,7 +50,7 @@ function wordOne(news: Notification, { t, format, nameOf }: Words): Wording {
       return {
         title,
         body: t('notifications.hoursKeptAs', { name: nameOf(news.memberId) }),
-        href: '/time-report',
+        href: '/staff',
       };
     case 'entry_open_too_long':
       return { title, body: nameOf(news.memberId), href: `/time-entries/${news.entryId}` };
@@ -59,7 +59,12 @@ function wordOne(news: Notification, { t, format, nameOf }: Words): Wording {
     case 'correction_asked':
       return { title, body: nameOf(news.memberId), href: '/time-report' };
     case 'request_made':
-      return { title, body: nameOf(news.memberId), href: `/requests?id=${news.requestId}` };
+      return {
+        title,
+        body: nameOf(news.memberId),
+        href: `/requests?id=${news.requestId}`,
+        listHref: '/requests',
+      };
     case 'shift_changed':
       return { title, body: format.date(news.date, 'day'), href: `/roster?date=${news.date}` };
   }

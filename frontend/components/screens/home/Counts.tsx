@@ -50,7 +50,7 @@ export function Counts({ dashboard, lowStockCount }: Props) {
   const t = useT();
   const can = useCan();
   return (
-    <Inline wrap gap="m" align="stretch">
+    <Inline wrap gap={useHasColumns() ? 'l' : 'm'} align="stretch">
       <Tile
         warns
         label={t('home.counts.lowStock')}

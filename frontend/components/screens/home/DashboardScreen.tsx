@@ -7,13 +7,15 @@ import { useDashboard } from '@/hooks/dashboard';
 import { useOwnShifts, useTeamShifts } from '@/hooks/home';
 import { useT } from '@/hooks/i18n';
 import { useDeferredItems } from '@/hooks/items';
+import { useHasColumns } from '@/hooks/layout';
 import { together } from '@/hooks/together';
+import { Applicants } from './Applicants';
 import { Counts } from './Counts';
 import { Greeting } from './Greeting';
 import { Half, Halves } from './Halves';
 import { NextDays } from './NextDays';
 import { NextSteps } from './NextSteps';
-import { OnShift } from './OnShift';
+import { LaterToday, OnShiftNow } from './OnShift';
 import { RunningLow } from './RunningLow';
 
 export function DashboardScreen() {
@@ -23,22 +25,25 @@ export function DashboardScreen() {
   const attendance = together({ dashboard, team: useTeamShifts() });
   const items = useDeferredItems().data;
   const lowItems = useMemo(() => items?.filter(({ low }) => low), [items]);
+  const isAtDesk = useHasColumns();
+  const onShift = <Loaded query={attendance}>{(loaded) => <OnShiftNow {...loaded} />}</Loaded>;
 
   return (
     <Screen wide title={t('nav.dashboard')}>
       <Greeting />
       {/* The device's own count includes what was booked without a signal. */}
       <Counts dashboard={dashboard.data} lowStockCount={lowItems?.length ?? dashboard.data?.lowStockCount} />
+      <NextSteps steps={dashboard.data?.nextSteps ?? []} />
       <Halves>
         <Half>
-          {dashboard.data && <NextSteps dashboard={dashboard.data} />}
+          {isAtDesk && onShift}
           <ClockCard shift={own.data?.atHand} />
           <ShiftTasks />
-          <Loaded query={attendance}>
-            {({ team, dashboard: { clockedIn } }) => <OnShift team={team} clockedIn={clockedIn} />}
-          </Loaded>
+          {!isAtDesk && onShift}
+          {attendance.data && <LaterToday {...attendance.data} />}
         </Half>
         <Half>
+          <Applicants count={dashboard.data?.waitingMemberCount} />
           {lowItems && <RunningLow items={lowItems} />}
           <NextDays showsEmpty />
         </Half>

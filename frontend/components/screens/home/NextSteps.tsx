@@ -1,4 +1,3 @@
-import type { Dashboard } from '@shift/domain/api/dashboard';
 import type { FirstStep } from '@shift/domain/home/first-steps';
 import { router } from 'expo-router';
 import { Row, Rows } from '@/components/lists/Row';
@@ -13,22 +12,14 @@ const STEPS: Record<FirstStep, { icon: IconName; href: string }> = {
   checklists: { icon: 'format-list-checks', href: '/checklists' },
 };
 
-/** People who wait to be let in, and what a new business has yet to set up. */
-export function NextSteps({ dashboard: { nextSteps, waitingMemberCount } }: { dashboard: Dashboard }) {
+/** What a new business has yet to set up. */
+export function NextSteps({ steps }: { steps: FirstStep[] }) {
   const t = useT();
-  if (nextSteps.length + waitingMemberCount === 0) return null;
+  if (steps.length === 0) return null;
   return (
     <Section title={t('home.nextSteps')}>
       <Rows>
-        {waitingMemberCount > 0 && (
-          <Row
-            chevron
-            icon="account-plus-outline"
-            title={t('home.waiting', { count: waitingMemberCount })}
-            onPress={() => router.push('/staff')}
-          />
-        )}
-        {nextSteps.map((step) => (
+        {steps.map((step) => (
           <Row
             chevron
             key={step}

@@ -1,7 +1,7 @@
-import type { Dashboard } from '@shift/domain/api/dashboard';
+import type { ClockedIn, Dashboard } from '@shift/domain/api/dashboard';
 import type { Shift } from '@shift/domain/api/shifts';
 import { clockStateOf, type OpenEntry } from '@shift/domain/clock/state';
-import { attendanceAt } from '@shift/domain/home/attendance';
+import { attendanceAt, type Attendance } from '@shift/domain/home/attendance';
 import type { ReactNode } from 'react';
 import { Row, Rows } from '@/components/lists/Row';
 import { STATE_TONES } from '@/components/screens/clock/ClockStatus';
@@ -26,10 +26,19 @@ function ClockTag({ open }: { open: OpenEntry | undefined }) {
   return <Tag tone={STATE_TONES[state]} label={label} />;
 }
 
-function PersonRow({ name, shift, status }: { name: string; shift: Shift | undefined; status: ReactNode }) {
+interface PersonProps {
+  memberId: string;
+  shift: Shift | undefined;
+  isAbsent: boolean;
+  clockTag?: ReactNode;
+}
+
+function PersonRow({ memberId, shift, isAbsent, clockTag }: PersonProps) {
   const t = useT();
   const format = useFormat();
   const isRoomy = useHasColumns();
+  const name = useMemberName()(memberId);
+  const status = isAbsent ? <Tag label={t('roster.unavailable')} /> : clockTag;
   return (
     <Row
       left={<Avatar name={name} />}
@@ -45,43 +54,52 @@ function PersonRow({ name, shift, status }: { name: string; shift: Shift | undef
   );
 }
 
-export function OnShift({ team, clockedIn }: { team: TeamShifts; clockedIn: Dashboard['clockedIn'] }) {
-  const t = useT();
-  const nameOf = useMemberName();
-  const { timezone } = useFormat();
-  const { current, later } = attendanceAt(team.shifts, clockedIn ?? [], useNow(), timezone);
-  const absenceTag = (shift: Shift | undefined): ReactNode =>
-    shift && team.isAbsentFrom(shift) && <Tag label={t('roster.unavailable')} />;
+interface Props {
+  team: TeamShifts;
+  dashboard: Dashboard;
+}
 
+function useAttendance({ team, dashboard }: Props): Attendance<Shift, ClockedIn> {
+  return attendanceAt(team.shifts, dashboard.clockedIn ?? [], useNow(), useFormat().timezone);
+}
+
+export function OnShiftNow({ team, dashboard }: Props) {
+  const t = useT();
+  const { current } = useAttendance({ team, dashboard });
   return (
-    <>
-      <Section title={t('home.onShift')}>
-        {current.length === 0 && <QuietCard icon="account-clock-outline" text={t('home.nobodyOnShift')} />}
-        <Rows>
-          {current.map(({ memberId, shift, open }) => (
-            <PersonRow
-              key={memberId}
-              name={nameOf(memberId)}
-              shift={shift}
-              status={(!open && absenceTag(shift)) || (clockedIn && <ClockTag open={open} />)}
-            />
-          ))}
-        </Rows>
-      </Section>
-      {later.length > 0 && (
-        <Section title={t('home.laterToday')}>
-          <Rows>
-            {later.map((shift) => (
-              <PersonRow
-                key={shift.id}
-                name={nameOf(shift.memberId)}
-                shift={shift}
-                status={absenceTag(shift)}
-              />
-            ))}
-          </Rows>
-        </Section>
-      )}
-    </>
+    <Section title={t('home.onShift')}>
+      {current.length === 0 && <QuietCard icon="account-clock-outline" text={t('home.nobodyOnShift')} />}
+      <Rows>
+        {current.map(({ memberId, shift, open }) => (
+          <PersonRow
+            key={memberId}
+            memberId={memberId}
+            shift={shift}
+            isAbsent={!open && shift !== undefined && team.isAbsentFrom(shift)}
+            clockTag={dashboard.clockedIn && <ClockTag open={open} />}
+          />
+        ))}
+      </Rows>
+    </Section>
+  );
+}
+
+export function LaterToday({ team, dashboard }: Props) {
+  const t = useT();
+  const { later } = useAttendance({ team, dashboard });
+  if (later.length === 0) return null;
+  return (
+    <Section title={t('home.laterToday')}>
+      <Rows>
+        {later.map((shift) => (
+          <PersonRow
+            key={shift.id}
+            memberId={shift.memberId}
+            shift={shift}
+            isAbsent={team.isAbsentFrom(shift)}
+          />
+        ))}
+      </Rows>
+    </Section>
   );
 }
