@@ -2,7 +2,7 @@ import type { Vocabulary } from '../vocabulary';
 
 export const tr: Vocabulary = {
   phrases: {
-    work: `vardiya*, çalış*, çalıştım, mesai*, iş, işe, işim, işte*, işbaşı, başl*, çık*, bit*,
+    work: `vardiya*, çalış*, çalıştım, mesai*, iş var, işe, işim, işte*, işbaşı, başl*, çık*, bit*,
       nöbet*, saat kaç*, kaçta`,
     schedule: 'vardiyalar*, program*, çizelge*, plan, planım*, hangi gün*',
     hours: 'kaç saat*, saat*, ne kadar çalış*',
