@@ -1,5 +1,5 @@
 import { punchByPhone } from '../backend/test/support/punches';
-import { DOOR, expect, standAt, test } from './support/fixtures';
+import { DESKTOP, DOOR, expect, standAt, test } from './support/fixtures';
 import { button } from './support/locators';
 
 const PUNCH = '**/api/timeentries/clock';
@@ -18,7 +18,7 @@ test('acceptance check 4: 500 m away is refused with the distance, and no entry 
   const page = await open(mira, '/clock');
   const shapes = page
     .getByRole('group', { name: 'Map of the clock-in area' })
-    .locator('.leaflet-overlay-pane path');
+    .locator('.leaflet-pane > svg path');
   await expect(shapes).toHaveCount(1);
 
   await standAt(page, { metresNorth: 500 });
@@ -68,7 +68,7 @@ test('a shift starts with one tap from Home, takes its breaks, and asks for loca
   await expect(page.getByText('Clocked in at 17:00')).toBeVisible();
 
   await button(page, 'Open menu').click();
-  await page.getByRole('link', { name: 'Time clock' }).click();
+  await button(page, 'Time clock').click();
   world.clock.set(inBerlin('11', '18:00'));
   await button(page, 'Start break').click();
   await expect(page.getByRole('main').getByText('On break since 18:00')).toBeVisible();
@@ -174,4 +174,26 @@ test("Monday's forgotten clock-out asks for its real end, and Tuesday's shift ca
     { date: '2027-01-11', status: 'edited', selfReported: true, workedMin: 450 },
     { date: '2027-01-12', status: 'open' },
   ]);
+});
+
+test("the map shows the operator's tiles, and a pin that is dragged east moves only east", async ({
+  open,
+  world,
+}) => {
+  world.server.settings.MAP_TILE_URL = `${world.url}/icon-192.png?{z}/{x}/{y}`;
+  const owner = await world.business();
+  const page = await open(owner, '/settings/business', DESKTOP);
+  await expect(page.locator('img.leaflet-tile-loaded').first()).toBeVisible();
+
+  const pin = page.getByTitle('Business location');
+  await pin.hover();
+  const { x, y, width, height } = await pin.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 70, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+  await button(page, 'Save').click();
+
+  const saved = async () => (await owner.call('GET /me')).business;
+  await expect.poll(async () => (await saved()).lng).toBeGreaterThan(DOOR.lng + 0.0005);
+  expect((await saved()).lat).toBeCloseTo(DOOR.lat, 4);
 });

@@ -7,6 +7,7 @@ import {
   CircleMarker,
   MapContainer,
   Marker,
+  Pane,
   ScaleControl,
   TileLayer,
   Tooltip,
@@ -93,32 +94,34 @@ function Layers(scene: Scene) {
         draggable={Boolean(onMovePin)}
         eventHandlers={{ dragend: (event) => movePin((event.target as LeafletMarker).getLatLng()) }}
       />
-      {fixes.map((fix, index) => (
-        <Fragment key={index}>
-          <Circle
-            center={fix}
-            radius={fix.accuracyM ?? 0}
-            interactive={false}
-            pathOptions={{ stroke: false, fillColor: colorOf(fix, colors), fillOpacity: FILL_OPACITY }}
-          />
-          <CircleMarker
-            center={fix}
-            radius={DOT_RADIUS_PX}
-            interactive={false}
-            pathOptions={{ color: colors.surface, fillColor: colorOf(fix, colors), fillOpacity: 1 }}
-          >
-            {fix.label ? (
-              <Tooltip
-                permanent
-                direction={isLabelOnLeft(fix, scene) ? 'left' : 'right'}
-                offset={[isLabelOnLeft(fix, scene) ? -DOT_RADIUS_PX : DOT_RADIUS_PX, 0]}
-              >
-                {fix.label}
-              </Tooltip>
-            ) : null}
-          </CircleMarker>
-        </Fragment>
-      ))}
+      <Pane name="fixes" style={ABOVE_THE_PIN}>
+        {fixes.map((fix, index) => (
+          <Fragment key={index}>
+            <Circle
+              center={fix}
+              radius={fix.accuracyM ?? 0}
+              interactive={false}
+              pathOptions={{ stroke: false, fillColor: colorOf(fix, colors), fillOpacity: FILL_OPACITY }}
+            />
+            <CircleMarker
+              center={fix}
+              radius={DOT_RADIUS_PX}
+              interactive={false}
+              pathOptions={{ color: colors.surface, fillColor: colorOf(fix, colors), fillOpacity: 1 }}
+            >
+              {fix.label ? (
+                <Tooltip
+                  permanent
+                  direction={isLabelOnLeft(fix, scene) ? 'left' : 'right'}
+                  offset={[isLabelOnLeft(fix, scene) ? -DOT_RADIUS_PX : DOT_RADIUS_PX, 0]}
+                >
+                  {fix.label}
+                </Tooltip>
+              ) : null}
+            </CircleMarker>
+          </Fragment>
+        ))}
+      </Pane>
     </>
   );
 }
@@ -144,7 +147,8 @@ export default function LeafletMap(scene: Scene) {
         boxZoom={false}
         dragging={isEditable}
         touchZoom={isEditable}
-        keyboard={isEditable}
+        // Its handler focuses the map on a press, which scrolls the page from under a dragged pin.
+        keyboard={false}
         style={CANVAS}
       >
         {tileUrl ? (
@@ -164,3 +168,4 @@ export default function LeafletMap(scene: Scene) {
 }
 
 const CANVAS: CSSProperties = { height: '100%', background: 'none', fontFamily: FONTS.semiBold };
+const ABOVE_THE_PIN: CSSProperties = { zIndex: 620 };
