@@ -1,7 +1,8 @@
 import type { Item, ItemFields, NewItem } from '../api/items';
 import { msBetween, type Instant } from '../calendar';
+import { CLOCK_DOUBT_MS } from '../device-time';
 import { forecastAfter } from './forecast';
-import { balanceAfter, CLOCK_DOUBT_MS, openingBalance, type LedgerEntry } from './ledger';
+import { balanceAfter, openingBalance, type LedgerEntry } from './ledger';
 import { add } from './quantity';
 import { isLow } from './reorder';
 import { positionIn, rearranged, shelfOf, type ShelfChange } from './shelves';

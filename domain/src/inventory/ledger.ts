@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Instant } from '../calendar';
+import type { Instant } from '../calendar';
 import { can, type Authority } from '../permissions';
 import { add, subtract } from './quantity';
 
@@ -7,9 +7,6 @@ export type MovementKind = (typeof MOVEMENT_KINDS)[number];
 
 export const WASTE_REASONS = ['expired', 'spoiled', 'spilled', 'broken', 'mistake', 'other'] as const;
 export type WasteReason = (typeof WASTE_REASONS)[number];
-
-/** How far a queued movement's time can be off: the server cannot tell a slow request from a slow clock. */
-export const CLOCK_DOUBT_MS = MINUTE_MS;
 
 export interface LedgerEntry {
   id: string;

@@ -1,8 +1,8 @@
 import type { Answer, BodyOf } from '@shift/domain/api/catalogue';
 import type { Item, Movement } from '@shift/domain/api/items';
 import { addMs, type Instant } from '@shift/domain/calendar';
-import { onServerClock } from '@shift/domain/device-time';
-import { CLOCK_DOUBT_MS, mayUndo, takesOut } from '@shift/domain/inventory/ledger';
+import { CLOCK_DOUBT_MS, onServerClock } from '@shift/domain/device-time';
+import { mayUndo, takesOut } from '@shift/domain/inventory/ledger';
 import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
 import { amountToList } from '@shift/domain/inventory/reorder';
 import { and, between, eq, max, sql } from 'drizzle-orm';

@@ -9,7 +9,6 @@ import { useCan } from '@/hooks/session';
 import { together } from '@/hooks/together';
 import { ItemBrowser } from './ItemBrowser';
 import { FreshItems } from './Stepper';
-import { StockAtHand } from './StockAtHand';
 
 const addItem = (): void => router.push('/inventory/new');
 const importItems = (): void => router.push('/inventory/import');
@@ -91,7 +90,6 @@ export function InventoryScreen() {
       }
     >
       <Stock canManage={canManage} />
-      {canManage && <StockAtHand />}
     </Screen>
   );
 }

@@ -18,9 +18,10 @@ export interface ItemsProps {
   /** Puts the low items on the shopping list. */
   listLow: SectionHeading['action'];
   empty: ReactElement;
+  resetKey: string;
 }
 
-export function ItemList({ groups, areas, outlookOf, actions, listLow, empty }: ItemsProps) {
+export function ItemList({ groups, areas, outlookOf, actions, listLow, empty, resetKey }: ItemsProps) {
   const t = useT();
   const sections = useMemo(() => {
     const titles = new Map([
@@ -42,6 +43,7 @@ export function ItemList({ groups, areas, outlookOf, actions, listLow, empty }: 
       keyOf={idOf}
       renderItem={(item) => <ItemRow item={item} outlook={outlookOf(item)} actions={actions} />}
       empty={empty}
+      resetKey={resetKey}
     />
   );
 }

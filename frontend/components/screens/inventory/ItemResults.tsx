@@ -58,9 +58,8 @@ export const ItemResults = memo(function ItemResults({ items, filter, query, ...
   const listLow = { label: t('inventory.listAllLow'), onPress: () => addLowItemsToList(low) };
   return (
     <Items
-      // A new filter or search starts at the top.
-      key={`${filter} ${query === ''}`}
       {...shared}
+      resetKey={`${filter} ${query}`}
       groups={groups}
       listLow={actions.canManage && lowItemsToList(low).length > 0 ? listLow : undefined}
       empty={<NothingFound filter={filter} query={query} canManage={actions.canManage} />}

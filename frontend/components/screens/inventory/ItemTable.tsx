@@ -36,7 +36,7 @@ const NameCell = memo(function NameCell({ item, outlook }: { item: Item; outlook
   );
 });
 
-export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow, empty }: ItemsProps) {
+export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow, ...list }: ItemsProps) {
   const t = useT();
   const format = useFormat();
   const suppliers = useSuppliers().data;
@@ -116,7 +116,7 @@ export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow
       action={listLow && { ...listLow, label: t('inventory.listEveryLow') }}
     />
   );
-  return <Table items={items} columns={columns} keyOf={idOf} header={header} empty={empty} />;
+  return <Table items={items} columns={columns} keyOf={idOf} header={header} {...list} />;
 }
 
 const styles = StyleSheet.create({
