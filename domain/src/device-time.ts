@@ -1,4 +1,7 @@
-import { addMs, msBetween, type Instant } from './calendar';
+import { addMs, MINUTE_MS, msBetween, type Instant } from './calendar';
+
+/** How far a queued edit's time can be off: the server cannot tell a slow request from a slow clock. */
+export const CLOCK_DOUBT_MS = MINUTE_MS;
 
 /**
  * When something happened by the server's clock, given when it happened and when it was sent by the

@@ -1,4 +1,5 @@
 import { addMs, type Instant } from '@shift/domain/calendar';
+import { CLOCK_DOUBT_MS } from '@shift/domain/device-time';
 import type { Caller } from './scope';
 
 export interface EditStamp {
@@ -19,13 +20,14 @@ export function editStamp({ now, edit, member }: Caller, record?: EditStamp): Ed
 
 /**
  * Whether the caller's edit replaces the record, which must be locked. Where it meets someone else's
- * edit the later one wins, and the answer tells the caller either way.
+ * edit the later one wins, and the answer tells the caller either way. It loses to the caller's own,
+ * from another device, only if that is later beyond doubt.
  */
-export function editWins({ edit, member }: Caller, record: EditStamp): boolean {
-  const isSomeoneElses = record.editedBy !== null && record.editedBy !== member.id;
-  if (!isSomeoneElses || edit.seenVersion === record.updatedAt) return true;
-  const isLater = record.editedAt === null || edit.madeAt >= record.editedAt;
+export function editWins({ edit, member }: Caller, { updatedAt, editedAt, editedBy }: EditStamp): boolean {
+  if (editedBy === null || edit.seenVersion === updatedAt) return true;
+  const isOwn = editedBy === member.id;
+  const isLater = editedAt === null || addMs(edit.madeAt, isOwn ? CLOCK_DOUBT_MS : 0) >= editedAt;
   if (!isLater) edit.conflict = 'lost';
-  else if (edit.seenVersion !== undefined) edit.conflict = 'won';
+  else if (!isOwn && edit.seenVersion !== undefined) edit.conflict = 'won';
   return isLater;
 }
