@@ -2,10 +2,9 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { client } from '@/services/client';
 import { isOnline } from '@/services/live/connection';
-import { isUnsent, type Edit, type Edits } from '@/services/outbox/edit';
+import { isRefused, isUnsent, needsAttention, type Edit, type Edits } from '@/services/outbox/edit';
 
 const isWaiting = (edit: Edit): boolean => isUnsent(edit) && !edit.isQuiet;
-const isRefused = (edit: Edit): boolean => edit.progress.state === 'refused';
 
 /** False without a network, and after a call that got no answer. */
 export function useIsOnline(): boolean {
@@ -19,10 +18,11 @@ export function useWaitingEdits(): Edits {
   );
 }
 
+/** With those that lost to someone else's. */
 export function useRefusedEdits(): Edits {
   return useStore(
     client.outbox.state,
-    useShallow(({ edits }) => edits.filter(isRefused)),
+    useShallow(({ edits }) => edits.filter(needsAttention)),
   );
 }
 
@@ -47,7 +47,7 @@ export function useSyncTrouble(): SyncTrouble {
       return {
         isOffline,
         waiting: isOffline ? edits.filter(isWaiting).length : 0,
-        refused: edits.filter(isRefused).length,
+        refused: edits.filter(needsAttention).length,
       };
     }),
   );

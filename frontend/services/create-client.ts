@@ -14,6 +14,10 @@ import { createAuthorisedSend } from './session/authorised-send';
 import { createCredentials, isCredentialKey } from './session/credentials';
 import { createSessionActions, type SessionActions } from './session/session-actions';
 import { userIdOf, viewerOf, type Session } from './session/session-state';
+import { throttled } from './throttled';
+
+/** While one call keeps failing and others get through, every answer looks like the end of an outage. */
+const CATCH_UP_GAP_MS = 5000;
 
 export interface Client extends TypedCalls, SessionActions, Editing {
   session: StoreApi<Session>;
@@ -67,6 +71,7 @@ export function createClient(device: Device): Client {
   }
 
   function follow(session: Session, before: Session): void {
+    if (session.status === 'signedOut' && session.reason === 'demoExpired') void outbox.erase();
     outbox.openFor(userIdOf(session));
     cache.openFor(viewerOf(session));
     if (viewerOf(session) === viewerOf(before)) return;
@@ -85,11 +90,13 @@ export function createClient(device: Device): Client {
   outbox.outcomes.on(({ edit }) => cache.refreshAfter(edit));
 
   function start(): Unsubscribe {
+    const comingBack = throttled(catchUp, CATCH_UP_GAP_MS);
     const stops = [
+      comingBack.cancel,
       credentials.session.subscribe(follow),
       connection.subscribe((now, before) => {
         if (now.hasNetwork && !before.hasNetwork) reconnect();
-        if (isOnline(now) && !isOnline(before)) catchUp();
+        if (isOnline(now) && !isOnline(before)) comingBack.run();
       }),
       device.onNetworkChange((hasNetwork) => connection.setState({ hasNetwork })),
       device.onForeground(reconnect),
@@ -104,7 +111,7 @@ export function createClient(device: Device): Client {
     return () => {
       stops.forEach((stop) => stop());
       socket.stop();
-      outbox.openFor(null);
+      outbox.close();
       cache.close();
     };
   }

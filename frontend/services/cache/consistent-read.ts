@@ -1,10 +1,20 @@
 import { offlineError } from '../api/api-error';
-import { latestReceipt, type Edit, type Edits } from '../outbox/edit';
+import { isUnsent, latestReceipt, type Edit, type Edits } from '../outbox/edit';
 import type { Outbox } from '../outbox/outbox';
 import { until } from '../until';
 import type { Snapshot } from './snapshot';
 
 const DOUBT_WAIT_MS = 15_000;
+
+/** A read between two edits of a backlog would only be overtaken by the second. */
+function untilBacklogHasLeft(outbox: Outbox, backlog: Edits): Promise<void> {
+  const lastId = backlog.filter(isUnsent).at(-1)?.id;
+  return until(
+    outbox.state,
+    ({ edits, isStalled }) => isStalled || !edits.some((edit) => edit.id === lastId && isUnsent(edit)),
+    DOUBT_WAIT_MS,
+  );
+}
 
 /**
  * An answer that was read while an edit was on its way may or may not hold that edit, so an overlay could count it
@@ -22,11 +32,7 @@ export async function readConsistently<Data>(
     const before = await outbox.latest();
     const awaited = inDoubt(before);
     if (awaited) {
-      await until(
-        outbox.state,
-        ({ edits, isStalled }) => isStalled || inDoubt(edits) !== awaited,
-        DOUBT_WAIT_MS,
-      );
+      await untilBacklogHasLeft(outbox, before.filter(matters));
       if (inDoubt(await outbox.latest()) === awaited) throw offlineError();
       continue;
     }

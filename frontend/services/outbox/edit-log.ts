@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Device } from '../device/device';
 import type { Edit, Edits } from './edit';
+import { withoutSaved } from './queue-rules';
 
 type Change = (edits: Edits) => Edits;
 
@@ -40,18 +41,22 @@ export function createEditLog(device: Device, userId: string, show: (edits: Edit
     revision = storedRevision;
   }
 
-  async function write(before: Edits, after: Edits): Promise<void> {
-    const unchanged = new Set(before);
-    const keptIds = new Set(after.map((edit) => edit.id));
-    const written = after.filter((edit) => !unchanged.has(edit));
-    const removed = before.filter((edit) => !keptIds.has(edit.id));
-    if (isErased || written.length + removed.length === 0) return;
+  async function store(edits: Edits): Promise<void> {
+    const unchanged = new Set(stored);
+    const keptIds = new Set(edits.map((edit) => edit.id));
+    const written = edits.filter((edit) => !unchanged.has(edit));
+    const removed = stored.filter((edit) => !keptIds.has(edit.id));
+    if (!isErased && written.length + removed.length > 0) await write(written, removed);
+    stored = edits;
+  }
+
+  async function write(written: Edits, removed: Edits): Promise<void> {
     const nextRevision = device.newId();
     // Should a write fail halfway, the next change starts from what storage really holds.
     revision = undefined;
+    if (removed.length > 0) await storage.multiRemove(removed.map(keyOf));
     if (written.length > 0)
       await storage.multiSet(written.map((edit) => [keyOf(edit), JSON.stringify(edit)]));
-    if (removed.length > 0) await storage.multiRemove(removed.map(keyOf));
     await storage.setItem(revisionKey, nextRevision);
     revision = nextRevision;
   }
@@ -65,8 +70,8 @@ export function createEditLog(device: Device, userId: string, show: (edits: Edit
           await catchUp();
           const before = stored;
           const after = change(before);
-          await write(before, after);
-          stored = after;
+          // On a full device, what the server has makes room. Otherwise not even a receipt could be stored.
+          await store(after).catch(() => store(withoutSaved(after)));
           return { before, after };
         } finally {
           unstored.splice(unstored.indexOf(change), 1);

@@ -5,11 +5,11 @@ import type { CallInput } from '../api/http';
 
 export type WriteName = Exclude<EndpointName, `GET ${string}`>;
 
-/** `sent` means in doubt: the server may or may not have it. */
+/** `sent` means in doubt: the server may or may not have it. An overruled edit arrived, and lost to a later one. */
 export type EditProgress =
   | { state: 'waiting' }
   | { state: 'sent' }
-  | { state: 'saved'; receipt: number }
+  | { state: 'saved'; receipt: number; isOverruled?: boolean }
   | { state: 'refused'; failure: Failure };
 
 export interface Edit {
@@ -35,6 +35,12 @@ export type Edits = readonly Edit[];
 
 export const isUnsent = ({ progress }: Edit): boolean =>
   progress.state === 'waiting' || progress.state === 'sent';
+
+export const isRefused = ({ progress }: Edit): boolean => progress.state === 'refused';
+
+/** The edit did not do what its author wanted, and is kept until they dismiss it. */
+export const needsAttention = ({ progress }: Edit): boolean =>
+  progress.state === 'saved' ? progress.isOverruled === true : progress.state === 'refused';
 
 export const receiptOf = ({ progress }: Edit): number => (progress.state === 'saved' ? progress.receipt : 0);
 

@@ -1,6 +1,5 @@
 import type { Input } from '@shift/domain/api/catalogue';
 import { toInstant, type Instant } from '@shift/domain/calendar';
-import { HEADERS } from '@shift/domain/headers';
 import { ApiError } from '../api/api-error';
 import type { CallInput } from '../api/http';
 import type { Device } from '../device/device';
@@ -8,7 +7,7 @@ import { createSignal, type Signal } from '../signal';
 import { until } from '../until';
 import { isUnsent, type Edit, type WriteName } from './edit';
 import type { Outbox } from './outbox';
-import { append, appendOrMerge, remove, type Merge, type NewEdit } from './queue-rules';
+import { append, appendOrMerge, dismiss, remove, type Merge, type NewEdit } from './queue-rules';
 
 const VERDICT_WAIT_MS = 2500;
 
@@ -47,7 +46,8 @@ export interface Editing {
     options: EditOptions,
   ): Promise<'saved' | 'queued'>;
   retryRefused(id: string): Promise<void>;
-  discardRefused(id: string): Promise<void>;
+  /** For an edit that was refused or overruled, once its author has seen that. */
+  dismiss(id: string): Promise<void>;
   notices: Signal<EditNotice>;
 }
 
@@ -60,9 +60,8 @@ export function createEditing(device: Device, outbox: Outbox, isOnline: () => bo
   outbox.outcomes.on((outcome) => {
     const { id, label, isQuiet } = outcome.edit;
     if (isQuiet) return;
-    if ('reply' in outcome) {
-      const conflict = outcome.reply.header(HEADERS.conflict);
-      if (conflict) notices.emit({ kind: 'conflict', label, won: conflict === 'won' });
+    if ('conflict' in outcome) {
+      if (outcome.conflict) notices.emit({ kind: 'conflict', label, won: outcome.conflict === 'won' });
     } else if (!awaitedByForm.has(id)) notices.emit({ kind: 'refused', label, error: outcome.error });
   });
 
@@ -122,8 +121,8 @@ export function createEditing(device: Device, outbox: Outbox, isOnline: () => bo
       });
     },
 
-    async discardRefused(id) {
-      await removeIf('refused', id);
+    async dismiss(id) {
+      await outbox.change((edits) => dismiss(edits, id));
     },
   };
 }

@@ -4,6 +4,7 @@ import type { Device } from '../device/device';
 import { createSignal, type Signal } from '../signal';
 import type { Edits } from './edit';
 import { createEditLog, type EditLog } from './edit-log';
+import { withoutSaved } from './queue-rules';
 import { createSender, type Outcome, type Sender } from './sender';
 
 export interface OutboxState {
@@ -15,8 +16,9 @@ export interface OutboxState {
 export interface Outbox {
   state: StoreApi<OutboxState>;
   outcomes: Signal<Outcome>;
-  /** Turns to that person's edits. Those of the person before stay stored. */
+  /** Turns to that person's edits. Of the person before, only what the server lacks stays stored. */
   openFor(userId: string | null): void;
+  close(): void;
   change: EditLog['change'];
   latest: EditLog['latest'];
   erase: EditLog['erase'];
@@ -44,16 +46,24 @@ export function createOutbox(device: Device, send: Send, hasNetwork: () => boole
     };
   }
 
+  function close(): void {
+    open?.sender.stop();
+    open = null;
+    state.setState(EMPTY);
+  }
+
   return {
     state,
     outcomes,
     openFor(userId) {
       if (userId === (open?.userId ?? null)) return;
-      open?.sender.stop();
+      const left = open?.log;
+      close();
+      left?.change(withoutSaved).catch(() => undefined);
       open = userId ? start(userId) : null;
-      state.setState(EMPTY);
       open?.sender.poke();
     },
+    close,
     async change(change) {
       if (!open) throw new Error('Edits can be queued only while someone is signed in.');
       const { log, sender } = open;

@@ -1,6 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@shift/domain/calendar';
 import type { CallInput } from '../api/http';
-import { isUnsent, latestReceipt, receiptOf, type Edit, type EditProgress, type Edits } from './edit';
+import {
+  isUnsent,
+  latestReceipt,
+  needsAttention,
+  receiptOf,
+  type Edit,
+  type EditProgress,
+  type Edits,
+} from './edit';
 
 const SAVED_LOG = { length: 200, minAgeMs: 5 * MINUTE_MS, maxAgeMs: 7 * DAY_MS };
 
@@ -50,13 +58,24 @@ export function nextInLine(edits: Edits, now: number): { edit: Edit; waitMs: num
   };
 }
 
-export function acknowledge(edits: Edits, id: string, now: number): Edits {
-  return withProgress(edits, id, { state: 'saved', receipt: Math.max(now, latestReceipt(edits) + 1) });
+export function acknowledge(edits: Edits, id: string, now: number, isOverruled: boolean): Edits {
+  const receipt = Math.max(now, latestReceipt(edits) + 1);
+  return withProgress(edits, id, { state: 'saved', receipt, isOverruled });
+}
+
+export function dismiss(edits: Edits, id: string): Edits {
+  const progress = edits.find((edit) => edit.id === id)?.progress;
+  if (progress?.state === 'saved') return withProgress(edits, id, { ...progress, isOverruled: false });
+  return progress?.state === 'refused' ? remove(edits, id) : edits;
+}
+
+export function withoutSaved(edits: Edits): Edits {
+  return edits.filter((edit) => edit.progress.state !== 'saved');
 }
 
 /** Saved edits are kept for a while, to be laid over cached answers that predate them. */
 export function forgetOldSaved(edits: Edits, now: number): Edits {
-  const saved = edits.filter((edit) => edit.progress.state === 'saved');
+  const saved = edits.filter((edit) => edit.progress.state === 'saved' && !needsAttention(edit));
   const isOld = (edit: Edit, index: number): boolean =>
     now - receiptOf(edit) >
     (index < saved.length - SAVED_LOG.length ? SAVED_LOG.minAgeMs : SAVED_LOG.maxAgeMs);

@@ -11,7 +11,7 @@ import { acknowledge, forgetOldSaved, nextInLine, remove, withProgress } from '.
 /** An edit that keeps crashing the server is set aside, or it would block those behind it for good. */
 const MAX_SERVER_FAULTS = 3;
 
-export type Outcome = { edit: Edit; reply: Reply } | { edit: Edit; error: ApiError };
+export type Outcome = { edit: Edit; conflict: string | undefined } | { edit: Edit; error: ApiError };
 
 interface SenderParts {
   device: Device;
@@ -78,9 +78,10 @@ export function createSender({
   /** Stores that the edit is on its way before it leaves, which also closes it to merging and withdrawing. */
   async function claimNext(): Promise<Edit | undefined> {
     const next = nextInLine(await log.latest(), device.now());
+    // Also without a network: reads wait for an edit in doubt until an attempt has failed.
+    if (next?.edit.progress.state === 'sent') return next.edit;
     if (next?.waitMs) runIn(next.waitMs);
     if (!next || next.waitMs || !hasNetwork()) return undefined;
-    if (next.edit.progress.state === 'sent') return next.edit;
     const { id } = next.edit;
     const { after } = await log.change((edits) =>
       nextInLine(edits, device.now())?.edit.id === id ? withProgress(edits, id, { state: 'sent' }) : edits,
@@ -90,12 +91,14 @@ export function createSender({
 
   async function attempt(edit: Edit): Promise<Outcome> {
     try {
-      return { edit, reply: await deliver(send, edit, toInstant(device.now()), stopped.signal) };
+      const reply = await deliver(send, edit, toInstant(device.now()), stopped.signal);
+      return { edit, conflict: reply.header(HEADERS.conflict) };
     } catch (thrown) {
       const error = toApiError(thrown);
       if (error.isPassing || error.status === 401) throw error;
       if (error.status >= 500 && ++serverFaults < MAX_SERVER_FAULTS) throw error;
-      return { edit, error };
+      const isDeletedAlready = error.status === 404 && edit.endpoint.startsWith('DELETE ');
+      return isDeletedAlready ? { edit, conflict: undefined } : { edit, error };
     }
   }
 
@@ -103,7 +106,8 @@ export function createSender({
     const { id, isQuiet } = outcome.edit;
     const now = device.now();
     await log.change((edits) => {
-      if ('reply' in outcome) return forgetOldSaved(acknowledge(edits, id, now), now);
+      if ('conflict' in outcome)
+        return forgetOldSaved(acknowledge(edits, id, now, outcome.conflict === 'lost'), now);
       return isQuiet
         ? remove(edits, id)
         : withProgress(edits, id, { state: 'refused', failure: toFailure(outcome.error) });

@@ -14,6 +14,8 @@ const WITHOUT_SESSION = [
   'POST /auth/reset-password',
   'POST /demo',
 ];
+/** Any other call would refuse a kiosk's token, as if the kiosk had been removed. */
+const KIOSK_CALL = /^\w+ \/kiosk(\/|$)/;
 const RENEW_AHEAD_MS = 10_000;
 
 export interface AuthorisedSend {
@@ -82,8 +84,8 @@ export function createAuthorisedSend(
     const sendAs = (bearer?: string | null): ReturnType<Send> =>
       sendPlain(endpoint, input, { ...options, bearer });
     if (options.bearer !== undefined || WITHOUT_SESSION.includes(endpoint)) return sendAs(options.bearer);
-    const { account, kioskToken } = credentials.held();
-    const token = kioskToken ?? account?.tokens.accessToken;
+    const kioskToken = KIOSK_CALL.test(endpoint) ? credentials.held().kioskToken : null;
+    const token = kioskToken ?? credentials.held().account?.tokens.accessToken;
     try {
       return await sendAs(token);
     } catch (error) {

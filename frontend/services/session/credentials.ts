@@ -60,13 +60,16 @@ export function createCredentials({ storage, secrets, withLock }: Device): Crede
       session.setState({ status: 'signedOut', reason: reason ?? null }, true);
   }
 
+  // A locked keychain cannot be read, which is no reason to sign anyone out.
+  const latest = (): Promise<Held> => read().catch(() => held);
+
   return {
     session,
     held: () => held,
-    reload: () => withLock('credentials', async () => adopt(await read().catch(() => NOTHING_HELD))),
+    reload: () => withLock('credentials', async () => adopt(await latest())),
     update: (change, reason) =>
       withLock('credentials', async () => {
-        const before = await read().catch(() => NOTHING_HELD);
+        const before = await latest();
         const after = change(before);
         if (after !== before) await write(before, after);
         adopt(after, reason);

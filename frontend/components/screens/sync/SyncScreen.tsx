@@ -13,29 +13,41 @@ import type { Edit } from '@/services/outbox/edit';
 function EditRow({ edit: { id, label, madeAt, progress } }: { edit: Edit }) {
   const t = useT();
   const format = useFormat();
-  if (progress.state !== 'refused')
-    return <Row icon="cloud-upload-outline" title={label} subtitle={format.dateTime(madeAt)} />;
-  return (
-    <Row
-      icon="alert-circle-outline"
-      iconColor="danger"
-      title={label}
-      subtitle={errorText(new ApiError(progress.failure))}
-      actions={
-        <>
-          <IconButton icon="refresh" label={t('common.retry')} onPress={() => client.retryRefused(id)} />
-          <IconButton
-            icon="trash-can-outline"
-            label={t('common.discard')}
-            onPress={() => client.discardRefused(id)}
-          />
-        </>
-      }
-    />
+  const discard = (
+    <IconButton icon="trash-can-outline" label={t('common.discard')} onPress={() => client.dismiss(id)} />
   );
+  switch (progress.state) {
+    case 'refused':
+      return (
+        <Row
+          icon="alert-circle-outline"
+          iconColor="danger"
+          title={label}
+          subtitle={errorText(new ApiError(progress.failure))}
+          actions={
+            <>
+              <IconButton icon="refresh" label={t('common.retry')} onPress={() => client.retryRefused(id)} />
+              {discard}
+            </>
+          }
+        />
+      );
+    case 'saved':
+      return (
+        <Row
+          icon="account-multiple-outline"
+          iconColor="danger"
+          title={label}
+          subtitle={t('sync.overruled')}
+          actions={discard}
+        />
+      );
+    default:
+      return <Row icon="cloud-upload-outline" title={label} subtitle={format.dateTime(madeAt)} />;
+  }
 }
 
-/** The edits that the server does not have: those that wait for a signal, and those that it refused. */
+/** The edits that the server does not have: they wait for a signal, were refused, or lost to a later one. */
 export function SyncScreen() {
   const t = useT();
   const refused = useRefusedEdits();
