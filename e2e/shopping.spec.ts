@@ -25,6 +25,15 @@ test('lines are added, changed and cleared with Undo, and another device follows
   await owner.add({ name: 'Butter', unit: 'g', packSize: 250 });
   const [phone, desk] = [await open(owner, '/shopping'), await open(owner, '/shopping', DESKTOP)];
 
+  await field(phone, 'Add an item or a note').fill('butter');
+  await phone.waitForLoadState('networkidle');
+  await phone.context().setOffline(true);
+  await phone.keyboard.press('Enter');
+  await expect(line(phone, 'Butter')).toBeVisible();
+  await button(phone, 'Undo').click();
+  await expect(line(phone, 'Butter')).toBeHidden();
+  await phone.context().setOffline(false);
+
   await field(phone, 'Add an item or a note').fill('butt');
   await button(phone, /^Butter/).click();
   await phone.keyboard.type('Candles\n');

@@ -64,6 +64,11 @@ describe('importing', () => {
     });
   });
 
+  test('drops the characters that cannot be stored, and keeps an emoji', async () => {
+    await owner.call('POST /inventory/import/text', { body: { text: 'Name\nLemons\u0000\ud83c 🍋' } });
+    expect(await owner.items()).toMatchObject([{ name: 'Lemons 🍋' }]);
+  });
+
   test('a dry run changes nothing', async () => {
     expect((await owner.tryImport(german(';'), { dryRun: true })).body.created).toBe(3);
     expect([await owner.items(), await owner.call('GET /suppliers')]).toEqual([[], []]);

@@ -32,18 +32,17 @@ function putLines(lines: NewLine[], label: string): void {
   enqueue('POST /shopping-list/lines', { body: { lines } }, { label });
 }
 
+/** Gives the edit's label. */
+function takeOff(lines: readonly NewLine[]): string {
+  const label = t('shopping.cleared', { count: lines.length });
+  const refs = lines.map(({ id, itemId }) => ({ id, itemId }));
+  enqueue('POST /shopping-list/clear', { body: { lines: refs } }, { label });
+  return label;
+}
+
 function addLines(lines: NewLine[], label: string): void {
   putLines(lines, label);
-  // Without their items, the ids cannot find a colleague's line that one of them has merged into.
-  const own = lines.map(({ id }) => ({ id }));
-  toast.show(label, {
-    onUndo: () =>
-      enqueue(
-        'POST /shopping-list/clear',
-        { body: { lines: own } },
-        { label: t('shopping.cleared', { count: own.length }) },
-      ),
-  });
+  toast.show(label, { onUndo: () => takeOff(lines) });
 }
 
 /** An item that is listed already gets the amount on top. */
@@ -79,12 +78,7 @@ export function changeLine(
 }
 
 export function clearLines(lines: readonly ShoppingLine[]): void {
-  const label = t('shopping.cleared', { count: lines.length });
-  enqueue(
-    'POST /shopping-list/clear',
-    { body: { lines: lines.map(({ id, itemId }) => ({ id, itemId })) } },
-    { label },
-  );
+  const label = takeOff(lines);
   const restored = lines.map((line) => ({ ...wantedOf(line), ticked: line.ticked }));
   toast.show(label, { onUndo: () => putLines(restored, t('shopping.addedLow', { count: lines.length })) });
 }

@@ -23,7 +23,7 @@ export function textOf(cell: Cell | undefined): string {
   const text = String(cell ?? '');
   if (!MAY_NEED_CLEANING.test(text)) return text;
   return text
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\u200b\ufeff\ud800-\udfff]/gu, '')
     .replace(/[\s\u0000-\u001f]+/g, ' ')
     .trim()
     .replace(/^'(?=[=+\-@＝＋－＠]|\d+$)/, '')
