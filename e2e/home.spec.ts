@@ -167,7 +167,7 @@ test('notifications reach the list and the tray, and a tap opens what they are a
   );
   await expect(title(page)).toHaveText('Staff');
   await button(page, /^Account/).click();
-  await page.getByRole('menuitem', { name: 'Notifications (1)' }).click();
+  await button(page, 'Notifications (1)').click();
   await button(page, /^Below the minimum Butter/).click();
   await expect(page).toHaveURL(`/inventory/${butter.id}`);
   await expect
