@@ -1,8 +1,9 @@
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { lazyPart } from '@/components/ui/lazy-part';
 
-export const BarChart = lazy(async () => ({ default: (await import('./gifted-charts')).BarChart }));
-export const LineChart = lazy(async () => ({ default: (await import('./gifted-charts')).LineChart }));
+export const BarChart = lazyPart(async () => ({ default: (await import('./gifted-charts')).BarChart }));
+export const LineChart = lazyPart(async () => ({ default: (await import('./gifted-charts')).LineChart }));
 
 interface Props {
   /** What a screen reader says in place of the picture. */
@@ -22,7 +23,7 @@ export function ChartFrame({ label, height, children }: Props) {
       style={[styles.frame, { height }]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Suspense>{width > 0 && children(width)}</Suspense>
+      {width > 0 && children(width)}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Drawer } from 'expo-router/drawer';
-import { lazy, Suspense } from 'react';
 import { DrawerMenu } from '@/components/navigation/DrawerMenu';
+import { lazyPart } from '@/components/ui/lazy-part';
 import { DRAWER_WIDTH } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useIsWide } from '@/hooks/layout';
@@ -8,7 +8,7 @@ import { useLocalPush } from '@/hooks/notifications';
 import { useCan } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
 
-const CellarKit = lazy(() => import('./CellarKit'));
+const CellarKit = lazyPart(() => import('./CellarKit'));
 
 export function MemberLayout() {
   const can = useCan();
@@ -18,7 +18,7 @@ export function MemberLayout() {
   useLocalPush();
   return (
     <>
-      <Suspense>{can('inventory') && <CellarKit />}</Suspense>
+      {can('inventory') && <CellarKit />}
       <Drawer
         drawerContent={(props) => <DrawerMenu {...props} />}
         screenOptions={{

@@ -1,11 +1,19 @@
 import type { LocalDate } from '@shift/domain/calendar';
-import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LoadingState } from '@/components/ui/States';
+import { lazyPart } from '@/components/ui/lazy-part';
+import { EmptyState, LoadingState } from '@/components/ui/States';
 import { useT } from '@/hooks/i18n';
 import { Dialog } from './Dialog';
 
-const MonthCalendar = lazy(() => import('./MonthCalendar'));
+function NoCalendar() {
+  const t = useT();
+  return <EmptyState icon="cloud-off-outline" title={t('common.loadFailed')} text={t('errors.offline')} />;
+}
+
+const MonthCalendar = lazyPart(() => import('./MonthCalendar'), {
+  loading: <LoadingState />,
+  missing: <NoCalendar />,
+});
 
 interface Props {
   title: string;
@@ -31,9 +39,7 @@ export function DateDialog({ title, value, onChange, onClose }: Props) {
       actions={[{ label: t('common.cancel'), kind: 'text', onPress: onClose }]}
     >
       <View style={styles.calendar}>
-        <Suspense fallback={<LoadingState />}>
-          <MonthCalendar value={value} onChange={pick} />
-        </Suspense>
+        <MonthCalendar value={value} onChange={pick} />
       </View>
     </Dialog>
   );

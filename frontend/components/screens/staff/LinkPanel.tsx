@@ -1,7 +1,8 @@
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { lazyPart } from '@/components/ui/lazy-part';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { LoadingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,7 @@ import { useAction } from '@/hooks/use-action';
 import { copyText } from '@/services/clipboard';
 import { shareText } from '@/services/share';
 
-const QrCode = lazy(() => import('./QrCode'));
+const QrCode = lazyPart(() => import('./QrCode'));
 const QR_SIZE = 208;
 
 /** Creates a one-time link as it appears, and offers it to scan, copy and share. */
@@ -34,9 +35,7 @@ export function LinkPanel({ create }: { create: () => Promise<OneTimeLink> }) {
   return (
     <Stack>
       <View style={styles.code}>
-        <Suspense>
-          <QrCode value={link.url} size={QR_SIZE} label={t('invite.qrCode')} />
-        </Suspense>
+        <QrCode value={link.url} size={QR_SIZE} label={t('invite.qrCode')} />
       </View>
       <Stack gap="xs">
         <Text selectable variant="label" align="center">
