@@ -255,6 +255,13 @@ describe('a model', () => {
     expect((await readTables(world.server.driver, owner.business.id)).assistant_messages).toEqual([]);
   });
 
+  test('is never asked by a demo', async () => {
+    const model = await useModel();
+
+    expect(await ask(await world.demo('en'), 'When is my next shift?')).toMatch(/\d\d:\d\d/);
+    expect(model.requests).toEqual([]);
+  });
+
   test('takes 30 questions of one member in ten minutes', async () => {
     const model = await useModel();
     const owner = await world.business();

@@ -29,12 +29,6 @@ async function contextOf(caller: Caller): Promise<AssistantContext> {
   };
 }
 
-/** Anyone can open a sample business, so all of them together count as one member. */
-function countModelQuestion(caller: Caller): Promise<void> {
-  const asker = caller.business.isDemo ? 'demo' : caller.member.id;
-  return countAttempt(caller, { key: ['assistant', asker], ...MODEL_QUESTIONS });
-}
-
 /** Holds no transaction while a model writes. A question that gets no answer is not stored. */
 export async function ask(
   transact: <Result>(work: (caller: Caller) => Promise<Result>) => Promise<Result>,
@@ -42,9 +36,10 @@ export async function ask(
   language: Language,
 ): Promise<AssistantMessage> {
   const { modelUrl, context } = await transact(async (caller) => {
-    const { ASSISTANT_URL } = caller.server.settings;
-    if (ASSISTANT_URL) await countModelQuestion(caller);
-    return { modelUrl: ASSISTANT_URL, context: await contextOf(caller) };
+    // Anyone can open a sample business, so it must not cost the operator's model any time.
+    const url = caller.business.isDemo ? undefined : caller.server.settings.ASSISTANT_URL;
+    if (url) await countAttempt(caller, { key: ['assistant', caller.member.id], ...MODEL_QUESTIONS });
+    return { modelUrl: url, context: await contextOf(caller) };
   });
   const answer = modelUrl
     ? await askModel(modelUrl, instructionsFor(context, language), question).catch(() => {

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { useServerConfig } from '@/hooks/config';
 import { useT } from '@/hooks/i18n';
+import { useMe } from '@/hooks/session';
 import { Bubble } from './Bubble';
 
 interface Props {
@@ -17,6 +18,7 @@ interface Props {
 export function Conversation({ messages, openQuestion }: Props) {
   const t = useT();
   const config = useServerConfig().data;
+  const { isDemo } = useMe().business;
   const scroller = useRef<ScrollView>(null);
   const showLatest = (): void => scroller.current?.scrollToEnd({ animated: false });
 
@@ -45,7 +47,7 @@ export function Conversation({ messages, openQuestion }: Props) {
       </Stack>
       {config && (
         <Text variant="caption" align="center">
-          {config.assistantUsesModel ? t('assistant.byModel') : t('assistant.byRules')}
+          {config.assistantUsesModel && !isDemo ? t('assistant.byModel') : t('assistant.byRules')}
         </Text>
       )}
     </ScrollView>
