@@ -25,7 +25,7 @@ function watchForFaults(context, url, faults) {
 }
 
 /** Signs in through the form, as the person would. */
-async function signIn(page, { email, password }) {
+export async function signIn(page, { email, password }) {
   await page.goto('/sign-in');
   await page.locator('input[autocomplete="email"], input[type="email"]').fill(email);
   await page.locator('input[type="password"]').fill(password);
