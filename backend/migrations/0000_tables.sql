@@ -120,6 +120,7 @@ CREATE TABLE "handled_edits" (
 	"answer" text,
 	"conflict" text,
 	"changed" text[] NOT NULL,
+	"made_at" timestamp(3) with time zone NOT NULL,
 	"handled_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "handled_edits_key" PRIMARY KEY("business_id","id","sender_id","endpoint")
 );

@@ -10,7 +10,8 @@ function exportApp(): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
     cwd: APP_DIR,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', FONT_SUBSETS: '1' },
+    // API_URL is for the phones. The web app talks to the server that sent it.
+    env: { ...process.env, API_URL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', FONT_SUBSETS: '1' },
   });
 }
 

@@ -10,6 +10,10 @@ import { openSocket } from './open-socket';
 import { createProcessLocks } from './process-locks';
 
 const serverUrl = String(Constants.expoConfig?.extra?.apiUrl ?? '').replace(/\/+$/, '');
+if (!serverUrl) throw new Error('This app was built without API_URL. See docs/phone-app.md.');
+
+// A backup must not carry a kiosk's key to a device that is somewhere else.
+const ON_THIS_DEVICE = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 // Left alone, NetInfo probes a host of Google's.
 NetInfo.configure({ reachabilityUrl: `${serverUrl}/api/health`, reachabilityShouldRun: () => false });
@@ -20,7 +24,7 @@ export const thisDevice: Device = {
   storage: AsyncStorage,
   secrets: {
     getItem: SecureStore.getItemAsync,
-    setItem: SecureStore.setItemAsync,
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, ON_THIS_DEVICE),
     removeItem: SecureStore.deleteItemAsync,
   },
   cacheDisk,

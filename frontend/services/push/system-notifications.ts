@@ -64,7 +64,7 @@ export const systemNotifications: SystemNotifications = {
       title: plain(title),
       body: plain(body),
       data: { href },
-      android: { channelId, pressAction: { id: 'default' } },
+      android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
     });
   },
 
