@@ -1,5 +1,11 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
 import { t } from './i18n';
 import { toast } from './toast';
 
@@ -12,7 +18,12 @@ export interface PickedFile {
   file?: File;
 }
 
-const PHOTO_QUALITY = 0.6;
+const PHOTO_OPTIONS: ImagePickerOptions = {
+  mediaTypes: 'images',
+  quality: 0.6,
+  // An iPhone otherwise hands over its HEIC file, which many computers cannot open.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 export async function pickDocument(mimeTypes: string[]): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets?.[0];
@@ -27,7 +38,7 @@ export async function pickPhoto(source: 'camera' | 'library'): Promise<PickedFil
     return null;
   }
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launch({ mediaTypes: 'images', quality: PHOTO_QUALITY })).assets?.[0];
+  const asset = (await launch(PHOTO_OPTIONS)).assets?.[0];
   if (!asset) return null;
   const { uri, fileName, mimeType = 'image/jpeg', fileSize, file } = asset;
   return { uri, name: fileName ?? 'photo.jpg', mimeType, size: fileSize, file };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { IconCircle } from '@/components/ui/Avatar';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { LanguageChip } from '@/components/ui/LanguageChip';
@@ -70,7 +71,7 @@ export function EntranceLayout({ icon, title, text, roomy, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { backgroundColor: colors.background }]}>
+    <AboveKeyboard style={[styles.page, { backgroundColor: colors.background }]}>
       {isWide && <BluePanel />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -97,7 +98,7 @@ export function EntranceLayout({ icon, title, text, roomy, children }: Props) {
         </View>
       </ScrollView>
       <View style={[styles.statusBar, { height: top, backgroundColor: colors.brand }]} />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

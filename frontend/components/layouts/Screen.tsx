@@ -1,9 +1,10 @@
 import type { Permission } from '@shift/domain/permissions';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, type AppBarProps } from '@/components/navigation/AppBar';
 import { StatusBars } from '@/components/navigation/StatusBars';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { FloatingButton, type FloatingButtonProps } from '@/components/ui/FloatingButton';
 import type { Optional } from '@/components/ui/optional';
 import { EmptyState } from '@/components/ui/States';
@@ -48,7 +49,7 @@ function Page({ scroll = true, wide, top, footer, fab, children, ...appBar }: Sc
   const homeBar = footer ? 0 : bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.background }]}>
+    <AboveKeyboard style={[styles.fill, { backgroundColor: colors.background }]}>
       <AppBar {...appBar} />
       <StatusBars />
       <View role="main" style={[styles.fill, { paddingRight: right }]}>
@@ -83,7 +84,7 @@ function Page({ scroll = true, wide, top, footer, fab, children, ...appBar }: Sc
           <View style={[column, styles.footerContent]}>{footer}</View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { present, type Optional } from '@/components/ui/optional';
 import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
+import { CurrentToast } from './ToastHost';
 
 export interface DialogProps {
   title: string;
@@ -22,9 +24,14 @@ export interface DialogProps {
 /** Open for as long as it is mounted: `{isOpen && <Dialog … />}`. */
 export function Dialog({ title, onClose, actions, bare, notice, children }: DialogProps) {
   const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
   const buttons = present(actions);
   return (
-    <Overlay label={title} onClose={onClose} style={[styles.backdrop, { backgroundColor: colors.scrim }]}>
+    <Overlay
+      label={title}
+      onClose={onClose}
+      style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: top }]}
+    >
       <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <Text role="heading" aria-level={2} variant="title" style={styles.title}>
           {title}
@@ -47,6 +54,8 @@ export function Dialog({ title, onClose, actions, bare, notice, children }: Dial
           ))}
         </View>
       </View>
+      {/* On a phone, a dialog is a window of its own, which covers the app's toast. */}
+      {Platform.OS !== 'web' && <CurrentToast />}
     </Overlay>
   );
 }

@@ -13,18 +13,22 @@ import { toast, TOAST_MS, useToast } from '@/services/toast';
 const ERROR_SHOWN_MS = 7000;
 
 export function ToastHost() {
-  const t = useT();
-  const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
   const current = useToast((state) => state.current);
-  const ink = current?.isError ? 'onBrand' : 'surface';
-
   useEffect(() => {
     if (!current) return;
     AccessibilityInfo.announceForAccessibility(current.text);
     const timer = setTimeout(toast.hide, current.isError ? ERROR_SHOWN_MS : TOAST_MS);
     return () => clearTimeout(timer);
   }, [current]);
+  return <CurrentToast />;
+}
+
+export function CurrentToast() {
+  const t = useT();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const current = useToast((state) => state.current);
+  const ink = current?.isError ? 'onBrand' : 'surface';
 
   function undo(): void {
     toast.hide();
@@ -57,6 +61,7 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   holder: {
     position: 'absolute',
+    zIndex: 2,
     // Over the app bar, so that it hides none of the page, and clear of the way back.
     left: TOUCH_SIZE + SPACE.s,
     right: SPACE.xs,

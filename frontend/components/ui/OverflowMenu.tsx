@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { RADIUS, RAISED_SHADOW, SPACE, type Colors } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useTheme } from '@/hooks/theme';
@@ -42,7 +42,9 @@ export function OverflowMenu({ items, label, icon = 'dots-vertical', color, head
   const close = (): void => setPlace(null);
 
   function open(): void {
-    anchor.current?.measureInWindow((x, y, width, height) => {
+    anchor.current?.measureInWindow((x, measuredY, width, height) => {
+      // Android measures from below the status bar, which the overlay covers.
+      const y = measuredY + (StatusBar.currentHeight ?? 0);
       const right = Math.min(Math.max(SPACE.s, window.width - x - width), window.width - MENU_WIDTH);
       const roomBelow = window.height - y - height;
       setPlace(
@@ -64,6 +66,7 @@ export function OverflowMenu({ items, label, icon = 'dots-vertical', color, head
       {place && (
         <Overlay label={name} onClose={close}>
           <ScrollView
+            keyboardShouldPersistTaps="handled"
             style={[styles.menu, place, { backgroundColor: colors.surface }]}
             contentContainerStyle={styles.items}
           >

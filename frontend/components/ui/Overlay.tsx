@@ -1,13 +1,6 @@
-import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  StyleSheet,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { AboveKeyboard } from './AboveKeyboard';
 
 const IOS_DISMISS_MS = 120;
 
@@ -15,6 +8,22 @@ const IOS_DISMISS_MS = 120;
 export function afterModalCloses(action: () => unknown): void {
   if (Platform.OS === 'ios') setTimeout(action, IOS_DISMISS_MS);
   else action();
+}
+
+let leavingCount = 0;
+
+/** An overlay that takes another's place has to wait for it on iOS, or it would never appear. */
+function useIsItsTurn(): boolean {
+  const [isItsTurn, setItsTurn] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    if (leavingCount === 0) setItsTurn(true);
+    else afterModalCloses(() => setItsTurn(true));
+    return () => {
+      leavingCount += 1;
+      afterModalCloses(() => (leavingCount -= 1));
+    };
+  }, []);
+  return isItsTurn;
 }
 
 interface Props {
@@ -29,6 +38,7 @@ interface Props {
 export function Overlay({ label, onClose, style, children }: Props) {
   return (
     <Modal
+      visible={useIsItsTurn()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -36,10 +46,10 @@ export function Overlay({ label, onClose, style, children }: Props) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
+      <AboveKeyboard style={[styles.fill, style]}>
         {children}
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import { parse as parseLink } from 'expo-linking';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
 import { EntranceLayout } from '@/components/layouts/EntranceLayout';
@@ -32,6 +32,10 @@ export function JoinScreen() {
     fieldOf: { companyCode: 'code', inviteToken: 'code' },
     onSubmit: (body) => ('email' in body ? register(body) : joinWithAccount(body)),
   });
+
+  // On a phone, a link can arrive while this page is already open.
+  const { setValue } = form;
+  useEffect(() => setValue('code', token), [setValue, token]);
 
   return (
     <EntranceLayout

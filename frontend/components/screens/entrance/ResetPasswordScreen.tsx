@@ -15,7 +15,8 @@ export function ResetPasswordScreen() {
   const { token = '' } = useLocalSearchParams<{ token?: string }>();
   const [isDone, setDone] = useState(false);
   const form = useForm('POST /auth/reset-password', {
-    initial: { token, password: '' },
+    initial: { password: '' },
+    toBody: ({ password }) => ({ token, password }),
     onSubmit: (body) => resetPassword(body).then(() => setDone(true)),
   });
 

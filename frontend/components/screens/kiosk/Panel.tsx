@@ -19,7 +19,9 @@ export function Panel({ onClose, children }: { onClose?: () => void; children: R
   const { colors } = useTheme();
   return (
     <View style={[useIsWide() ? styles.side : styles.whole, { backgroundColor: colors.brand }]}>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
       {onClose && (
         <View style={styles.close}>
           <IconButton icon="close" color="onBrand" label={t('common.close')} onPress={onClose} />
