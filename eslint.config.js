@@ -80,6 +80,7 @@ export default defineConfig(
     },
   },
   below(['frontend/services/**'], ['app', 'components', 'hooks', 'contexts'], [zodStaysOut]),
+  below(['frontend/services/input-rules/**'], ['app', 'components', 'hooks', 'contexts']),
   below(['frontend/hooks/**'], ['app', 'components'], [zodStaysOut]),
   below(['frontend/components/**'], ['app'], [zodStaysOut]),
   {

@@ -22,7 +22,7 @@ describe.each(BOTH_DATABASES)('on %s', (_, newSite) => {
     const rush = await prepareRush(node);
     for (let kill = 0; kill < KILLS; kill++) {
       const killSoon = () => sleep((kill * 37) % 200).then(() => node.stop('SIGKILL'));
-      expect(await rush.interrupt(node, killSoon)).toEqual([0]);
+      expect(await rush.interrupt(node, killSoon)).toEqual(['no_answer']);
       node = await site.serve();
       await rush.verify(node);
     }

@@ -12,7 +12,7 @@ test('while PostgreSQL is down callers get a 503, and afterwards the server and 
   const rush = await prepareRush(node);
   const { events } = await rush.owner.listen();
 
-  expect(await rush.interrupt(node, site.postgres.crash)).toEqual([503]);
+  expect(await rush.interrupt(node, site.postgres.crash)).toEqual(['unavailable']);
   expect(await healthOf(node)).toBe(503);
 
   await site.postgres.start();
@@ -29,7 +29,9 @@ test('a write that PostgreSQL has no room for gets a 503, and counts once when i
     create function no_room() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
     create trigger no_room before insert on handled_edits execute function no_room()`;
 
-  expect(await rush.interrupt(node, () => queryPostgres(site.postgres.url, failEveryWrite))).toEqual([503]);
+  expect(await rush.interrupt(node, () => queryPostgres(site.postgres.url, failEveryWrite))).toEqual([
+    'unavailable',
+  ]);
   await queryPostgres(site.postgres.url, 'drop function no_room cascade');
   await rush.verify(node);
 });
@@ -43,7 +45,7 @@ test.runIf(process.platform === 'linux')(
     const limitFileSize = (bytes) =>
       execFileSync('prlimit', [`--pid=${node.child.pid}`, `--fsize=${bytes}:`]);
 
-    expect(await rush.interrupt(node, () => limitFileSize(0))).toEqual([503]);
+    expect(await rush.interrupt(node, () => limitFileSize(0))).toEqual(['unavailable']);
     await expect
       .poll(async () => `${await healthOf(node)} ${node.output()}`)
       .toMatch(/^503 .*cannot be opened/s);

@@ -43,18 +43,20 @@ END $$;
 -- Its keys are keyed hashes and its values counts, so it tells one business nothing of another.
 GRANT SELECT, INSERT, UPDATE, DELETE ON throttles TO shift_tenant;
 --> statement-breakpoint
+-- The constraints below index expressions that no query uses, and have no WHERE, so that the planner never reads
+-- through them. On PostgreSQL 15.18, live rows vanished from such an index once a nested loop had scanned it.
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 --> statement-breakpoint
 -- Entries may not overlap as they are paid: cut to the minute and half-open. An open entry has no upper bound.
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_no_overlap" EXCLUDE USING gist (
-	"business_id" WITH =,
-	"member_id" WITH =,
+	("business_id"::text) WITH =,
+	(CASE WHEN "status" <> 'voided' THEN "member_id"::text END) WITH =,
 	tsrange(date_trunc('minute', "clock_in" AT TIME ZONE 'UTC'), date_trunc('minute', "clock_out" AT TIME ZONE 'UTC')) WITH &&
-) WHERE ("status" <> 'voided');
+);
 --> statement-breakpoint
 -- Half-open, so shifts that only touch do not overlap.
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_no_overlap" EXCLUDE USING gist (
-	"business_id" WITH =,
-	"member_id" WITH =,
+	("business_id"::text) WITH =,
+	("member_id"::text) WITH =,
 	tstzrange("start", "end") WITH &&
 );

@@ -25,6 +25,7 @@ export async function buildApp(server: Server): Promise<FastifyInstance> {
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);

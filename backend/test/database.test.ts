@@ -84,6 +84,12 @@ describe('row-level security', () => {
   });
 });
 
+test("no ordinary query can read through an overlap constraint's index, which would lose rows", async () => {
+  const indexes = await asSystem(sql`
+    select distinct 0 = all (indkey) and indpred is null as "isHidden" from pg_index where indisexclusion`);
+  expect(indexes).toEqual([{ isHidden: true }]);
+});
+
 test('a transaction that swallowed an SQL error does not report success', async () => {
   const careless = world.asSystem(({ db }) => db.execute(sql`select 1 / 0`).catch(() => 'saved'));
   await expect(careless).rejects.toThrow('Could not commit');

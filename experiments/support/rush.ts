@@ -24,24 +24,24 @@ export async function prepareRush(node) {
   const answersTo = (step) =>
     workers.flatMap(({ answers }) => answers.filter((_, index) => index % 3 === step));
 
-  /** Answers the status, or 0 for none. A write that fails keeps its id and is sent again, as in the app. */
+  /** Answers `saved`, or why not. A write that fails keeps its id and is sent again, as in the app. */
   async function write(node, worker) {
     const [endpoint, body] = [punch('in'), use(), punch('out')][worker.answers.length % 3];
     const answer = await node
       .as(worker.person)
       .attempt(endpoint, { body: { ...body, id: worker.id } })
-      .catch(() => ({ status: 0 }));
-    if (answer.status === 201) {
-      worker.answers.push(answer.body);
-      worker.id = randomUUID();
-    }
-    return answer.status;
+      .catch(() => ({ error: { code: 'no_answer' } }));
+    if (answer.error) return answer.error.code;
+    worker.answers.push(answer.body);
+    worker.id = randomUUID();
+    return 'saved';
   }
 
   async function writeUntilFailure(node, worker) {
-    let status = 201;
-    while (status === 201 && worker.answers.length < MAX_WRITES_EACH) status = await write(node, worker);
-    return status;
+    let outcome = 'saved';
+    while (outcome === 'saved' && worker.answers.length < MAX_WRITES_EACH)
+      outcome = await write(node, worker);
+    return outcome;
   }
 
   const acknowledged = () => workers.reduce((sum, { answers }) => sum + answers.length, 0);
@@ -50,18 +50,18 @@ export async function prepareRush(node) {
     owner,
     acknowledged,
 
-    /** Lets the fault strike in the middle of the writes. Answers the status that stopped each person. */
+    /** Lets the fault strike in the middle of the writes. Answers what stopped each person. */
     async interrupt(node, fault) {
       const before = acknowledged();
-      const statuses = Promise.all(workers.map((worker) => writeUntilFailure(node, worker)));
+      const outcomes = Promise.all(workers.map((worker) => writeUntilFailure(node, worker)));
       await expect.poll(acknowledged).toBeGreaterThan(before + 3 * STAFF);
       await fault();
-      return [...new Set(await statuses)];
+      return [...new Set(await outcomes)];
     },
 
     /** Sends again what got no answer. After that, every write must be there exactly once. */
     async verify(node) {
-      for (const worker of workers) expect(await write(node, worker)).toBe(201);
+      for (const worker of workers) expect(await write(node, worker)).toBe('saved');
       const { quantity } = await node.as(owner).call('GET /inventory/items/:id', { params: item });
       expect(quantity).toBe(OPENING_QUANTITY - answersTo(1).length);
 
