@@ -15,3 +15,9 @@ export function onServerClock(
   if (happenedAt === undefined) return now;
   return addMs(now, -Math.max(0, msBetween(happenedAt, deviceTime ?? now)));
 }
+
+/** A slow request dates its edit late. The device's next edit must come after it all the same. */
+export function inTurn(dated: Instant, previous: Instant | undefined, now: Instant): Instant {
+  if (previous === undefined || previous < dated) return dated;
+  return previous < now ? addMs(previous, 1) : now;
+}

@@ -6,8 +6,12 @@ export const HEADERS = {
   editedAt: 'x-edited-at',
   /** Request: the device's clock at sending, by which the server corrects `editedAt`. */
   deviceTime: 'x-device-time',
+  /** Request: the `datedAt` of the edit before this one in the device's queue. */
+  follows: 'x-follows',
   /** Request: the `updatedAt` of the record that the editor was looking at. */
   seenVersion: 'x-seen-version',
+  /** Answer: when the server takes the edit to have been made. */
+  datedAt: 'x-dated-at',
   /** Answer: `won` or `lost`, when the edit met someone else's. */
   conflict: 'x-edit-conflict',
   /** Answer: the comma-separated types of the live events that the call caused. */

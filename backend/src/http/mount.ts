@@ -12,10 +12,11 @@ import { createUploadQueue } from './upload-queue';
 function send(
   response: FastifyReply,
   endpoint: Endpoint,
-  { json, download, conflict, changed }: Reply,
+  { json, download, conflict, changed, madeAt }: Reply,
 ): FastifyReply {
   response.header('cache-control', 'no-store');
   if (conflict) response.header(HEADERS.conflict, conflict);
+  if (madeAt) response.header(HEADERS.datedAt, madeAt);
   if (changed?.length) response.header(HEADERS.changed, changed.join(','));
   if (download) {
     return response

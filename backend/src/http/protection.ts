@@ -35,7 +35,7 @@ export async function protect(app: FastifyInstance, { settings, keys }: Server):
     await app.register(cors, {
       origin: settings.CORS_ORIGINS,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-      exposedHeaders: [HEADERS.changed, HEADERS.conflict, 'content-disposition', 'date'],
+      exposedHeaders: [HEADERS.changed, HEADERS.conflict, HEADERS.datedAt, 'content-disposition', 'date'],
     });
   }
   await app.register(rateLimit, {

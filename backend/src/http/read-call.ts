@@ -1,7 +1,7 @@
 import type { Endpoint } from '@shift/domain/api/endpoint';
 import { id, instant } from '@shift/domain/api/fields';
 import { check } from '@shift/domain/api/problems';
-import { onServerClock } from '@shift/domain/device-time';
+import { inTurn, onServerClock } from '@shift/domain/device-time';
 import { HEADERS } from '@shift/domain/headers';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -16,6 +16,7 @@ const editHeaders = z.object({
   [HEADERS.editId]: id.optional(),
   [HEADERS.editedAt]: instant.optional(),
   [HEADERS.deviceTime]: instant.optional(),
+  [HEADERS.follows]: instant.optional(),
   [HEADERS.seenVersion]: instant.optional(),
 });
 
@@ -48,7 +49,12 @@ export async function readCall(server: Server, endpoint: Endpoint, request: Fast
     address: request.ip,
     editId: request.method === 'GET' ? undefined : headers[HEADERS.editId],
     edit: () => ({
-      madeAt: onServerClock(headers[HEADERS.editedAt], headers[HEADERS.deviceTime], receivedAt),
+      madeAt: inTurn(
+        onServerClock(headers[HEADERS.editedAt], headers[HEADERS.deviceTime], receivedAt),
+        headers[HEADERS.follows],
+        receivedAt,
+      ),
+      follows: headers[HEADERS.follows],
       seenVersion: headers[HEADERS.seenVersion],
     }),
     input() {

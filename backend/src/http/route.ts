@@ -49,6 +49,7 @@ export interface Reply {
   download?: Download;
   conflict?: Edit['conflict'] | null;
   changed?: LiveEventType[];
+  madeAt?: Edit['madeAt'];
 }
 
 export interface Route {

@@ -36,9 +36,10 @@ export async function tenantCall<Name extends EndpointName, Context extends Tena
 
       const reply = call.reply(await handler(context, input));
       const conflict = context.edit?.conflict ?? null;
+      const madeAt = context.edit?.madeAt ?? scope.now;
       const changed = [...new Set(scope.announcements.map(({ type }) => type))];
-      if (key) await rememberEdit(context, key, { answer: reply.json ?? null, conflict, changed });
-      return { ...reply, conflict, changed };
+      if (key) await rememberEdit(context, key, { answer: reply.json ?? null, conflict, changed, madeAt });
+      return { ...reply, conflict, changed, madeAt: key && madeAt };
     });
   } catch (error) {
     const earlier = key && (await recallEdit(call.server, key));

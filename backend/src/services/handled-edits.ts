@@ -17,6 +17,7 @@ export interface EditOutcome {
   answer: string | null;
   conflict: Edit['conflict'] | null;
   changed: LiveEventType[];
+  madeAt: Edit['madeAt'];
 }
 
 const insertEdit = prepared((db) =>
@@ -29,6 +30,7 @@ const insertEdit = prepared((db) =>
       answer: sql.placeholder('answer'),
       conflict: sql.placeholder('conflict'),
       changed: sql.placeholder('changed'),
+      madeAt: sql.placeholder('madeAt'),
       handledAt: sql.placeholder('now'),
     })
     .prepare('remember_edit'),
@@ -45,7 +47,12 @@ export async function recallEdit(
 ): Promise<EditOutcome | undefined> {
   const [outcome] = await tenantTransaction(server, businessId, ({ db }) =>
     db
-      .select({ answer: handledEdits.answer, conflict: handledEdits.conflict, changed: handledEdits.changed })
+      .select({
+        answer: handledEdits.answer,
+        conflict: handledEdits.conflict,
+        changed: handledEdits.changed,
+        madeAt: handledEdits.madeAt,
+      })
       .from(handledEdits)
       .where(
         and(

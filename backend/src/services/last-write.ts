@@ -1,5 +1,5 @@
 import { addMs, type Instant } from '@shift/domain/calendar';
-import { CLOCK_DOUBT_MS } from '@shift/domain/device-time';
+import { CLOCK_DOUBT_MS, inTurn, onServerClock } from '@shift/domain/device-time';
 import type { Caller } from './scope';
 
 export interface EditStamp {
@@ -11,6 +11,16 @@ export interface EditStamp {
 /** A version that differs from the last one, even within the same millisecond. */
 export function nextVersion(previous: Instant | undefined, now: Instant): Instant {
   return previous === undefined || previous < now ? now : addMs(previous, 1);
+}
+
+/** A time that the body states, on the server's clock, and between the device's previous edit and its next. */
+export function datedInTurn(
+  { edit, now }: Caller,
+  occurredAt: Instant,
+  deviceTime: Instant | undefined,
+): Instant {
+  const dated = inTurn(onServerClock(occurredAt, deviceTime, now), edit.follows, now);
+  return dated < edit.madeAt ? dated : edit.madeAt;
 }
 
 /** The `editColumns` of a record that the caller creates or changes. */

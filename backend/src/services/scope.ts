@@ -33,6 +33,8 @@ export interface Tenant extends Scope {
 export interface Edit {
   /** When the person made the edit, on the server's clock. */
   madeAt: Instant;
+  /** The `madeAt` of their device's edit before this one. */
+  follows?: Instant;
   /** The `updatedAt` that they were looking at. */
   seenVersion?: string;
   conflict?: 'won' | 'lost';

@@ -5,11 +5,18 @@ import type { CallInput } from '../api/http';
 
 export type WriteName = Exclude<EndpointName, `GET ${string}`>;
 
-/** `sent` means in doubt: the server may or may not have it. An overruled edit arrived, and lost to a later one. */
+export interface Verdict {
+  /** When the server takes the edit to have been made. */
+  datedAt?: Instant;
+  /** How it fared, if it met someone else's. */
+  conflict?: 'won' | 'lost';
+}
+
+/** `sent` means in doubt: the server may or may not have it. */
 export type EditProgress =
   | { state: 'waiting' }
   | { state: 'sent' }
-  | { state: 'saved'; receipt: number; isOverruled?: boolean }
+  | ({ state: 'saved'; receipt: number } & Verdict)
   | { state: 'refused'; failure: Failure };
 
 export interface Edit {
@@ -40,7 +47,7 @@ export const isRefused = ({ progress }: Edit): boolean => progress.state === 're
 
 /** The edit did not do what its author wanted, and is kept until they dismiss it. */
 export const needsAttention = ({ progress }: Edit): boolean =>
-  progress.state === 'saved' ? progress.isOverruled === true : progress.state === 'refused';
+  progress.state === 'saved' ? progress.conflict === 'lost' : progress.state === 'refused';
 
 export const receiptOf = ({ progress }: Edit): number => (progress.state === 'saved' ? progress.receipt : 0);
 

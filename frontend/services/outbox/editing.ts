@@ -46,7 +46,7 @@ export interface Editing {
     options: EditOptions,
   ): Promise<'saved' | 'queued'>;
   retryRefused(id: string): Promise<void>;
-  /** For an edit that was refused or overruled, once its author has seen that. */
+  /** For an edit that was refused or lost a conflict, once its author has seen that. */
   dismiss(id: string): Promise<void>;
   notices: Signal<EditNotice>;
 }
@@ -60,8 +60,9 @@ export function createEditing(device: Device, outbox: Outbox, isOnline: () => bo
   outbox.outcomes.on((outcome) => {
     const { id, label, isQuiet } = outcome.edit;
     if (isQuiet) return;
-    if ('conflict' in outcome) {
-      if (outcome.conflict) notices.emit({ kind: 'conflict', label, won: outcome.conflict === 'won' });
+    if ('verdict' in outcome) {
+      const { conflict } = outcome.verdict;
+      if (conflict) notices.emit({ kind: 'conflict', label, won: conflict === 'won' });
     } else if (!awaitedByForm.has(id)) notices.emit({ kind: 'refused', label, error: outcome.error });
   });
 

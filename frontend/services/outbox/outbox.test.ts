@@ -4,7 +4,7 @@ import { planShift } from '../../../backend/test/support/hours';
 import { stockOf } from '../../../backend/test/support/stock';
 import { startWorld } from '../../../backend/test/support/world';
 import { MOVEMENTS, openCafe } from '../../test/phone/cafe';
-import { getsLost, hangs, isAnsweredWith, losesItsAnswer } from '../../test/phone/network';
+import { arrives, getsLost, hangs, isAnsweredWith, losesItsAnswer } from '../../test/phone/network';
 import { needsAttention } from './edit';
 
 const world = await startWorld();
@@ -30,6 +30,23 @@ describe('sending', () => {
     phone.recover();
     await (await phone.open()).synced();
     expect(await booked()).toEqual([1, 2, 3]);
+  });
+
+  test.each([
+    ['arrives', arrives],
+    ['is lost', losesItsAnswer],
+  ])('a slow tick does not outdate the untick that follows it, when its answer %s', async (_, fate) => {
+    const { app, owner, butter, network } = await openCafe(world);
+    const params = await owner.call('POST /shopping-list', { body: { itemId: butter.id, amount: 1 } });
+    network.treat(/^PATCH/, (pass) => {
+      network.mend();
+      world.clock.advance(10_000);
+      return fate(pass).finally(() => world.clock.advance(10));
+    });
+    for (const ticked of [true, false])
+      app.enqueue('PATCH /shopping-list/:id', { params, body: { ticked } }, { label: 'Butter' });
+    await app.synced();
+    expect(await owner.call('GET /shopping-list')).toMatchObject([{ ticked: false }]);
   });
 
   test('two tabs share one queue, and send each edit once', async () => {

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@shift/domain/calendar';
+import { DAY_MS, MINUTE_MS, type Instant } from '@shift/domain/calendar';
 import type { CallInput } from '../api/http';
 import {
   isUnsent,
@@ -8,6 +8,7 @@ import {
   type Edit,
   type EditProgress,
   type Edits,
+  type Verdict,
 } from './edit';
 
 const SAVED_LOG = { length: 200, minAgeMs: 5 * MINUTE_MS, maxAgeMs: 7 * DAY_MS };
@@ -58,14 +59,22 @@ export function nextInLine(edits: Edits, now: number): { edit: Edit; waitMs: num
   };
 }
 
-export function acknowledge(edits: Edits, id: string, now: number, isOverruled: boolean): Edits {
+export function acknowledge(edits: Edits, id: string, now: number, verdict: Verdict): Edits {
   const receipt = Math.max(now, latestReceipt(edits) + 1);
-  return withProgress(edits, id, { state: 'saved', receipt, isOverruled });
+  return withProgress(edits, id, { state: 'saved', receipt, ...verdict });
+}
+
+/** The server's date of the edit that went before. An old edit that is tried again keeps its own time. */
+export function dateToFollow(edits: Edits, { madeAt }: Edit): Instant | undefined {
+  const dateOf = ({ progress }: Edit): Instant | undefined =>
+    progress.state === 'saved' ? progress.datedAt : undefined;
+  const previous = edits.filter(dateOf).at(-1);
+  return previous && previous.madeAt <= madeAt ? dateOf(previous) : undefined;
 }
 
 export function dismiss(edits: Edits, id: string): Edits {
   const progress = edits.find((edit) => edit.id === id)?.progress;
-  if (progress?.state === 'saved') return withProgress(edits, id, { ...progress, isOverruled: false });
+  if (progress?.state === 'saved') return withProgress(edits, id, { ...progress, conflict: undefined });
   return progress?.state === 'refused' ? remove(edits, id) : edits;
 }
 

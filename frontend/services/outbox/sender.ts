@@ -1,17 +1,17 @@
 import { toInstant } from '@shift/domain/calendar';
-import { HEADERS } from '@shift/domain/headers';
 import { toApiError, toFailure, type ApiError } from '../api/api-error';
-import type { Reply, Send } from '../api/http';
+import type { Send } from '../api/http';
 import { backoffMs } from '../backoff';
 import type { Device } from '../device/device';
-import type { Edit } from './edit';
+import type { Edit, Verdict } from './edit';
 import type { EditLog } from './edit-log';
-import { acknowledge, forgetOldSaved, nextInLine, remove, withProgress } from './queue-rules';
+import { acknowledge, dateToFollow, forgetOldSaved, nextInLine, remove, withProgress } from './queue-rules';
+import { sendEdit } from './send-edit';
 
 /** An edit that keeps crashing the server is set aside, or it would block those behind it for good. */
 const MAX_SERVER_FAULTS = 3;
 
-export type Outcome = { edit: Edit; conflict: string | undefined } | { edit: Edit; error: ApiError };
+export type Outcome = { edit: Edit; verdict: Verdict } | { edit: Edit; error: ApiError };
 
 interface SenderParts {
   device: Device;
@@ -28,24 +28,6 @@ export interface Sender {
   /** Sends what is due, now that there is reason to expect an answer. */
   retryNow(): void;
   stop(): void;
-}
-
-function deliver(send: Send, edit: Edit, deviceTime: string, signal: AbortSignal): Promise<Reply> {
-  const { body } = edit.input;
-  const carriesDeviceTime = typeof body === 'object' && body !== null && 'deviceTime' in body;
-  return send(
-    edit.endpoint,
-    carriesDeviceTime ? { ...edit.input, body: { ...body, deviceTime } } : edit.input,
-    {
-      signal,
-      headers: {
-        [HEADERS.editId]: edit.id,
-        [HEADERS.editedAt]: edit.madeAt,
-        [HEADERS.deviceTime]: deviceTime,
-        ...(edit.seenVersion && { [HEADERS.seenVersion]: edit.seenVersion }),
-      },
-    },
-  );
 }
 
 /** Sends the edits one at a time and in order. Of several tabs, one sends. */
@@ -90,15 +72,19 @@ export function createSender({
   }
 
   async function attempt(edit: Edit): Promise<Outcome> {
+    const sending = {
+      follows: dateToFollow(await log.latest(), edit),
+      deviceTime: toInstant(device.now()),
+      signal: stopped.signal,
+    };
     try {
-      const reply = await deliver(send, edit, toInstant(device.now()), stopped.signal);
-      return { edit, conflict: reply.header(HEADERS.conflict) };
+      return { edit, verdict: await sendEdit(send, edit, sending) };
     } catch (thrown) {
       const error = toApiError(thrown);
       if (error.isPassing || error.status === 401) throw error;
       if (error.status >= 500 && ++serverFaults < MAX_SERVER_FAULTS) throw error;
       const isDeletedAlready = error.status === 404 && edit.endpoint.startsWith('DELETE ');
-      return isDeletedAlready ? { edit, conflict: undefined } : { edit, error };
+      return isDeletedAlready ? { edit, verdict: {} } : { edit, error };
     }
   }
 
@@ -106,8 +92,7 @@ export function createSender({
     const { id, isQuiet } = outcome.edit;
     const now = device.now();
     await log.change((edits) => {
-      if ('conflict' in outcome)
-        return forgetOldSaved(acknowledge(edits, id, now, outcome.conflict === 'lost'), now);
+      if ('verdict' in outcome) return forgetOldSaved(acknowledge(edits, id, now, outcome.verdict), now);
       return isQuiet
         ? remove(edits, id)
         : withProgress(edits, id, { state: 'refused', failure: toFailure(outcome.error) });

@@ -14,6 +14,7 @@ export const handledEdits = pgTable(
     answer: text(),
     conflict: text({ enum: ['won', 'lost'] }),
     changed: text().array().$type<LiveEventType[]>().notNull(),
+    madeAt: instant().notNull(),
     handledAt: instant().notNull(),
   },
   (edit) => [

@@ -1,12 +1,13 @@
 import type { Answer, BodyOf } from '@shift/domain/api/catalogue';
 import type { Item, Movement } from '@shift/domain/api/items';
 import { addMs, type Instant } from '@shift/domain/calendar';
-import { CLOCK_DOUBT_MS, onServerClock } from '@shift/domain/device-time';
+import { CLOCK_DOUBT_MS } from '@shift/domain/device-time';
 import { mayUndo, takesOut } from '@shift/domain/inventory/ledger';
 import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
 import { amountToList } from '@shift/domain/inventory/reorder';
 import { and, between, eq, max, sql } from 'drizzle-orm';
 import { movements, type MovementRow } from '../../data/tables/movements';
+import { datedInTurn } from '../last-write';
 import { notify } from '../notifications';
 import { found, notAllowed, requirePermission } from '../refusal';
 import type { Caller } from '../scope';
@@ -45,7 +46,7 @@ async function afterOwnEarlier(
 
 async function bookAsTimed(caller: Caller, { deviceTime, ...draft }: NewMovement): Promise<MovementRow> {
   const stampedAt = deviceTime && draft.occurredAt;
-  const corrected = draft.occurredAt && onServerClock(draft.occurredAt, deviceTime, caller.now);
+  const corrected = draft.occurredAt && datedInTurn(caller, draft.occurredAt, deviceTime);
   const occurredAt =
     corrected && stampedAt ? await afterOwnEarlier(caller, draft.itemId, corrected, stampedAt) : corrected;
   return found(await bookMovements(caller, [{ ...draft, occurredAt, stampedAt }]));

@@ -3,13 +3,12 @@ import type { BodyOf } from '@shift/domain/api/catalogue';
 import type { Item } from '@shift/domain/api/items';
 import type { CountedPart, FinishedStocktake } from '@shift/domain/api/stocktakes';
 import { addMs, HOUR_MS, type Instant } from '@shift/domain/calendar';
-import { onServerClock } from '@shift/domain/device-time';
 import { ABANDONED_AFTER_HOURS, reviewOf, type Review } from '@shift/domain/inventory/stocktake';
 import { and, desc, eq, gte, isNull, lt, lte, not, or } from 'drizzle-orm';
 import { items } from '../../data/tables/items';
 import { countedParts, movements, stocktakes } from '../../data/tables/movements';
 import { announce } from '../announcements';
-import { nextVersion } from '../last-write';
+import { datedInTurn, nextVersion } from '../last-write';
 import type { Caller, Tenant } from '../scope';
 import { isAmong, lockItem, lockItems } from './item-store';
 import { findItems } from './item-views';
@@ -28,9 +27,9 @@ export async function notePart(
   caller: Caller,
   { itemId, areaId, amount, occurredAt, deviceTime }: BodyOf<'PUT /inventory/stocktake/parts'>,
 ): Promise<void> {
-  const { db, member, now } = caller;
+  const { db, member } = caller;
   const item = await lockItem(caller, itemId);
-  const countedAt = occurredAt ? onServerClock(occurredAt, deviceTime, now) : nextMoment(caller, item);
+  const countedAt = occurredAt ? datedInTurn(caller, occurredAt, deviceTime) : nextMoment(caller, item);
   const parts = await db.select().from(countedParts).where(eq(countedParts.itemId, itemId));
   const earlier = parts.find((part) => part.areaId === areaId);
   if (earlier && earlier.memberId !== member.id && earlier.countedAt > countedAt) {
