@@ -7,7 +7,7 @@ export const client = createClient(thisDevice);
 
 export const { api, upload, download, enqueue, submit } = client;
 export const { signIn, signOut, refreshMe, enterKiosk, leaveKiosk, deviceId } = client;
-export const { newId, serverUrl } = thisDevice;
+export const { newId } = thisDevice;
 
 /** For what is shown: running clocks and "today". */
 export const serverNow = client.clock.now;
