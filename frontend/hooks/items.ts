@@ -57,6 +57,11 @@ const stock: Resource<void, Stock> = {
 
 export const idOf = ({ id }: Item): string => id;
 
+/** Keeps the device's copy fresh, without the cost of sorting it. */
+export function useItemsOnDevice(): void {
+  useResource(stock);
+}
+
 /** By name, with the archived ones. */
 export function useAllItems(): ResourceState<Item[]> {
   const language = useLanguage();

@@ -1,10 +1,10 @@
 import { useAreas } from '@/hooks/areas';
-import { useDeferredItems } from '@/hooks/items';
+import { useItemsOnDevice } from '@/hooks/items';
 import { useCountedParts, useLastStocktake } from '@/hooks/stocktake';
 
 /** Keeps all that a stocktake needs on the device, so that it can begin where there is no signal. */
 export function StockAtHand() {
-  useDeferredItems();
+  useItemsOnDevice();
   useAreas();
   useCountedParts();
   useLastStocktake();
