@@ -25,15 +25,8 @@ async function refreshPageHeaders(): Promise<void> {
   }
 }
 
-const openTabs = (): Promise<readonly WindowClient[]> =>
-  self.clients.matchAll({ type: 'window', includeUncontrolled: true });
-
-async function takeOver(message: MessageToWorker): Promise<void> {
-  if (message === 'takeOver' || (await openTabs()).length <= 1) await self.skipWaiting();
-}
-
 async function openScreen(href: string): Promise<void> {
-  const [tab] = await openTabs();
+  const [tab] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
   tab?.postMessage({ open: href } satisfies MessageToPage);
   await (tab ? tab.focus() : self.clients.openWindow(href));
 }
@@ -52,7 +45,9 @@ registerRoute(
   ),
 );
 
-self.addEventListener('message', (event) => event.waitUntil(takeOver(event.data as MessageToWorker)));
+self.addEventListener('message', (event) => {
+  if (event.data === ('takeOver' satisfies MessageToWorker)) void self.skipWaiting();
+});
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { PageBoundary } from './PageBoundary';
 
 function InvisibleWhenCovered({ children }: { children: ReactNode }) {
   return (
@@ -16,7 +17,11 @@ export function PageStack() {
   return (
     <Stack
       screenOptions={{ headerShown: false, presentation: 'transparentModal' }}
-      screenLayout={({ children }) => <InvisibleWhenCovered>{children}</InvisibleWhenCovered>}
+      screenLayout={({ children }) => (
+        <InvisibleWhenCovered>
+          <PageBoundary>{children}</PageBoundary>
+        </InvisibleWhenCovered>
+      )}
     />
   );
 }

@@ -9,32 +9,21 @@ const FIRST_INSTALL_DELAY_MS = 3000;
 const reload = (): void => window.location.reload();
 
 function offerNewVersions(registration: ServiceWorkerRegistration): void {
-  const workers = navigator.serviceWorker;
-  const tell = (message: MessageToWorker): void => registration.waiting?.postMessage(message);
-  const offerIfWaiting = (): void => {
-    if (!registration.waiting || !registration.active) return;
-    useNewVersion.setState({ install });
-  };
-  let isUntouched = true;
-  let wasAsked = false;
-
   function install(): void {
-    wasAsked = true;
-    if (registration.waiting) tell('takeOver');
-    else reload();
+    // Another tab may have let the new worker in already.
+    if (!registration.waiting) return reload();
+    navigator.serviceWorker.addEventListener('controllerchange', reload);
+    registration.waiting.postMessage('takeOver' satisfies MessageToWorker);
   }
 
-  // A page that has only just opened has nothing to lose by reloading.
-  for (const type of ['pointerdown', 'keydown'])
-    window.addEventListener(type, () => (isUntouched = false), { once: true });
-  workers.addEventListener('controllerchange', () => {
-    if (useNewVersion.getState().install && (wasAsked || isUntouched)) reload();
-  });
-  registration.addEventListener('updatefound', () =>
-    registration.installing?.addEventListener('statechange', offerIfWaiting),
-  );
+  function offerIfWaiting(): void {
+    if (registration.waiting && registration.active) useNewVersion.setState({ install });
+  }
+
+  const watchDownload = (): void => registration.installing?.addEventListener('statechange', offerIfWaiting);
+  registration.addEventListener('updatefound', watchDownload);
+  watchDownload();
   offerIfWaiting();
-  tell('takeOverIfAlone');
 
   const lookForUpdate = (): void => void registration.update().catch(() => undefined);
   thisDevice.onForeground(lookForUpdate);

@@ -1,5 +1,5 @@
-/** `takeOverIfAlone` is obeyed only when no other tab still runs the old version. */
-export type MessageToWorker = 'takeOver' | 'takeOverIfAlone';
+/** Unasked, a new worker waits until every tab of the app is closed. */
+export type MessageToWorker = 'takeOver';
 
 export interface MessageToPage {
   /** The screen of a notification that was tapped. */

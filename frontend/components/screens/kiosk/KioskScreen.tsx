@@ -8,16 +8,23 @@ import { useKioskBoard } from '@/hooks/kiosk';
 import { useIsWide } from '@/hooks/layout';
 import { useTheme } from '@/hooks/theme';
 import { useStayOnScreen } from '@/hooks/use-stay-on-screen';
+import { useTimeout } from '@/hooks/use-timeout';
+import { useNewVersion } from '@/services/web-app/new-version';
 import { KioskFooter, KioskHeader } from './KioskFrame';
 import { IdlePanel } from './Panel';
 import { PinPanel } from './PinPanel';
 import { StaffGrid } from './StaffGrid';
+
+/** A kiosk is never closed, so it loads a new version by itself once nobody is using it. */
+const UPDATE_WHEN_IDLE_MS = 60_000;
 
 function Board({ business, staff, refresh }: KioskBoard & { refresh: () => unknown }) {
   const isWide = useIsWide();
   // Each tap on a name starts afresh, also on the same name.
   const [turn, setTurn] = useState<{ number: number; memberId?: string }>({ number: 0 });
   const member = staff.find(({ id }) => id === turn.memberId);
+  const install = useNewVersion((state) => state.install);
+  useTimeout(() => install?.(), install && !member ? UPDATE_WHEN_IDLE_MS : null);
 
   function choose(memberId?: string): void {
     setTurn(({ number }) => ({ number: number + 1, memberId }));
