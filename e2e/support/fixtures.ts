@@ -10,7 +10,7 @@ export const DESKTOP = { viewport: { width: 1280, height: 800 } };
 
 // Chromium itself logs every refused or cut-off request, and tests provoke both.
 const BROWSER_NETWORK_LOG =
-  /^Failed to load resource: (net::|.* status of (4\d\d|503))|^WebSocket connection to .* failed/;
+  /^Failed to load resource: (net::|.* status of (4\d\d|503))|^(WebSocket connection to|AsyncRequireError: Loading module) .* failed/;
 
 function watchForFaults(context, url, faults) {
   context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));

@@ -1,12 +1,14 @@
 import { StockAtHand } from '@/components/screens/inventory/StockAtHand';
 import { ShoppingAtHand } from '@/components/screens/shopping/ShoppingAtHand';
+import { useCan } from '@/hooks/session';
 
-/** Shows nothing. It fetches ahead what those who manage the stock need where there is no signal. */
+/** Shows nothing. It fetches ahead what is needed where there is no signal. */
 export default function CellarKit() {
+  const can = useCan();
   return (
     <>
       <StockAtHand />
-      <ShoppingAtHand />
+      {can('inventory') && <ShoppingAtHand />}
     </>
   );
 }

@@ -5,20 +5,18 @@ import { DRAWER_WIDTH } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useIsWide } from '@/hooks/layout';
 import { useLocalPush } from '@/hooks/notifications';
-import { useCan } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
 
 const CellarKit = lazyPart(() => import('./CellarKit'));
 
 export function MemberLayout() {
-  const can = useCan();
   const t = useT();
   const { colors } = useTheme();
   const isWide = useIsWide();
   useLocalPush();
   return (
     <>
-      {can('inventory') && <CellarKit />}
+      <CellarKit />
       <Drawer
         drawerContent={(props) => <DrawerMenu {...props} />}
         screenOptions={{
