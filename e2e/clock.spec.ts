@@ -23,7 +23,7 @@ test('acceptance check 4: 500 m away is refused with the distance, and no entry 
 
   await standAt(page, { metresNorth: 500 });
   await button(page, 'Clock in').click();
-  await expect(page.getByRole('alert')).toContainText(/You are 50[01] m from Café Linde.*Come within 100 m/);
+  await expect(page.getByRole('alert')).toContainText(/You are 50[01]\sm from Café Linde.*Come within 100 m/);
   await expect(shapes, 'the map adds the fix and its accuracy').toHaveCount(3);
 
   await standAt(page, { accuracy: 151 });

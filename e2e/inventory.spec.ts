@@ -58,7 +58,7 @@ test('a run of taps is one movement, its row stays under the thumb, and it can b
   await field(page, 'Search 2 items').fill('CREME');
   await expect(shown(page, 'Apples')).toBeHidden();
   await press(page, /^Crème fraîche\s*Low/, 'Undo: Used 3 jars');
-  await expect(shown(page, /^5 jars$/)).toBeVisible();
+  await expect(shown(page, /^5\sjars$/)).toBeVisible();
   await expect.poll(() => owner.quantityOf(cream)).toBe(5);
 });
 
@@ -79,7 +79,7 @@ test('an employee books waste, takes a slip back, and reports what is running ou
   await press(page, 'Waste', 'Spilled', '1', '.', '5', 'Save');
   await expect(shown(page, 'Wasted 1.5 l')).toBeVisible();
   await press(page, 'Use', '9', '9', 'Save', 'Undo');
-  await expect(shown(page, /^10.5 l$/)).toBeVisible();
+  await expect(shown(page, /^10.5\sl$/)).toBeVisible();
   await expect(shown(page, '€').or(button(page, 'Count'))).toHaveCount(0);
 
   await page.goto('/');

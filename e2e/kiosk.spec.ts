@@ -91,7 +91,7 @@ test('a shift is punched at the kiosk, and a forgotten one is settled there', as
   await punch(page, '4711', 'Out');
   await button(page, '30 min').click();
   await button(page, 'Clock out').click();
-  await expect(page.getByRole('alert')).toContainText(/Clocked out at 20:00.*3 h 30 min worked/);
+  await expect(page.getByRole('alert')).toContainText(/Clocked out at 20:00.*3\sh\s30\smin worked/);
   expect(await owner.call('GET /timeentries', { query: { memberId: tomek.id } })).toMatchObject([
     { workedMin: 210 },
   ]);

@@ -45,7 +45,7 @@ test('acceptance check 5: two hours with a 15 min break at €14 are 1.75 h and 
   }
 
   await page.goto('/earnings');
-  await expect(sum(page, 'Pending')).toHaveText(/€24\.50.*1 h 45 min/);
+  await expect(sum(page, 'Pending')).toHaveText(/€24\.50.*1\sh\s45\smin/);
   await expect(sum(page, 'Confirmed')).toContainText('€0.00');
 
   const [{ id }] = await owner.call('GET /timeentries');
@@ -71,10 +71,10 @@ test('acceptance check 11: the CSV has one row per day, with the hours and earni
   // In Lisbon, the first entry begins on 30 June.
   const page = await open(owner, '/time-report', { ...DESKTOP, timezoneId: 'Europe/Lisbon' });
   await choice(page, 'Confirmed').click();
-  await expect(main(page)).toContainText(/1 Jul.*00:30–02:30.*1 h 45.*€24\.50/);
-  await expect(main(page)).toContainText(/2 Jul.*09:00–13:30.*4 h 30.*€63\.00/);
-  await expect(main(page)).toContainText(/6 h 15 min.*€87\.50/);
-  await expect(page.getByRole('figure')).toHaveAccessibleName(/1 Jul: 1 h 45 min.*2 Jul: 4 h 30 min/);
+  await expect(main(page)).toContainText(/1 Jul.*00:30–02:30.*1\sh\s45.*€24\.50/);
+  await expect(main(page)).toContainText(/2 Jul.*09:00–13:30.*4\sh\s30.*€63\.00/);
+  await expect(main(page)).toContainText(/6\sh\s15\smin.*€87\.50/);
+  await expect(page.getByRole('figure')).toHaveAccessibleName(/1 Jul: 1\sh\s45\smin.*2 Jul: 4\sh\s30\smin/);
 
   await button(page, 'Export CSV').click();
   await expect(dialog(page)).toContainText('1 entry of this period is not confirmed yet');
@@ -134,7 +134,7 @@ test('a manager clears a month’s queue on a phone', async ({ world, open }) =>
   await expect(main(page)).not.toContainText('Planned, never clocked');
   await button(page, 'Confirm the 1 without remarks').click();
   await expect(main(page)).toContainText('Nothing to confirm');
-  await expect(main(page)).toContainText(/17 h 30 min.*€245\.00/);
+  await expect(main(page)).toContainText(/17\sh\s30\smin.*€245\.00/);
 
   await choice(page, 'Confirmed').click();
   await button(page, '10:00–14:00').click();
@@ -144,13 +144,13 @@ test('a manager clears a month’s queue on a phone', async ({ world, open }) =>
   await fillIn(page, { Reason: 'He was not here' });
   await button(dialog(page), 'Void entry').click();
   await button(page, 'Back').click();
-  await expect(main(page)).toContainText(/13 h 30 min.*€189\.00/);
+  await expect(main(page)).toContainText(/13\sh\s30\smin.*€189\.00/);
   await choice(page, 'Voided').click();
   await expect(main(page)).toContainText('He was not here');
 
   await button(page, /^Period/).click();
   await choice(page, 'Last month').click();
-  await expect(main(page)).toContainText(/3 h.*€42\.00/);
+  await expect(main(page)).toContainText(/3\sh.*€42\.00/);
 });
 
 test('an employee asks for corrections, one without a signal, and sees the replies', async ({

@@ -57,7 +57,7 @@ describe('on Wednesday 6 January, without a model, the assistant answers', async
     ['Do I work on Tuesday?', 'You have no shift (Tue 12 Jan).', 'Your requests:', LEAVE],
     [
       'How many hours do I have?',
-      'Your planned hours (Mon 4 Jan – Sun 10 Jan): 17 h 30 min, with breaks taken off.',
+      'Your planned hours (Mon 4 Jan – Sun 10 Jan): 17\u00a0h\u00a030\u00a0min, with breaks taken off.',
       '• Mon 4 Jan · 10:00 – 14:00',
       `• ${FRIDAY}`,
       '• Sat 9 Jan · 10:00 – 16:00',
@@ -71,7 +71,7 @@ describe('on Wednesday 6 January, without a model, the assistant answers', async
     ],
     ['My requests?', 'Your requests:', LEAVE, '• Preferred day · Wed 20 Jan · Pending'],
     ['Was my holiday approved?', 'Your requests:', LEAVE],
-    ['Any tips?', '• Sat 9 Jan: only 9 h of rest before this shift. Ask whether you can start later.'],
+    ['Any tips?', '• Sat 9 Jan: only 9\u00a0h of rest before this shift. Ask whether you can start later.'],
     ['Do I work on 1 March?', REACH],
     ['Do I work next month?', 'You have no shift (Mon 1 Feb – Fri 5 Feb).', REACH],
     [

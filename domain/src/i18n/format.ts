@@ -26,6 +26,9 @@ const DATE_STYLES = {
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 export type DateStyle = keyof typeof DATE_STYLES;
 
+/** Keeps a short text, such as a number and its unit, on one line. */
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 /** Building an Intl formatter costs far more than using one. */
 function cached<Value>(create: (key: string) => Value): (key: string) => Value {
   const values = new Map<string, Value>();
@@ -101,18 +104,19 @@ export function createFormat(language: Language, timezone: string): Format {
     time,
     plain: (value, decimals) =>
       (decimals === undefined ? String(value) : value.toFixed(decimals)).replace('.', decimalSeparator),
-    quantity: (value, unit) => (unit ? `${number(value)} ${unit}` : number(value)),
+    quantity: (value, unit) => (unit ? `${number(value)}\u00a0${unit}` : number(value)),
     money: (cents) => (cents === null ? '–' : currencies('EUR').format(cents / 100 + 0)),
     duration(total) {
       const { sign, hours, minutes } = splitMinutes(total);
-      if (hours === 0) return `${sign}${minutes} ${units.minute}`;
-      return `${sign}${hours} ${units.hour}${minutes === 0 ? '' : ` ${minutes} ${units.minute}`}`;
+      if (hours === 0) return unbroken(`${sign}${minutes} ${units.minute}`);
+      return unbroken(`${sign}${hours} ${units.hour}${minutes === 0 ? '' : ` ${minutes} ${units.minute}`}`);
     },
     shortDuration(total) {
       const { sign, hours, minutes } = splitMinutes(total);
-      return `${sign}${hours} ${units.hour} ${String(minutes).padStart(2, '0')}`;
+      return unbroken(`${sign}${hours} ${units.hour} ${String(minutes).padStart(2, '0')}`);
     },
-    distance: (metres) => (metres <= 1000 ? `${Math.round(metres)} m` : `${number(metres / 1000, 1)} km`),
+    distance: (metres) =>
+      unbroken(metres <= 1000 ? `${Math.round(metres)} m` : `${number(metres / 1000, 1)} km`),
     timeRange(start, end) {
       const daysLater = daysBetween(dateOf(start), dateOf(end));
       return `${time(start)} – ${time(end)}${daysLater > 0 ? ` +${daysLater}` : ''}`;

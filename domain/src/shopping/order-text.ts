@@ -46,7 +46,9 @@ export function orderText(
     body: paragraphs
       .map((paragraph) => paragraph.filter(Boolean).join('\n'))
       .filter(Boolean)
-      .join('\n\n'),
+      .join('\n\n')
+      // An SMS has no no-break space.
+      .replaceAll('\u00a0', ' '),
   };
 }
 

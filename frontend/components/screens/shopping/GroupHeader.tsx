@@ -1,3 +1,4 @@
+import { unbroken } from '@shift/domain/i18n/format';
 import { nextDelivery } from '@shift/domain/inventory/forecast';
 import { estimatedCents, type SupplierGroup } from '@shift/domain/shopping/groups';
 import { Row } from '@/components/lists/Row';
@@ -25,7 +26,7 @@ export function GroupHeader({ group: { supplier, lines }, onOrder }: Props) {
     wanted.length < lines.length
       ? t('shopping.tickedOf', { ticked: lines.length - wanted.length, total: lines.length })
       : delivery && t('shopping.delivers', { day: format.relativeDay(delivery, today) }),
-    cents > 0 && t('shopping.about', { price: format.money(cents) }),
+    cents > 0 && unbroken(t('shopping.about', { price: format.money(cents) })),
   );
 
   return (
