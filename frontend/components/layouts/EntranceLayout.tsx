@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TabTitle } from '@/components/navigation/TabTitle';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { IconCircle } from '@/components/ui/Avatar';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -72,6 +73,7 @@ export function EntranceLayout({ icon, title, text, roomy, children }: Props) {
   const isWide = useIsWide();
   return (
     <AboveKeyboard style={[styles.page, { backgroundColor: colors.background }]}>
+      <TabTitle title={title} />
       {isWide && <BluePanel />}
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -80,7 +82,14 @@ export function EntranceLayout({ icon, title, text, roomy, children }: Props) {
       >
         {!isWide && <BluePanel />}
         <View role="main" style={[styles.holder, !isWide && styles.overlapping]}>
-          <View style={[styles.card, roomy && styles.roomy, { backgroundColor: colors.surface }]}>
+          <View
+            style={[
+              styles.card,
+              !isWide && styles.narrow,
+              roomy && styles.roomy,
+              { backgroundColor: colors.surface },
+            ]}
+          >
             <Stack gap="s" align="center">
               <IconCircle icon={icon} size={68} />
               <Text role="heading" aria-level={1} variant="heading" color="primary" align="center">
@@ -134,5 +143,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
     boxShadow: RAISED_SHADOW,
   },
+  narrow: { paddingHorizontal: 20, paddingVertical: SPACE.xl },
   roomy: { maxWidth: 640, paddingHorizontal: SPACE.l },
 });

@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppBar, type AppBarProps } from '@/components/navigation/AppBar';
 import { StatusBars } from '@/components/navigation/StatusBars';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { FloatingButton, type FloatingButtonProps } from '@/components/ui/FloatingButton';
 import type { Optional } from '@/components/ui/optional';
 import { EmptyState } from '@/components/ui/States';
 import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
+import { useHasColumns } from '@/hooks/layout';
 import { useCan } from '@/hooks/session';
 import { useTheme } from '@/hooks/theme';
 
@@ -26,7 +28,8 @@ export interface ScreenProps extends AppBarProps {
   top?: ReactNode;
   /** Stays at the foot, in thumb reach. */
   footer?: ReactNode;
-  fab?: Optional<FloatingButtonProps>;
+  /** The page's "+". `docked` keeps it off rows that have buttons, and a desktop shows it in the app bar. */
+  fab?: Optional<FloatingButtonProps & { docked?: boolean }>;
   children?: ReactNode;
 }
 
@@ -42,22 +45,31 @@ export function Screen({ permission, ...page }: ScreenProps) {
   );
 }
 
-function Page({ scroll = true, wide, top, footer, fab, children, ...appBar }: ScreenProps) {
+function Page({ scroll = true, wide, top, footer: ownFooter, fab, children, ...appBar }: ScreenProps) {
   const { colors } = useTheme();
   const { bottom, right } = useSafeAreaInsets();
   const column = [styles.column, wide && styles.wide];
+  const isAtDesk = useHasColumns();
+  const main: Optional<ButtonProps> = fab && { icon: 'plus', ...fab };
+  const onPage = !isAtDesk && fab;
+  const floating = onPage && !onPage.docked && onPage;
+  const footer = main && onPage && !floating ? <Button {...main} /> : ownFooter;
   const homeBar = footer ? 0 : bottom;
 
   return (
     <AboveKeyboard style={[styles.fill, { backgroundColor: colors.background }]}>
-      <AppBar {...appBar} />
+      <AppBar {...appBar} main={isAtDesk && main} />
       <StatusBars />
       <View role="main" style={[styles.fill, { paddingRight: right }]}>
         {scroll ? (
           <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
             {top}
             <View
-              style={[column, styles.content, { marginBottom: homeBar + (fab ? FLOATING_BUTTON_ROOM : 0) }]}
+              style={[
+                column,
+                styles.content,
+                { marginBottom: homeBar + (floating ? FLOATING_BUTTON_ROOM : 0) },
+              ]}
             >
               {children}
             </View>
@@ -68,9 +80,9 @@ function Page({ scroll = true, wide, top, footer, fab, children, ...appBar }: Sc
             <View style={[column, styles.fill]}>{children}</View>
           </>
         )}
-        {fab && (
+        {floating && (
           <View style={[column, styles.floating, { bottom: homeBar }]}>
-            <FloatingButton {...fab} />
+            <FloatingButton {...floating} />
           </View>
         )}
       </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SectionHeader, type SectionHeading } from '@/components/ui/Section';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
+import { ListCell } from './ListCell';
 
 export interface ListSection<Item> extends Partial<SectionHeading> {
   key: string;
@@ -89,6 +90,7 @@ export function List<Item>({
       ref={list}
       data={cells}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       ListHeaderComponent={header ? <View style={[styles.block, styles.header]}>{header}</View> : null}

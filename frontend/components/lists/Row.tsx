@@ -139,7 +139,6 @@ const styles = StyleSheet.create({
     minHeight: 60,
     paddingHorizontal: 14,
     paddingVertical: SPACE.s,
-    outlineOffset: -2,
   },
   beforeActions: { paddingRight: SPACE.xs },
   texts: { flex: 1 },

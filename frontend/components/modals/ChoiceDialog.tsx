@@ -91,7 +91,6 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     minHeight: 48,
     paddingHorizontal: SPACE.xl,
-    outlineOffset: -2,
   },
   label: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -25,6 +25,8 @@ export interface DialogProps {
 export function Dialog({ title, onClose, actions, bare, notice, children }: DialogProps) {
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
   const buttons = present(actions);
   return (
     <Overlay
@@ -32,7 +34,8 @@ export function Dialog({ title, onClose, actions, bare, notice, children }: Dial
       onClose={onClose}
       style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: top }]}
     >
-      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+      {/* A browser would focus the first field, and open the keyboard unasked. */}
+      <View tabIndex={-1} style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <Text role="heading" aria-level={2} variant="title" style={styles.title}>
           {title}
         </Text>
@@ -41,7 +44,9 @@ export function Dialog({ title, onClose, actions, bare, notice, children }: Dial
         ) : (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
+            onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setNeeded(height)}
+            style={[styles.scroller, { borderColor: needed > room ? colors.border : colors.surface }]}
             contentContainerStyle={styles.content}
           >
             {children}
@@ -69,9 +74,12 @@ const styles = StyleSheet.create({
     maxHeight: '88%',
     borderRadius: RADIUS.xl,
     overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   title: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.xl, paddingBottom: SPACE.s },
-  scroller: { flexGrow: 0 },
+  // Its lines show when there is more to scroll to.
+  scroller: { flexGrow: 0, borderTopWidth: 1, borderBottomWidth: 1 },
   content: { paddingHorizontal: SPACE.xl, paddingVertical: SPACE.xs, gap: SPACE.m },
   actions: {
     flexDirection: 'row',

@@ -1,17 +1,19 @@
 import { DrawerActions, useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
 import { present, type Optional } from '@/components/ui/optional';
 import { OverflowMenu, type MenuItem } from '@/components/ui/OverflowMenu';
 import { Text } from '@/components/ui/Text';
-import { APP_BAR_HEIGHT, FONTS, SPACE } from '@/constants/theme';
+import { APP_BAR_HEIGHT, FONTS, RADIUS, SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
-import { useIsWide } from '@/hooks/layout';
+import { useHasColumns, useIsWide } from '@/hooks/layout';
 import { useTheme } from '@/hooks/theme';
 import { goBack } from '@/services/navigation';
 import { AccountMenu } from './AccountMenu';
 import { sectionPathOf } from './sections';
+import { TabTitle } from './TabTitle';
 
 export interface AppBarProps {
   title: string;
@@ -48,11 +50,13 @@ function LeadingButton() {
   );
 }
 
-export function AppBar({ title, actions, menu = [] }: AppBarProps) {
+export function AppBar({ title, actions, menu = [], main }: AppBarProps & { main?: Optional<ButtonProps> }) {
+  const hasRoom = useHasColumns();
   const { colors } = useTheme();
   const { top, right } = useSafeAreaInsets();
   return (
     <View role="banner" style={{ backgroundColor: colors.brand, paddingTop: top, paddingRight: right }}>
+      <TabTitle title={title} />
       <View style={styles.bar}>
         <LeadingButton />
         <Text
@@ -65,9 +69,14 @@ export function AppBar({ title, actions, menu = [] }: AppBarProps) {
         >
           {title}
         </Text>
-        {present(actions).map((action) => (
-          <IconButton key={action.label} color="onBrand" {...action} />
-        ))}
+        {present(actions).map((action) =>
+          hasRoom ? (
+            <Button key={action.label} kind="inverseText" size="small" {...action} />
+          ) : (
+            <IconButton key={action.label} color="onBrand" {...action} />
+          ),
+        )}
+        {main && <Button kind="inverse" size="small" style={styles.main} {...main} />}
         <OverflowMenu items={menu} color="onBrand" />
         <AccountMenu />
       </View>
@@ -77,5 +86,6 @@ export function AppBar({ title, actions, menu = [] }: AppBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: APP_BAR_HEIGHT, paddingHorizontal: SPACE.xs },
+  main: { marginHorizontal: SPACE.s, paddingRight: SPACE.l, borderRadius: RADIUS.pill },
   title: { flex: 1, paddingLeft: SPACE.m, fontFamily: FONTS.semiBold, fontSize: 20, lineHeight: 24 },
 });

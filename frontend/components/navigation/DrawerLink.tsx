@@ -17,7 +17,11 @@ export function DrawerLink({ label, icon, isActive, right, ...touchable }: Props
   const { colors } = useTheme();
   const ink = isActive ? 'onContainer' : 'onBrand';
   return (
-    <Touchable style={[styles.link, isActive && { backgroundColor: colors.container }]} {...touchable}>
+    <Touchable
+      aria-current={isActive ? 'page' : undefined}
+      style={[styles.link, isActive && { backgroundColor: colors.container }]}
+      {...touchable}
+    >
       <Icon name={icon} color={ink} />
       <Text color={ink} style={styles.label}>
         {label}

@@ -14,6 +14,7 @@ const KINDS = {
   dangerText: { ink: 'danger' },
   /** On a solid blue ground. */
   inverse: { ground: 'onBrand', ink: 'brand' },
+  inverseText: { ink: 'onBrand' },
 } satisfies Record<string, ButtonColors>;
 
 interface ButtonColors {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_SIZE, type Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
+import { PRESS_ON_SPACE } from './desktop-manners';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -42,6 +43,7 @@ export function Chip({
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
     <Pressable
+      {...PRESS_ON_SPACE}
       role={role}
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : selected}
@@ -62,15 +64,15 @@ export function Chip({
   );
 }
 
-/** One line of chips that scrolls sideways. */
-export function ChipRow({ children }: { children: ReactNode }) {
+/** One line of chips that scrolls sideways. With `bleed`, it runs through the page's margins. */
+export function ChipRow({ bleed, children }: { bleed?: boolean; children: ReactNode }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      style={[styles.row, bleed ? styles.bleeding : styles.bounded]}
+      contentContainerStyle={[styles.rowContent, bleed && styles.margins]}
     >
       {children}
     </ScrollView>
@@ -81,6 +83,7 @@ interface FilterChipsProps<Value> {
   options: readonly (Option<Value> & { iconColor?: keyof Colors })[];
   value: Value;
   onChange: (value: Value) => void;
+  bleed?: boolean;
 }
 
 /** One of a few: filters and tabs. */
@@ -88,9 +91,10 @@ export function FilterChips<Value extends string | number | null>({
   options,
   value,
   onChange,
+  bleed,
 }: FilterChipsProps<Value>) {
   return (
-    <ChipRow>
+    <ChipRow bleed={bleed}>
       {options.map(({ value: own, ...option }) => (
         <Chip
           key={String(own)}
@@ -111,6 +115,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: RADIUS.s,
+    outlineOffset: -2,
   },
   chip: {
     flexDirection: 'row',
@@ -124,6 +129,9 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   faded: { opacity: 0.6 },
-  row: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
+  row: { flexGrow: 0, flexShrink: 0 },
+  bounded: { maxWidth: '100%' },
+  bleeding: { marginHorizontal: -SPACE.l },
+  margins: { paddingHorizontal: SPACE.l },
   rowContent: { gap: SPACE.s, alignItems: 'center' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH_SIZE, type Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
 import { Badge } from './Badge';
+import { NAME_ON_HOVER } from './desktop-manners';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -12,26 +13,39 @@ export interface IconButtonProps {
   onPress: () => unknown;
   /** In a pale circle. */
   tinted?: boolean;
+  /** In a solid blue circle. */
+  filled?: boolean;
   color?: keyof Colors;
   disabled?: boolean;
   /** A red count on the icon's corner. */
   badge?: number;
 }
 
-export function IconButton({ icon, label, onPress, tinted, color, disabled, badge }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tinted,
+  filled,
+  color,
+  disabled,
+  badge,
+}: IconButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
+      {...NAME_ON_HOVER}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
       style={[
         styles.button,
         tinted && { backgroundColor: colors.tint, borderRadius: RADIUS.pill },
+        filled && { backgroundColor: colors.brand, borderRadius: RADIUS.pill },
         disabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={24} color={color ?? (tinted ? 'primary' : 'muted')} />
+      <Icon name={icon} size={24} color={filled ? 'onBrand' : (color ?? (tinted ? 'primary' : 'muted'))} />
       <Badge count={badge} style={styles.badge} />
     </Touchable>
   );

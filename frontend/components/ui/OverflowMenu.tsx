@@ -101,7 +101,6 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     minHeight: 48,
     paddingHorizontal: SPACE.l,
-    outlineOffset: -2,
   },
   label: { flexShrink: 1 },
 });

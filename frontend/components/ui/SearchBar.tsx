@@ -1,6 +1,6 @@
-import type { Ref } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { FONTS, RADIUS, SPACE } from '@/constants/theme';
+import { FONTS, RADIUS, SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useTheme } from '@/hooks/theme';
 import { Icon, type IconName } from './Icon';
@@ -17,8 +17,16 @@ interface Props extends Omit<TextInputProps, 'onChange'> {
 export function SearchBar({ icon = 'magnify', ...input }: Props) {
   const t = useT();
   const { colors } = useTheme();
+  const [hasFocus, setFocus] = useState(false);
   return (
-    <View style={[styles.bar, { backgroundColor: colors.tint }]}>
+    <View
+      onFocus={() => setFocus(true)}
+      onBlur={() => setFocus(false)}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.tint, borderColor: hasFocus ? colors.primary : colors.tint },
+      ]}
+    >
       <Icon name={icon} />
       <TextInput
         aria-label={input.placeholder}
@@ -42,7 +50,8 @@ const styles = StyleSheet.create({
     gap: SPACE.s,
     paddingLeft: SPACE.l,
     paddingRight: SPACE.xs,
+    borderWidth: 2,
     borderRadius: RADIUS.pill,
   },
-  input: { flex: 1, minWidth: 0, minHeight: 48, fontFamily: FONTS.regular, fontSize: 16 },
+  input: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, fontFamily: FONTS.regular, fontSize: 16 },
 });

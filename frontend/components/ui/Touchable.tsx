@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '@/hooks/theme';
+import { PRESS_ON_SPACE } from './desktop-manners';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -19,7 +20,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({ style, children, role = 'button', ...rest }: TouchableProps) {
   const { colors } = useTheme();
   return (
-    <Pressable role={role} style={[styles.clip, style]} {...rest}>
+    <Pressable role={role} style={[styles.clip, style]} {...PRESS_ON_SPACE} {...rest}>
       {({ pressed, hovered }) => (
         <>
           {children}
@@ -33,6 +34,7 @@ export function Touchable({ style, children, role = 'button', ...rest }: Touchab
 }
 
 const styles = StyleSheet.create({
-  clip: { overflow: 'hidden' },
+  // The focus ring lies inside, where no card or scroller cuts it off.
+  clip: { overflow: 'hidden', outlineOffset: -2 },
   shade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
 });

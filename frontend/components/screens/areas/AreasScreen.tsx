@@ -14,7 +14,7 @@ export function AreasScreen() {
   const t = useT();
   const stock = together({ items: useItems(), areas: useAreas() });
   const [isAdding, setAdding] = useState(false);
-  const add = { label: t('areas.new'), onPress: () => setAdding(true) };
+  const add = { icon: 'plus', label: t('areas.new'), onPress: () => setAdding(true) } as const;
   const known = stock.data?.areas ?? [];
   return (
     <Screen title={t('areas.title')} permission="inventory" fab={known.length > 0 && add}>

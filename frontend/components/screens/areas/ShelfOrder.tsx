@@ -1,6 +1,7 @@
 import type { Area, Item } from '@shift/domain/api/items';
 import { movedTo } from '@shift/domain/inventory/shelves';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { List } from '@/components/lists/List';
 import { Row } from '@/components/lists/Row';
 import { AboveList } from '@/components/screens/inventory/AboveList';
@@ -28,7 +29,7 @@ export function ShelfOrder({ area, shelf }: { area: Area; shelf: Item[] }) {
       <Row
         title={name}
         left={
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" align="right" style={styles.place}>
             {index + 1}
           </Text>
         }
@@ -63,3 +64,7 @@ export function ShelfOrder({ area, shelf }: { area: Area; shelf: Item[] }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  place: { minWidth: 20 },
+});

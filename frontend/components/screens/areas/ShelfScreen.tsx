@@ -34,7 +34,7 @@ function Shelf({ area, areas, items }: { area: Area; areas: Area[]; items: Item[
       title={area.name}
       permission="inventory"
       scroll={false}
-      fab={shelf.length > 0 && chooseItems}
+      fab={shelf.length > 0 && { ...chooseItems, docked: true }}
       menu={[
         { icon: 'pencil-outline', label: t('areas.rename'), onPress: () => setDialog('name') },
         { icon: 'trash-can-outline', label: t('common.remove'), danger: true, onPress: remove },

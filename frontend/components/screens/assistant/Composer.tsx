@@ -34,7 +34,7 @@ export function Composer({ asking }: Pick<Chat, 'asking'>) {
   return (
     <>
       {asking.errorMessage ? <Banner tone="danger" text={asking.errorMessage} /> : null}
-      {isWide ? <Inline wrap>{suggestions}</Inline> : <ChipRow>{suggestions}</ChipRow>}
+      {isWide ? <Inline wrap>{suggestions}</Inline> : <ChipRow bleed>{suggestions}</ChipRow>}
       <Inline>
         <Stack grow>
           <SearchBar

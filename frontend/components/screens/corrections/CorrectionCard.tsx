@@ -55,7 +55,7 @@ export function CorrectionCard({ correction, onDecide }: Props) {
             <Inline wrap justify="flex-end" style={styles.buttons}>
               {isOwn && (
                 <Button
-                  kind="text"
+                  kind="dangerText"
                   size="small"
                   label={t('corrections.withdraw')}
                   onPress={() => withdrawCorrection(id, t('corrections.of', subject))}
@@ -70,13 +70,7 @@ export function CorrectionCard({ correction, onDecide }: Props) {
                 />
               )}
               {mayDecide && (
-                <Button
-                  kind="tonal"
-                  size="small"
-                  icon="check"
-                  label={t('common.approve')}
-                  onPress={() => onDecide('approved')}
-                />
+                <Button size="small" label={t('common.approve')} onPress={() => onDecide('approved')} />
               )}
             </Inline>
           )}

@@ -70,7 +70,11 @@ export function Counter({ item, place, stocktake, onTurnTo }: Props) {
       title={isCompact ? `${place.countedItems}/${shelf.length} · ${place.name}` : place.name}
       actions={[
         isCompact &&
-          before && { icon: 'arrow-up', label: t('count.previous'), onPress: () => turnTo(before) },
+          before && {
+            icon: 'skip-previous-outline',
+            label: t('count.previous'),
+            onPress: () => turnTo(before),
+          },
         { icon: 'format-list-checks', label: t('count.find'), onPress: () => setFinding(true) },
       ]}
       top={<Progress place={place} />}

@@ -6,7 +6,7 @@ import { Row, Rows } from '@/components/lists/Row';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
-import { Loaded } from '@/components/ui/States';
+import { EmptyState, Loaded } from '@/components/ui/States';
 import { useT } from '@/hooks/i18n';
 import { finishStocktake } from '@/hooks/stocktake';
 import { haptics } from '@/services/haptics';
@@ -72,6 +72,7 @@ export function ReviewScreen() {
             caption={t('count.notBooked')}
             onOpen={(item) => recount(item, placesOf(item))}
           >
+            {items.length === 0 && <EmptyState icon="package-variant" title={t('inventory.empty')} />}
             {untouched > 0 && <Banner tone="neutral" text={t('count.untouched', { count: untouched })} />}
             {unfinished.length > 0 && <Unfinished unfinished={unfinished} places={places} />}
           </Differences>

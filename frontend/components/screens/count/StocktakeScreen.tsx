@@ -98,7 +98,11 @@ export function StocktakeScreen() {
             <EmptyState
               icon="package-variant"
               title={t('inventory.empty')}
-              action={{ label: t('inventory.addFirst'), onPress: () => router.push('/inventory/new') }}
+              action={{
+                icon: 'plus',
+                label: t('inventory.addFirst'),
+                onPress: () => router.push('/inventory/new'),
+              }}
             />
           ) : (
             <Section title={t('count.where')}>

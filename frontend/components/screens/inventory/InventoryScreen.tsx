@@ -35,7 +35,13 @@ function Stock({ canManage }: { canManage: boolean }) {
   return (
     <FreshItems value={fresh}>
       <Loaded query={stock}>
-        {(data) => (data.items.length > 0 ? <ItemBrowser {...data} /> : <NoItemsYet canManage={canManage} />)}
+        {(data) =>
+          data.items.length > 0 ? (
+            <ItemBrowser {...data} onAdd={addItem} />
+          ) : (
+            <NoItemsYet canManage={canManage} />
+          )
+        }
       </Loaded>
     </FreshItems>
   );
@@ -80,13 +86,12 @@ export function InventoryScreen() {
         },
       ]}
       fab={
-        canManage
-          ? { label: t('inventory.newItem'), onPress: addItem }
-          : {
-              label: t('runningOut.report'),
-              icon: 'bell-alert-outline',
-              onPress: () => router.push('/inventory/running-out'),
-            }
+        !canManage && {
+          docked: true,
+          label: t('runningOut.report'),
+          icon: 'bell-alert-outline',
+          onPress: () => router.push('/inventory/running-out'),
+        }
       }
     >
       <Stock canManage={canManage} />

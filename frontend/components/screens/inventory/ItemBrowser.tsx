@@ -2,9 +2,13 @@ import type { Area, Item } from '@shift/domain/api/items';
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { BookingDialog } from '@/components/screens/amount/BookingDialog';
+import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
 import { SearchBar } from '@/components/ui/SearchBar';
+import { Inline, Stack } from '@/components/ui/Stack';
 import { useT } from '@/hooks/i18n';
+import { useIsWide } from '@/hooks/layout';
 import { useMovements } from '@/hooks/movements';
 import { useOutlooks } from '@/hooks/outlooks';
 import { useCan } from '@/hooks/session';
@@ -15,7 +19,19 @@ import { ItemResults } from './ItemResults';
 import type { StepperActions } from './Stepper';
 import { useSteadyRows } from './use-steady-rows';
 
-export const ItemBrowser = memo(function ItemBrowser({ items, areas }: { items: Item[]; areas: Area[] }) {
+/** Beside the search, because a floating "+" would lie on the "+" of a row. */
+function AddButton({ onPress }: { onPress: () => void }) {
+  const add = { icon: 'plus', label: useT()('inventory.newItem'), onPress } as const;
+  return useIsWide() ? <Button {...add} /> : <IconButton filled {...add} />;
+}
+
+interface Props {
+  items: Item[];
+  areas: Area[];
+  onAdd: () => void;
+}
+
+export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Props) {
   const t = useT();
   const canManage = useCan()('inventory');
   const outlookOf = useOutlooks();
@@ -59,8 +75,13 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas }: { items: 
   return (
     <>
       <AboveList>
-        <SearchBar value={query} onChangeText={search} placeholder={t('inventory.search', { count })} />
-        <FilterChips options={options} value={filter} onChange={choose} />
+        <Inline>
+          <Stack grow>
+            <SearchBar value={query} onChangeText={search} placeholder={t('inventory.search', { count })} />
+          </Stack>
+          {canManage && <AddButton onPress={onAdd} />}
+        </Inline>
+        <FilterChips bleed options={options} value={filter} onChange={choose} />
       </AboveList>
       <ItemResults
         items={items}

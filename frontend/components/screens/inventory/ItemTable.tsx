@@ -94,7 +94,6 @@ export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow
       areas.length > 0 && {
         key: 'areas',
         title: t('areas.title'),
-        align: 'right',
         sortBy: areasOf,
         render: areasOf,
       },
@@ -103,7 +102,6 @@ export function ItemTable({ groups, areas, outlookOf, asPlaced, actions, listLow
           key: 'supplier',
           title: t('inventory.supplier'),
           flex: 1.1,
-          align: 'right',
           sortBy: supplierOf,
           render: supplierOf,
         },

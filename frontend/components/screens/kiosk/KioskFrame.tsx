@@ -1,6 +1,7 @@
 import type { KioskBoard } from '@shift/domain/api/kiosk';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { TabTitle } from '@/components/navigation/TabTitle';
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
 import { LanguageChip } from '@/components/ui/LanguageChip';
@@ -22,6 +23,7 @@ export function KioskHeader({ business }: Props) {
   const isOnline = useIsOnline();
   return (
     <Stack style={styles.header}>
+      <TabTitle title={t('kiosk.title')} />
       <Inline gap="l">
         <Stack gap="none" grow>
           <Text role="heading" variant="heading" color="primary" numberOfLines={2}>

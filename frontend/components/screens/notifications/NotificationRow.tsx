@@ -12,7 +12,7 @@ import { word, type Words } from '@/services/push/wording';
 const ICONS: Record<NotificationTopic | 'account', IconName> = {
   stock: 'package-variant',
   time: 'clock-outline',
-  requests: 'check-circle-outline',
+  requests: 'message-reply-text-outline',
   roster: 'calendar-month-outline',
   team: 'account-plus-outline',
   account: 'shield-account-outline',

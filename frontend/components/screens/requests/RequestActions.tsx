@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Stack';
 import { useT } from '@/hooks/i18n';
+import { useIsWide } from '@/hooks/layout';
 import { setRequestStatus } from '@/hooks/requests';
 import { useMe } from '@/hooks/session';
 import { confirm } from '@/services/confirm';
@@ -57,18 +58,22 @@ function AnswerButtons({ request, onAnswer }: Props) {
 export function RequestActions({ request, onAnswer }: Props) {
   const t = useT();
   const { member } = useMe();
+  const isWide = useIsWide();
   const [decides, withdraws] = [mayDecide(member, request), mayWithdraw(member, request)];
   if (!decides && !withdraws) return null;
+  const toRoster = {
+    icon: 'calendar-month-outline',
+    label: t('requests.showInRoster'),
+    onPress: () => router.push(`/roster?date=${request.from}`),
+  } as const;
   return (
     <Inline>
-      {decides && (
-        <IconButton
-          icon="calendar-month-outline"
-          color="primary"
-          label={t('requests.showInRoster')}
-          onPress={() => router.push(`/roster?date=${request.from}`)}
-        />
-      )}
+      {decides &&
+        (isWide ? (
+          <Button kind="text" size="small" {...toRoster} />
+        ) : (
+          <IconButton color="primary" {...toRoster} />
+        ))}
       <Inline wrap grow justify="flex-end">
         {withdraws && <WithdrawButton request={request} />}
         {decides && <AnswerButtons request={request} onAnswer={onAnswer} />}

@@ -55,17 +55,21 @@ function Requests({ linkedId }: { linkedId?: string }) {
 
   const tabs = REQUEST_TYPES.map((value) => {
     const [label, waiting] = [t(`requests.tab.${value}`), ofType(value).filter(isPending).length];
-    return { value, label: waiting > 0 ? `${label} · ${waiting}` : label };
+    return { value, label: waiting > 0 ? `${label} ${waiting}` : label };
   });
 
   return (
     <Screen
       scroll={false}
       title={t('nav.requests')}
-      fab={{ label: t('requests.new'), onPress: () => router.push(`/requests/new?type=${tab}`) }}
+      fab={{
+        docked: true,
+        label: t('requests.new'),
+        onPress: () => router.push(`/requests/new?type=${tab}`),
+      }}
     >
       <View style={styles.tabs}>
-        <FilterChips options={tabs} value={tab} onChange={setTab} />
+        <FilterChips bleed options={tabs} value={tab} onChange={setTab} />
       </View>
       <Loaded query={query}>
         {() => (
@@ -105,5 +109,5 @@ export function RequestsScreen() {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  tabs: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
 });

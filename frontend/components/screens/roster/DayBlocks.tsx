@@ -31,7 +31,7 @@ export function DayBlocks({ date, entries }: { date: LocalDate; entries: RosterE
     <View style={styles.blocks}>
       {entries.filter((entry) => !hasButtons(entry)).map(cellOf)}
       {canPlan && (
-        <View style={styles.cell}>
+        <View style={[styles.cell, entries.length === 0 && styles.wholeLine]}>
           <EmptyCell date={date} />
         </View>
       )}

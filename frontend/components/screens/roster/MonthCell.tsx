@@ -135,7 +135,7 @@ export function MonthCell({ date, entries, chosen, onChoose, ...look }: Props) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minHeight: 56, gap: 1, padding: 3, borderTopWidth: 1, outlineOffset: -2 },
+  cell: { flexGrow: 1, minHeight: 56, gap: 1, padding: 3, borderTopWidth: 1 },
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   number: {
     minWidth: 20,

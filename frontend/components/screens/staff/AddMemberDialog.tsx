@@ -36,7 +36,7 @@ export function AddMemberDialog({ onClose }: { onClose: () => void }) {
       <TextField
         form={form}
         name="name"
-        label={t('common.name')}
+        label={t('staff.name')}
         autoCapitalize="words"
         autoComplete="off"
         autoFocus

@@ -76,7 +76,7 @@ function DetailsForm(props: { file: StaffFile }) {
         <TextField
           form={form}
           name="name"
-          label={t('common.name')}
+          label={t('staff.name')}
           disabled={isLocked}
           autoCapitalize="words"
           autoComplete="off"

@@ -46,7 +46,7 @@ export function PermissionsDialog({ member, onClose }: Props) {
 
   return (
     <FormDialog form={form} title={t('staff.roleAndPermissions')} onClose={onClose}>
-      <Inline wrap role="radiogroup" aria-label={t('staff.roleAndPermissions')}>
+      <Inline wrap gap="xs" role="radiogroup" aria-label={t('staff.roleAndPermissions')}>
         {ROLES.filter((one) => mayGrantRole(me, one)).map((one) => (
           <Chip
             key={one}

@@ -61,5 +61,5 @@ export function ReportPage<Report extends { lines: unknown[] }>({
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s },
+  filters: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m },
 });

@@ -15,7 +15,7 @@ export function SuppliersScreen() {
   const suppliers = useSuppliers();
   const weekdays = useWeekdays();
   const [editing, setEditing] = useState<{ supplier?: Supplier } | null>(null);
-  const add = { label: t('suppliers.add'), onPress: () => setEditing({}) };
+  const add = { icon: 'plus', label: t('suppliers.add'), onPress: () => setEditing({}) } as const;
 
   function summaryOf({ deliveryDays, contact }: Supplier): string {
     const days = weekdays.filter(({ value }) => deliveryDays.includes(value)).map(({ label }) => label);

@@ -58,13 +58,18 @@ export function ReportTabs({ report, review, filter, onFilter, tab, onTab, actio
   ];
   if (voided.length > 0 || tab === 'voided') tabs.push({ value: 'voided', label: t('time.status.voided') });
 
+  const chips = <FilterChips bleed={!action} options={tabs} value={tab} onChange={onTab} />;
   const header = (
     <>
       <ReportSummary report={report} />
-      <Inline wrap justify="space-between">
-        <FilterChips options={tabs} value={tab} onChange={onTab} />
-        {action}
-      </Inline>
+      {action ? (
+        <Inline wrap justify="space-between">
+          {chips}
+          {action}
+        </Inline>
+      ) : (
+        chips
+      )}
       {tab === 'queue' && earlier && (
         <Banner
           tone="warning"

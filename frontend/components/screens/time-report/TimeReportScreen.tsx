@@ -95,5 +95,5 @@ export function TimeReportScreen() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingHorizontal: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.xs },
+  toolbar: { paddingHorizontal: SPACE.l, paddingTop: SPACE.m, paddingBottom: SPACE.xs },
 });
