@@ -5,7 +5,9 @@ BEGIN
   IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = 'shift_tenant') THEN
     BEGIN
       CREATE ROLE shift_tenant NOLOGIN;
-    EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+    EXCEPTION WHEN duplicate_object OR unique_violation THEN
+      -- Another database was quicker. Taking a new lock makes this transaction see its role.
+      LOCK TABLE migrations IN SHARE ROW EXCLUSIVE MODE;
     END;
   END IF;
   BEGIN
