@@ -44,9 +44,9 @@ const languages = readdirSync(LOCALES_DIR)
 function promptsIn(language: string): Record<string, string> {
   const texts: typeof english = JSON.parse(readFileSync(join(LOCALES_DIR, `${language}.json`), 'utf8'));
   return {
-    NSLocationWhenInUseUsageDescription: texts.systemPrompts?.location,
-    NSCameraUsageDescription: texts.systemPrompts?.camera,
-    NSPhotoLibraryUsageDescription: texts.systemPrompts?.photos,
+    NSLocationWhenInUseUsageDescription: texts.systemPrompts.location,
+    NSCameraUsageDescription: texts.systemPrompts.camera,
+    NSPhotoLibraryUsageDescription: texts.systemPrompts.photos,
   };
 }
 
