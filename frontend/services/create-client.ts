@@ -104,6 +104,9 @@ export function createClient(device: Device): Client {
         isCredentialKey(key) ? void credentials.reload() : outbox.otherTabWrote(key),
       ),
     ];
+    // The router can remount the app, which stops and starts this with the session already known.
+    const known = credentials.session.getState();
+    if (known.status !== 'loading') follow(known, { status: 'loading' });
     void clock
       .restore()
       .catch(() => undefined)

@@ -4,6 +4,7 @@ import { startWorld } from '../../../backend/test/support/world';
 import { MOVEMENTS, openCafe } from '../../test/phone/cafe';
 import { getsLost, isAnsweredWith, losesItsAnswer } from '../../test/phone/network';
 import { createPhone } from '../../test/phone/phone';
+import { createClient } from '../create-client';
 
 const world = await startWorld();
 const REFRESH = /^POST \/auth\/refresh/;
@@ -40,6 +41,20 @@ describe('an access token that has run out', () => {
     network.mend();
     await expect.poll(() => app.api('GET /members')).toHaveLength(1);
   });
+});
+
+test('a client that is stopped and started again goes on with the same person', async () => {
+  const { app, phone, takeOut, booked } = await openCafe(world);
+  app.kill();
+  const remounted = await phone.open(async (device) => {
+    const client = createClient(device);
+    const stop = client.start();
+    await expect.poll(() => client.session.getState().status).toBe('member');
+    stop();
+    return client;
+  });
+  takeOut(remounted, 1);
+  await expect.poll(booked).toEqual([1]);
 });
 
 test('a keychain that is locked for a moment signs nobody out', async () => {
