@@ -102,3 +102,24 @@ describe('someone else’s hours', () => {
     ]);
   });
 });
+
+describe('an open report', () => {
+  it('is told of confirmed hours and wages, but not of punches', async () => {
+    const { events } = await owner.listen();
+    async function isToldOf(action) {
+      await action();
+      await owner.call('PATCH /business', { body: { name: 'The last event' } });
+      await vi.waitFor(() => expect(events.at(-1)?.type).toBe('business.changed'), 5000);
+      return events.splice(0).some(({ type }) => type === 'payroll.changed');
+    }
+    const entry = await addEntry(owner, emil, '2027-01-04 09:00-12:00');
+    const move = (way) => owner.call(`POST /timeentries/${way}`, { body: { ids: [entry.id] } });
+
+    expect(await isToldOf(() => work(world, emil, '2027-01-05 09:00-12:00'))).toBe(false);
+    expect(await isToldOf(() => move('confirm'))).toBe(true);
+    expect(await isToldOf(() => owner.call('PATCH /members/:id', on(emil, { hourlyWageCents: 1500 })))).toBe(
+      true,
+    );
+    expect(await isToldOf(() => move('reopen'))).toBe(true);
+  });
+});

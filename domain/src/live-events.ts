@@ -8,6 +8,7 @@ export type LiveEventType =
   | 'request.changed'
   | 'absence.changed'
   | 'timeentry.changed'
+  | 'payroll.changed'
   | 'correction.changed'
   | 'kiosk.changed'
   | 'inventory.changed'

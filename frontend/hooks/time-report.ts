@@ -6,7 +6,7 @@ import { api, download } from '@/services/client';
 import { confirm } from '@/services/confirm';
 import { printPage } from '@/services/print';
 import { saveFile } from '@/services/save-file';
-import { timesheetsHtml } from '@/services/timesheets';
+import { leftOutTexts, timesheetsHtml } from '@/services/timesheets';
 import { useFormat, useT } from './i18n';
 import { useMe } from './session';
 import type { HoursFilter } from './time-entries';
@@ -24,7 +24,7 @@ const readReport = (query: HoursFilter, call: Api = api): Promise<TimeReport> =>
 
 const report: Resource<HoursFilter, TimeReport> = {
   name: 'GET /reports/time',
-  refreshOn: ['timeentry.changed', 'member.changed', 'request.changed'],
+  refreshOn: ['payroll.changed', 'correction.changed', 'member.changed', 'request.changed'],
   read: (context) => readReport(context.input, context.api),
 };
 
@@ -47,13 +47,13 @@ export function usePrintTimesheets(): Action<[HoursFilter]> {
   const { business } = useMe();
   return useAction(async (query) => {
     const current = await readReport(query);
-    const count = current.unconfirmedCount;
+    const leftOut = leftOutTexts(t, current);
     const question = {
       title: t('timeReport.timesheet'),
-      text: t('timeReport.unconfirmed', { count }),
+      text: leftOut.join(' '),
       confirmLabel: t('common.print'),
     };
-    if (count > 0 && !(await confirm(question))) return;
+    if (leftOut.length > 0 && !(await confirm(question))) return;
     await printPage(t('timeReport.timesheet'), timesheetsHtml({ t, format }, business.name, current));
   });
 }

@@ -5,6 +5,7 @@ import { corrections, entryChanges, timeEntries } from '../../data/tables/time-e
 import { announce } from '../announcements';
 import type { Scope, Tenant } from '../scope';
 import { flagOpenEntryOf } from './flags';
+import { announcePayroll } from './history';
 
 const NO_COORDINATES = { inLat: null, inLng: null, outLat: null, outLng: null };
 
@@ -39,4 +40,5 @@ export async function anonymiseEntries(tenant: Tenant, memberId: string): Promis
     );
   announce(tenant, 'timeentry.changed', null, { permission: 'time' });
   announce(tenant, 'correction.changed', null, { permission: 'time' });
+  announcePayroll(tenant);
 }

@@ -34,6 +34,11 @@ export function announceEntry(tenant: Tenant, { id, memberId }: Pick<TimeEntryRo
   announce(tenant, 'timeentry.changed', id, { permission: 'time', memberId });
 }
 
+/** Confirmed hours or their pay have changed. A report can be megabytes, so it is not fetched again for every punch. */
+export function announcePayroll(tenant: Tenant): void {
+  announce(tenant, 'payroll.changed', null, { permission: 'time' });
+}
+
 /** Managers get one event for the lot, however many members it concerns. */
 function announceEntries(tenant: Tenant, entries: TimeEntryRow[]): void {
   if (entries.length === 1) return announceEntry(tenant, found(entries));
@@ -65,6 +70,7 @@ export async function recordStep(
     after: timesOf(after),
   });
   announceEntry(tenant, after);
+  if (before?.status === 'confirmed' || after.status === 'confirmed') announcePayroll(tenant);
 }
 
 /** Changes a locked entry: it gets a new version, its day follows its start, and its history keeps the original. */
@@ -125,4 +131,5 @@ export async function moveEntries(
     }),
   );
   announceEntries(caller, entries);
+  announcePayroll(caller);
 }

@@ -10,7 +10,7 @@ import { announce } from '../announcements';
 import { today } from '../date-range';
 import { found, notAllowed, requirePermission } from '../refusal';
 import type { Caller, Tenant } from '../scope';
-import { lockEntries, moveEntries } from './history';
+import { announcePayroll, lockEntries, moveEntries } from './history';
 
 export interface WantedWage {
   hourlyWageCents: number;
@@ -67,12 +67,19 @@ export async function setWage(caller: Caller, memberId: string, wanted: WantedWa
   );
 
   const { wage, repriced } = await planFor(caller, memberId, wanted);
+  const { hourlyWageCents } = wage;
+  // A first wage also keeps the date that it was given, so that an earlier one, added later, ends there.
+  const starts = new Set([wage.validFrom, wanted.validFrom ?? wage.validFrom]);
   await caller.db
     .insert(wages)
-    .values({ memberId, ...wage })
-    .onConflictDoUpdate({ target: [wages.businessId, wages.memberId, wages.validFrom], set: wage });
+    .values([...starts].map((validFrom) => ({ memberId, validFrom, hourlyWageCents })))
+    .onConflictDoUpdate({
+      target: [wages.businessId, wages.memberId, wages.validFrom],
+      set: { hourlyWageCents },
+    });
   if (repriced) {
     await moveEntries(caller, await lockEntries(caller, confirmedWithin(memberId, repriced)), 'wage_changed');
   }
   announce(caller, 'timeentry.changed', null, { permission: 'wages', memberId });
+  announcePayroll(caller);
 }

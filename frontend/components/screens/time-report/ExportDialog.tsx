@@ -8,9 +8,10 @@ import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { LANGUAGE_OPTIONS } from '@/constants/languages';
 import { useLanguage, useT } from '@/hooks/i18n';
-import type { HoursFilter } from '@/hooks/time-entries';
+import { useReview, type HoursFilter } from '@/hooks/time-entries';
 import { exportPayrollFile } from '@/hooks/time-report';
 import { useAction } from '@/hooks/use-action';
+import { leftOutTexts } from '@/services/timesheets';
 import { MissingWages } from './MissingWages';
 
 interface Props {
@@ -26,7 +27,9 @@ export function ExportDialog({ report, filter, onClose }: Props) {
   const days = useAction(() => exportPayrollFile('days', filter, language), { showsErrorInline: true });
   const totals = useAction(() => exportPayrollFile('totals', filter, language), { showsErrorInline: true });
   const failure = days.errorMessage ?? totals.errorMessage;
-  const count = report.unconfirmedCount;
+  // The queue follows every punch, which the report does not.
+  const unconfirmedCount = useReview(filter).data?.entries.length ?? report.unconfirmedCount;
+  const leftOut = leftOutTexts(t, { ...report, unconfirmedCount });
 
   return (
     <Dialog
@@ -35,8 +38,8 @@ export function ExportDialog({ report, filter, onClose }: Props) {
       actions={[{ label: t('common.close'), kind: 'text', onPress: onClose }]}
       notice={failure && <Banner tone="danger" text={failure} />}
     >
-      {count > 0 ? (
-        <Banner tone="warning" text={t('timeReport.unconfirmed', { count })} />
+      {leftOut.length > 0 ? (
+        <Banner tone="warning" text={leftOut.join(' ')} />
       ) : (
         <Banner tone="success" text={t('timeReport.complete')} />
       )}
