@@ -30,34 +30,48 @@ export function msBetween(earlier: Instant, later: Instant): number {
 
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 const MAX_KNOWN_OFFSETS = 100_000;
-const knownOffsets = new Map<string, number>();
+const knownOffsets = new Map<string, Map<number, number>>();
+let knownOffsetCount = 0;
 
 // Asking Intl costs microseconds, which a year's report multiplies by every stamp.
 // Clocks only ever change on a quarter hour, so one answer serves the whole quarter.
 function offsetMs(epochMs: number, timezone: string): number {
   const step = Math.floor(epochMs / OFFSET_STEP_MS);
-  const key = `${timezone}${step}`;
-  let offset = knownOffsets.get(key);
+  let offset = knownOffsets.get(timezone)?.get(step);
   if (offset === undefined) {
-    if (knownOffsets.size >= MAX_KNOWN_OFFSETS) knownOffsets.clear();
+    if (++knownOffsetCount % MAX_KNOWN_OFFSETS === 0) knownOffsets.clear();
     offset = Math.round(tzOffset(timezone, new Date(step * OFFSET_STEP_MS)) * MINUTE_MS);
-    knownOffsets.set(key, offset);
+    knownOffsets.set(timezone, (knownOffsets.get(timezone) ?? new Map<number, number>()).set(step, offset));
   }
   return offset;
 }
 
+/** A date whose UTC fields read like the business's wall clock. */
+function wallDate(instant: Instant, timezone: string): Date {
+  const epochMs = Date.parse(instant);
+  return new Date(epochMs + offsetMs(epochMs, timezone));
+}
+
 /** What the business's wall clock shows, as `YYYY-MM-DDTHH:MM:SS`. */
 export function wallClock(instant: Instant, timezone: string): string {
-  const epochMs = Date.parse(instant);
-  return toInstant(epochMs + offsetMs(epochMs, timezone)).slice(0, 19);
+  return wallDate(instant, timezone).toISOString().slice(0, 19);
 }
 
 export function localDate(instant: Instant, timezone: string): LocalDate {
   return wallClock(instant, timezone).slice(0, 10);
 }
 
+const twoDigits = (number: number): string => String(number).padStart(2, '0');
+
+/** The wall clock's time, and its day counted from 1970. Several times quicker than `wallClock`. */
+export function localDayAndTime(instant: Instant, timezone: string): { day: number; time: LocalTime } {
+  const wall = wallDate(instant, timezone);
+  const time = `${twoDigits(wall.getUTCHours())}:${twoDigits(wall.getUTCMinutes())}`;
+  return { day: Math.floor(wall.getTime() / DAY_MS), time };
+}
+
 export function localTime(instant: Instant, timezone: string): LocalTime {
-  return wallClock(instant, timezone).slice(11, 16);
+  return localDayAndTime(instant, timezone).time;
 }
 
 /** A time that occurs twice means its first occurrence; one that the clocks skip moves forward. */

@@ -59,7 +59,7 @@ export function timesOf({ clockIn, clockOut, breakMin }: EntryTimes): EntryTimes
 }
 
 export function byClockIn(a: { clockIn: Instant }, b: { clockIn: Instant }): number {
-  return msBetween(b.clockIn, a.clockIn);
+  return Number(a.clockIn > b.clockIn) - Number(a.clockIn < b.clockIn);
 }
 
 export function isPending(status: EntryStatus): boolean {

@@ -8,28 +8,29 @@ import { items, placements } from '../../data/tables/items';
 import { orderLines } from '../../data/tables/orders';
 import { shoppingLines } from '../../data/tables/shopping';
 import { suppliers } from '../../data/tables/suppliers';
+import { packedRows } from '../packed-rows';
 import { found } from '../refusal';
 import type { Caller, Tenant } from '../scope';
 
-const { businessId, openingQuantity, movedAt, warnedFor, changedIn, editedAt, editedBy, ...shownColumns } =
+const { openingQuantity, movedAt, warnedFor, changedIn, editedAt, editedBy, ...shownColumns } =
   getTableColumns(items);
+
+const shownItems = packedRows({
+  ...shownColumns,
+  deliveryDays: sql<number[]>`coalesce(${suppliers.deliveryDays}, '{}')`,
+  placements: sql<Item['placements']>`array(
+    select json_build_object('areaId', ${placements.areaId}, 'position', ${placements.position})
+    from ${placements} where ${placements.itemId} = ${items.id})`,
+  onShoppingList: sql<boolean>`exists (
+    select from ${shoppingLines} where ${shoppingLines.itemId} = ${items.id} and ${shoppingLines.closedAt} is null)`,
+  onOrder: sql<number>`(
+    select coalesce(sum(${orderLines.outstanding}), 0)
+    from ${orderLines} where ${orderLines.itemId} = ${items.id} and ${orderLines.outstanding} > 0)`,
+});
 
 const selectItems = (db: Db, where?: SQL) =>
   db
-    .select({
-      ...shownColumns,
-      deliveryDays: sql<number[]>`coalesce(to_json(${suppliers.deliveryDays}), '[]')`,
-      placements: sql<Item['placements']>`(
-        select coalesce(json_agg(json_build_object('areaId', ${placements.areaId}, 'position', ${placements.position})), '[]')
-        from ${placements} where ${placements.itemId} = ${items.id})`,
-      onShoppingList: sql<boolean>`exists (
-        select from ${shoppingLines} where ${shoppingLines.itemId} = ${items.id} and ${shoppingLines.closedAt} is null)`,
-      onOrder: sql`(
-        select coalesce(sum(${orderLines.outstanding}), 0)
-        from ${orderLines} where ${orderLines.itemId} = ${items.id} and ${orderLines.outstanding} > 0)`.mapWith(
-        Number,
-      ),
-    })
+    .select({ rows: shownItems })
     .from(items)
     .leftJoin(suppliers, and(eq(suppliers.businessId, items.businessId), eq(suppliers.id, items.supplierId)))
     .where(where);
@@ -43,7 +44,7 @@ const asSeenBy = ({ member }: Caller, item: Item): Item =>
 
 /** With prices, so not for answers. */
 export async function findItems({ db }: Tenant, where?: SQL): Promise<Item[]> {
-  return selectItems(db, where);
+  return found(await selectItems(db, where)).rows;
 }
 
 export async function readItems(caller: Caller, where?: SQL): Promise<Item[]> {
@@ -51,7 +52,8 @@ export async function readItems(caller: Caller, where?: SQL): Promise<Item[]> {
 }
 
 export async function readItem(caller: Caller, id: string): Promise<Item> {
-  return asSeenBy(caller, found(await selectItem(caller.db).execute({ id })));
+  const { rows } = found(await selectItem(caller.db).execute({ id }));
+  return asSeenBy(caller, found(rows));
 }
 
 export async function listItems(caller: Caller, archived: boolean): Promise<Item[]> {

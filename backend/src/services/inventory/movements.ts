@@ -6,6 +6,7 @@ import { mayUndo, takesOut } from '@shift/domain/inventory/ledger';
 import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
 import { amountToList } from '@shift/domain/inventory/reorder';
 import { and, between, eq, max, sql } from 'drizzle-orm';
+import type { ItemRow } from '../../data/tables/items';
 import { movements, type MovementRow } from '../../data/tables/movements';
 import { datedInTurn } from '../last-write';
 import { notify } from '../notifications';
@@ -15,7 +16,7 @@ import { putOnList } from '../shopping/adding';
 import { lockShopping } from '../shopping/lines';
 import { lockItem } from './item-store';
 import { readItem } from './item-views';
-import { bookMovements, takeBack } from './ledger';
+import { bookOnLocked, takeBack } from './ledger';
 import { newestFirst } from './ledger-reads';
 
 type NewMovement = BodyOf<'POST /inventory/movements'>;
@@ -26,16 +27,17 @@ type NewMovement = BodyOf<'POST /inventory/movements'>;
  */
 async function afterOwnEarlier(
   { db, member }: Caller,
-  itemId: string,
+  item: ItemRow,
   occurredAt: Instant,
   stampedAt: Instant,
 ): Promise<Instant> {
+  if (item.movedAt === null || item.movedAt < occurredAt) return occurredAt;
   const [overtaken] = await db
     .select({ at: max(movements.occurredAt) })
     .from(movements)
     .where(
       and(
-        eq(movements.itemId, itemId),
+        eq(movements.itemId, item.id),
         eq(movements.memberId, member.id),
         between(movements.occurredAt, occurredAt, addMs(occurredAt, CLOCK_DOUBT_MS)),
         between(movements.stampedAt, addMs(stampedAt, -CLOCK_DOUBT_MS), addMs(stampedAt, -1)),
@@ -45,11 +47,12 @@ async function afterOwnEarlier(
 }
 
 async function bookAsTimed(caller: Caller, { deviceTime, ...draft }: NewMovement): Promise<MovementRow> {
+  const item = await lockItem(caller, draft.itemId);
   const stampedAt = deviceTime && draft.occurredAt;
   const corrected = draft.occurredAt && datedInTurn(caller, draft.occurredAt, deviceTime);
   const occurredAt =
-    corrected && stampedAt ? await afterOwnEarlier(caller, draft.itemId, corrected, stampedAt) : corrected;
-  return found(await bookMovements(caller, [{ ...draft, occurredAt, stampedAt }]));
+    corrected && stampedAt ? await afterOwnEarlier(caller, item, corrected, stampedAt) : corrected;
+  return found(await bookOnLocked(caller, new Map([[item.id, item]]), [{ ...draft, occurredAt, stampedAt }]));
 }
 
 export async function bookMovement(

@@ -1,16 +1,19 @@
 import type { EntryFilter } from '@shift/domain/api/time-entries';
 import type { TimeReport } from '@shift/domain/api/time-reports';
-import type { DateRange, Instant } from '@shift/domain/calendar';
+import type { DateRange } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import { can } from '@shift/domain/permissions';
 import { absenceTotals, type AbsenceTotals } from '@shift/domain/roster/absence';
 import { totalOf } from '@shift/domain/time/pay';
 import { dayRowsOf, type PaidEntry, type Timesheet } from '@shift/domain/time/report';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { timeEntries } from '../../data/tables/time-entries';
+import { packedRows } from '../packed-rows';
+import { found } from '../refusal';
 import { absencesIn } from '../roster/absences';
 import type { Caller, Tenant } from '../scope';
 import { inBatches, peopleOf, type Person, type Transact } from './batches';
+import { countPendingCorrections } from './corrections';
 import { isOf, isUnconfirmed, isWithin, rangeOf } from './filters';
 import { wagesSeenBy } from './present';
 import { wagesByMember } from './wages';
@@ -23,13 +26,15 @@ async function confirmedByMember(
   memberIds: string[],
   range: DateRange,
 ): Promise<Map<string, PaidEntry[]>> {
-  const { id, memberId, date, clockIn, breakMin, editNote } = timeEntries;
-  const clockOut = sql<Instant>`${timeEntries.clockOut}`.mapWith(timeEntries.clockOut);
-  const rows = await db
-    .select({ id, memberId, date, clockIn, clockOut, breakMin, editNote })
+  const { id, memberId, date, clockIn, clockOut, breakMin, editNote } = timeEntries;
+  const packed = await db
+    .select({ rows: packedRows({ id, memberId, date, clockIn, clockOut, breakMin, editNote }) })
     .from(timeEntries)
     .where(and(inArray(memberId, memberIds), isWithin(range), eq(timeEntries.status, 'confirmed')));
-  return groupBy(rows, (entry) => entry.memberId);
+  const ended = found(packed).rows.filter(
+    (entry): entry is typeof entry & PaidEntry => entry.clockOut !== null,
+  );
+  return groupBy(ended, (entry) => entry.memberId);
 }
 
 async function readTimesheets(
@@ -63,7 +68,7 @@ export async function buildReport(
   transact: Transact,
   { memberId, ...asked }: EntryFilter,
 ): Promise<TimeReport> {
-  const { range, people, absences, unconfirmedCount, seesAllPay } = await transact(async (caller) => {
+  const { range, people, absences, seesAllPay, ...leftOut } = await transact(async (caller) => {
     const range = rangeOf(caller, asked);
     return {
       range,
@@ -75,6 +80,7 @@ export async function buildReport(
         timeEntries,
         and(isUnconfirmed, isWithin(range), isOf(memberId)),
       ),
+      pendingCorrectionCount: await countPendingCorrections(caller, range, memberId),
       seesAllPay: can(caller.member, 'wages') || memberId === caller.member.id,
     };
   });
@@ -91,6 +97,6 @@ export async function buildReport(
     rows: sheets.flatMap(({ days }) => days),
     members,
     totals: { ...totalOf(members), ...(!seesAllPay && { earningsCents: null }) },
-    unconfirmedCount,
+    ...leftOut,
   };
 }
