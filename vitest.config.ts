@@ -12,7 +12,11 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['domain/src/**/*.test.ts', 'frontend/{services,hooks,locales}/**/*.test.ts'],
+          include: [
+            'domain/src/**/*.test.ts',
+            'frontend/*.test.ts',
+            'frontend/{services,hooks,locales}/**/*.test.ts',
+          ],
         },
       },
       { extends: true, test: { name: 'api', include: ['backend/test/**/*.test.ts'] } },
