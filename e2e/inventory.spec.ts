@@ -160,7 +160,7 @@ test('at a desk, a manager fills in an item, sorts the table, orders a shelf and
   const page = await open(owner, '/inventory', DESKTOP);
   const topOf = async (name) => (await button(page, name).boundingBox()).y;
 
-  await press(page, 'New item');
+  await press(page, 'Add your first item');
   const addAnother = page.getByRole('switch', { name: 'Add another after this one' });
   await addAnother.check();
   await field(page, 'Name').fill('Sugar');

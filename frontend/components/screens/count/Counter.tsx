@@ -20,6 +20,7 @@ import type { Place, Stocktake } from './places';
 import { Progress, progressText } from './Progress';
 
 const ROOMY_FROM = 800;
+const WIDE_NEXT_KEY_FROM = 700;
 
 interface Props {
   item: Item;
@@ -32,7 +33,8 @@ interface Props {
 export function Counter({ item, place, stocktake, onTurnTo }: Props) {
   const t = useT();
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().height < ROOMY_FROM;
+  const { height } = useWindowDimensions();
+  const isCompact = height < ROOMY_FROM;
   const amount = useAmount(item.packSize);
   const [isFinding, setFinding] = useState(false);
   const { areaId, shelf, counted } = place;
@@ -81,7 +83,7 @@ export function Counter({ item, place, stocktake, onTurnTo }: Props) {
       footer={
         <CountKeys
           amount={amount}
-          isCompact={isCompact}
+          isCompact={height < WIDE_NEXT_KEY_FROM}
           isCounted={isCounted}
           onAsExpected={expected === null ? undefined : () => turnTo(next, expected)}
           onSkip={skipOrClear}

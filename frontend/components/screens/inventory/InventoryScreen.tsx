@@ -5,6 +5,7 @@ import { EmptyState, Loaded } from '@/components/ui/States';
 import { useAreas } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
 import { useDeferredItems } from '@/hooks/items';
+import { useIsWide } from '@/hooks/layout';
 import { useCan } from '@/hooks/session';
 import { together } from '@/hooks/together';
 import { ItemBrowser } from './ItemBrowser';
@@ -50,6 +51,7 @@ function Stock({ canManage }: { canManage: boolean }) {
 export function InventoryScreen() {
   const t = useT();
   const canManage = useCan()('inventory');
+  const hasOpenDrawer = useIsWide();
   return (
     <Screen
       wide
@@ -61,11 +63,12 @@ export function InventoryScreen() {
           label: t('count.title'),
           onPress: () => router.push('/inventory/count'),
         },
-        canManage && {
-          icon: 'cart-outline',
-          label: t('nav.shopping'),
-          onPress: () => router.push('/shopping'),
-        },
+        canManage &&
+          !hasOpenDrawer && {
+            icon: 'cart-outline',
+            label: t('nav.shopping'),
+            onPress: () => router.push('/shopping'),
+          },
       ]}
       menu={[
         canManage && {

@@ -33,7 +33,10 @@ function RosterFrom({ firstDate }: { firstDate: LocalDate }) {
       wide
       scroll={false}
       title={t('nav.roster')}
-      fab={canPlan && roster.data && { label: t('roster.add'), onPress: () => setSlot({ date: page.date }) }}
+      fab={
+        canPlan &&
+        roster.data && { docked: true, label: t('roster.add'), onPress: () => setSlot({ date: page.date }) }
+      }
     >
       <RosterToolbar page={page} onChange={setPage} onCopy={onCopy} />
       <Loaded query={roster}>
