@@ -1,1 +1,3 @@
-export { KioskScreen as default } from '@/components/screens/kiosk/KioskScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('KioskScreen');

@@ -1,9 +1,9 @@
-import type { MD3Theme } from 'react-native-paper';
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Not `MD3LightTheme` or `MD3DarkTheme`: Paper's Babel plugin does not know them, and would bundle every component.
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { FONTS, type Theme } from './theme';
 
 const NUNITO = Object.fromEntries(
-  Object.entries(MD3LightTheme.fonts).map(([variant, font]) => [
+  Object.entries(DefaultTheme.fonts).map(([variant, font]) => [
     variant,
     {
       ...font,
@@ -16,13 +16,13 @@ const NUNITO = Object.fromEntries(
 
 /** Our colours under Material's names, so that none of Paper's lavender shows. */
 export function paperTheme({ isDark, colors, tones }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const { surface } = colors;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: NUNITO,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: surface,
       primaryContainer: colors.container,

@@ -11,7 +11,7 @@ function exportApp(): void {
     cwd: APP_DIR,
     stdio: 'inherit',
     // API_URL is for the phones. The web app talks to the server that sent it.
-    env: { ...process.env, API_URL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', FONT_SUBSETS: '1' },
+    env: { ...process.env, API_URL: '', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 }
 

@@ -1,1 +1,3 @@
-export { CreateBusinessScreen as default } from '@/components/screens/business/CreateBusinessScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('CreateBusinessScreen');

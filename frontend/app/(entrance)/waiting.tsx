@@ -1,1 +1,3 @@
-export { WaitingScreen as default } from '@/components/screens/entrance/WaitingScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('WaitingScreen');

@@ -1,1 +1,3 @@
-export { MemberLayout as default } from '@/components/layouts/MemberLayout';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('MemberLayout');

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lazyPart } from '@/components/ui/lazy-part';
 
-export const BarChart = lazyPart(async () => ({ default: (await import('./gifted-charts')).BarChart }));
-export const LineChart = lazyPart(async () => ({ default: (await import('./gifted-charts')).LineChart }));
+export const BarChart = lazyPart(async () => ({ default: (await import('./drawings')).BarChart }));
+export const QrCode = lazyPart(async () => ({ default: (await import('./drawings')).QrCode }));
+export const StockPlot = lazyPart(async () => ({ default: (await import('./drawings')).StockPlot }));
 
 interface Props {
   /** What a screen reader says in place of the picture. */

@@ -3,7 +3,7 @@ import { ShoppingAtHand } from '@/components/screens/shopping/ShoppingAtHand';
 import { useCan } from '@/hooks/session';
 
 /** Shows nothing. It fetches ahead what is needed where there is no signal. */
-export default function CellarKit() {
+export function CellarKit() {
   const can = useCan();
   return (
     <>

@@ -1,13 +1,11 @@
 import { Drawer } from 'expo-router/drawer';
 import { DrawerMenu } from '@/components/navigation/DrawerMenu';
-import { lazyPart } from '@/components/ui/lazy-part';
 import { DRAWER_WIDTH } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useIsWide } from '@/hooks/layout';
 import { useLocalPush } from '@/hooks/notifications';
 import { useTheme } from '@/hooks/theme';
-
-const CellarKit = lazyPart(() => import('./CellarKit'));
+import { CellarKit } from './CellarKit';
 
 export function MemberLayout() {
   const t = useT();

@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ConfirmHost } from '@/components/modals/ConfirmHost';
 import { ToastHost } from '@/components/modals/ToastHost';
 import { DataProvider } from '@/contexts/DataProvider';
 import { LookProvider } from '@/contexts/LookProvider';
 import { useSession } from '@/hooks/session';
 import { useStartUp } from '@/hooks/start-up';
+import { loadLaterPages } from './later-page';
 
 /** Who is there decides which pages exist. From any other address, the router goes to the first that does. */
 function Pages() {
@@ -41,6 +43,13 @@ function Pages() {
 
 export function RootLayout() {
   const isReady = useStartUp();
+  const { status } = useSession();
+  // Someone who is signed out gets the line for their first screen first.
+  const fetchesAhead = status === 'signedOut' ? isReady : status !== 'loading';
+  useEffect(() => {
+    if (fetchesAhead) loadLaterPages().catch(() => undefined);
+  }, [fetchesAhead]);
+
   return (
     <DataProvider>
       {isReady && (

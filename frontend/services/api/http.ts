@@ -1,4 +1,4 @@
-import axios, { type AxiosResponse } from 'axios';
+import type { AxiosResponse } from 'axios';
 import type { Device } from '../device/device';
 import { createSignal, type Signal } from '../signal';
 import { errorFromAnswer, offlineError } from './api-error';
@@ -48,16 +48,16 @@ function fillPath(path: string, params: unknown): string {
 
 export function createHttp(device: Device): Http {
   const heard: Http['heard'] = createSignal();
-  const client = axios.create({
-    baseURL: `${device.serverUrl}/api`,
-    ...(device.transport && { adapter: device.transport }),
-    validateStatus: null,
-    paramsSerializer: { indexes: null },
-  });
 
-  function request(endpoint: string, input: CallInput, options: CallOptions): Promise<AxiosResponse> {
+  async function request(endpoint: string, input: CallInput, options: CallOptions): Promise<AxiosResponse> {
     const [method, path = ''] = endpoint.split(' ');
-    return client.request({
+    // No first screen makes a call, so axios stays out of the first download.
+    const { default: axios } = await import('axios');
+    return axios.request({
+      baseURL: `${device.serverUrl}/api`,
+      ...(device.transport && { adapter: device.transport }),
+      validateStatus: null,
+      paramsSerializer: { indexes: null },
       method,
       url: fillPath(path, input.params),
       params: input.query,

@@ -1,1 +1,3 @@
-export { PageStack as default } from '@/components/layouts/PageStack';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('PageStack');

@@ -1,1 +1,3 @@
-export { AssistantScreen as default } from '@/components/screens/assistant/AssistantScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('AssistantScreen');

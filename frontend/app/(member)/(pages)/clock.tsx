@@ -1,1 +1,3 @@
-export { ClockScreen as default } from '@/components/screens/clock/ClockScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ClockScreen');

@@ -1,1 +1,3 @@
-export { EarningsScreen as default } from '@/components/screens/earnings/EarningsScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('EarningsScreen');

@@ -1,1 +1,3 @@
-export { EventsScreen as default } from '@/components/screens/events/EventsScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('EventsScreen');

@@ -1,1 +1,3 @@
-export { StartScreen as default } from '@/components/screens/home/StartScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('StartScreen');

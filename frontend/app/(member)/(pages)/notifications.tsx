@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/components/screens/notifications/NotificationsScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('NotificationsScreen');

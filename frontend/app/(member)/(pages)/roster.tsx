@@ -1,1 +1,3 @@
-export { RosterScreen as default } from '@/components/screens/roster/RosterScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('RosterScreen');

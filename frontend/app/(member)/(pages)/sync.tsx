@@ -1,1 +1,3 @@
-export { SyncScreen as default } from '@/components/screens/sync/SyncScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('SyncScreen');

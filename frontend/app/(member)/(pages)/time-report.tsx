@@ -1,1 +1,3 @@
-export { TimeReportScreen as default } from '@/components/screens/time-report/TimeReportScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('TimeReportScreen');

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { QrCode } from '@/components/charts/Chart';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { lazyPart } from '@/components/ui/lazy-part';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { LoadingState } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,6 @@ import { useAction } from '@/hooks/use-action';
 import { copyText } from '@/services/clipboard';
 import { shareText } from '@/services/share';
 
-const QrCode = lazyPart(() => import('./QrCode'));
 const QR_SIZE = 208;
 
 /** Creates a one-time link as it appears, and offers it to scan, copy and share. */

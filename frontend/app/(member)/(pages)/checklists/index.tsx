@@ -1,1 +1,3 @@
-export { ChecklistsScreen as default } from '@/components/screens/checklists/ChecklistsScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ChecklistsScreen');

@@ -1,1 +1,3 @@
-export { AskForCorrectionScreen as default } from '@/components/screens/corrections/AskForCorrectionScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('AskForCorrectionScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/screens/stock-import/ImportScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ImportScreen');

@@ -1,1 +1,3 @@
-export { InventoryScreen as default } from '@/components/screens/inventory/InventoryScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('InventoryScreen');

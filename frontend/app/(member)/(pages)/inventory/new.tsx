@@ -1,1 +1,3 @@
-export { NewItemScreen as default } from '@/components/screens/item/NewItemScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('NewItemScreen');

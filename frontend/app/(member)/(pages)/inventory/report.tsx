@@ -1,1 +1,3 @@
-export { StockReportScreen as default } from '@/components/screens/stock-report/StockReportScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('StockReportScreen');

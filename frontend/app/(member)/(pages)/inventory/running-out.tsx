@@ -1,1 +1,3 @@
-export { RunningOutScreen as default } from '@/components/screens/inventory/RunningOutScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('RunningOutScreen');

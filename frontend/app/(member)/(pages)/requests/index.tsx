@@ -1,1 +1,3 @@
-export { RequestsScreen as default } from '@/components/screens/requests/RequestsScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('RequestsScreen');

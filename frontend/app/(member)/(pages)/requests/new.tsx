@@ -1,1 +1,3 @@
-export { NewRequestScreen as default } from '@/components/screens/requests/NewRequestScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('NewRequestScreen');

@@ -1,1 +1,3 @@
-export { BusinessScreen as default } from '@/components/screens/settings/BusinessScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('BusinessScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/screens/settings/SettingsScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('SettingsScreen');

@@ -1,1 +1,3 @@
-export { ShoppingScreen as default } from '@/components/screens/shopping/ShoppingScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ShoppingScreen');

@@ -1,1 +1,3 @@
-export { StaffScreen as default } from '@/components/screens/staff/StaffScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('StaffScreen');

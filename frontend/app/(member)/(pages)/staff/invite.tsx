@@ -1,1 +1,3 @@
-export { InviteScreen as default } from '@/components/screens/staff/InviteScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('InviteScreen');

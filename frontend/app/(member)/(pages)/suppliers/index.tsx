@@ -1,1 +1,3 @@
-export { SuppliersScreen as default } from '@/components/screens/suppliers/SuppliersScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('SuppliersScreen');

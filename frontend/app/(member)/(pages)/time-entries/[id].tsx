@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/components/screens/time-entries/EntryScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('EntryScreen');

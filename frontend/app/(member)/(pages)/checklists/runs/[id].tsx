@@ -1,1 +1,3 @@
-export { RunScreen as default } from '@/components/screens/checklists/RunScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('RunScreen');

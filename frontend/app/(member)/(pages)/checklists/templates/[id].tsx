@@ -1,1 +1,3 @@
-export { TemplateScreen as default } from '@/components/screens/checklists/TemplateScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('TemplateScreen');

@@ -1,1 +1,3 @@
-export { TemplatesScreen as default } from '@/components/screens/checklists/TemplatesScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('TemplatesScreen');

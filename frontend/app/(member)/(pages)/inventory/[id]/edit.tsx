@@ -1,1 +1,3 @@
-export { EditItemScreen as default } from '@/components/screens/item/EditItemScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('EditItemScreen');

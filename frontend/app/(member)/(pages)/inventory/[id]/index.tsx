@@ -1,1 +1,3 @@
-export { ItemScreen as default } from '@/components/screens/item/ItemScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ItemScreen');

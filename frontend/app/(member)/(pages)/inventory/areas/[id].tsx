@@ -1,1 +1,3 @@
-export { ShelfScreen as default } from '@/components/screens/areas/ShelfScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ShelfScreen');

@@ -1,1 +1,3 @@
-export { AreasScreen as default } from '@/components/screens/areas/AreasScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('AreasScreen');

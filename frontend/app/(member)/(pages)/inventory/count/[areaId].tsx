@@ -1,1 +1,3 @@
-export { CountAreaScreen as default } from '@/components/screens/count/CountAreaScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('CountAreaScreen');

@@ -1,1 +1,3 @@
-export { StocktakeScreen as default } from '@/components/screens/count/StocktakeScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('StocktakeScreen');

@@ -1,1 +1,3 @@
-export { ResultScreen as default } from '@/components/screens/count/ResultScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ResultScreen');

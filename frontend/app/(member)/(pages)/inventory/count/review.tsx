@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/components/screens/count/ReviewScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('ReviewScreen');

@@ -1,1 +1,3 @@
-export { DeliveryScreen as default } from '@/components/screens/orders/DeliveryScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('DeliveryScreen');

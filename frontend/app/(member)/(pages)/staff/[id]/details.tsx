@@ -1,1 +1,3 @@
-export { DetailsScreen as default } from '@/components/screens/staff/DetailsScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('DetailsScreen');

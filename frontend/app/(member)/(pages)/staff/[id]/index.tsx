@@ -1,1 +1,3 @@
-export { StaffFileScreen as default } from '@/components/screens/staff/StaffFileScreen';
+import { laterPage } from '@/components/layouts/later-page';
+
+export default laterPage('StaffFileScreen');

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import QrSvg from 'react-native-qrcode-svg';
 
-/** Black on white in both themes, as cameras expect it. Loaded on demand, since it brings the SVG library. */
-export default function QrCode({ value, size, label }: { value: string; size: number; label: string }) {
+/** Black on white in both themes, as cameras expect it. */
+export function QrCode({ value, size, label }: { value: string; size: number; label: string }) {
   return (
     <View accessible role="img" aria-label={label}>
       <QrSvg value={value} size={size} quietZone={20} />

@@ -1,1 +1,0 @@
-export { BarChart, LineChart } from 'react-native-gifted-charts';
