@@ -12,7 +12,7 @@ function FailedPage() {
   );
 }
 
-/** A page that crashes, or whose code cannot be fetched, leaves the menu and the other pages working. */
+/** A page that crashes leaves the menu and the other pages working. */
 export class PageBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
