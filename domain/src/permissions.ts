@@ -16,11 +16,15 @@ export const ROLES = ['employee', 'manager', 'owner'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const MEMBER_STATUSES = ['pending', 'active', 'inactive'] as const;
-export type MemberStatus = (typeof MEMBER_STATUSES)[number];
 
 export interface Authority {
   role: Role;
   permissions: readonly Permission[];
+}
+
+/** The member who does or sees something. */
+export interface Actor extends Authority {
+  id: string;
 }
 
 export function can(member: Authority, permission: Permission): boolean {

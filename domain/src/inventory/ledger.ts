@@ -1,5 +1,5 @@
 import type { Instant } from '../calendar';
-import { can, type Authority } from '../permissions';
+import { can, type Actor } from '../permissions';
 import { add, subtract } from './quantity';
 
 export const MOVEMENT_KINDS = ['count', 'use', 'waste', 'receive'] as const;
@@ -29,7 +29,7 @@ export function takesOut(kind: MovementKind): boolean {
   return kind === 'use' || kind === 'waste';
 }
 
-export function mayUndo(member: Authority & { id: string }, movement: { memberId: string | null }): boolean {
+export function mayUndo(member: Actor, movement: { memberId: string | null }): boolean {
   return movement.memberId === member.id || can(member, 'inventory');
 }
 

@@ -1,5 +1,5 @@
 import { daysBetween, type DateRange } from '../calendar';
-import { can, type Authority } from '../permissions';
+import { can, type Actor } from '../permissions';
 
 export const REQUEST_TYPES = ['preferredDay', 'leave', 'sick'] as const;
 export type RequestType = (typeof REQUEST_TYPES)[number];
@@ -32,8 +32,6 @@ export function requestProblem({
   if (halfDay && from !== to) return { field: 'halfDay', code: 'half_day_range' };
   return null;
 }
-
-type Actor = Authority & { id: string };
 
 interface RequestState {
   memberId: string;

@@ -4,12 +4,12 @@ import {
   defaultPermissions,
   outranks,
   PERMISSIONS,
+  type Actor,
   type Authority,
   type Permission,
   type Role,
 } from '../permissions';
 
-type Actor = Authority & { id: string };
 type Subject = Pick<Actor, 'id' | 'role'>;
 
 /** What everyone may change in their own file. */

@@ -1,14 +1,14 @@
 import type { ReviewedEntry, TimeEntry } from '../api/time-entries';
-import { can } from '../permissions';
-import { maySettlePayOf, type Viewer } from './access';
+import { can, type Actor } from '../permissions';
+import { maySettlePayOf } from './access';
 import { isPending } from './entry';
 
-export function mayConfirm(viewer: Viewer, entry: TimeEntry): boolean {
+export function mayConfirm(viewer: Actor, entry: TimeEntry): boolean {
   return isPending(entry.status) && can(viewer, 'time') && maySettlePayOf(viewer, entry.memberId);
 }
 
 /** What one tap confirms. */
-export function withoutRemarks(viewer: Viewer, entries: readonly ReviewedEntry[]): ReviewedEntry[] {
+export function withoutRemarks(viewer: Actor, entries: readonly ReviewedEntry[]): ReviewedEntry[] {
   return entries.filter((entry) => entry.remarks.length === 0 && mayConfirm(viewer, entry));
 }
 

@@ -1,6 +1,7 @@
 import type { TimeEntry } from '@shift/domain/api/time-entries';
 import type { Instant } from '@shift/domain/calendar';
-import { maySeePayOf, type Viewer } from '@shift/domain/time/access';
+import type { Actor } from '@shift/domain/permissions';
+import { maySeePayOf } from '@shift/domain/time/access';
 import { ranTooLong } from '@shift/domain/time/entry';
 import { payOf } from '@shift/domain/time/pay';
 import { wageOn, type Wage } from '@shift/domain/time/wages';
@@ -10,7 +11,7 @@ import type { Tenant } from '../scope';
 import { wagesByMember } from './wages';
 
 /** The member's wages as far as the viewer may know them. */
-export function wagesSeenBy(viewer: Viewer | null, wages: Map<string, Wage[]>, memberId: string): Wage[] {
+export function wagesSeenBy(viewer: Actor | null, wages: Map<string, Wage[]>, memberId: string): Wage[] {
   return (viewer && maySeePayOf(viewer, memberId) && wages.get(memberId)) || [];
 }
 
@@ -28,7 +29,7 @@ export function pricedEntry(row: TimeEntryRow, hourlyWageCents: number | null, n
 export async function presentEntries(
   tenant: Tenant,
   rows: TimeEntryRow[],
-  viewer: Viewer | null,
+  viewer: Actor | null,
 ): Promise<TimeEntry[]> {
   const memberIds = [...new Set(rows.map((row) => row.memberId))];
   const wages =
@@ -41,7 +42,7 @@ export async function presentEntries(
 export async function presentEntry(
   tenant: Tenant,
   row: TimeEntryRow,
-  viewer: Viewer | null,
+  viewer: Actor | null,
 ): Promise<TimeEntry> {
   return found(await presentEntries(tenant, [row], viewer));
 }

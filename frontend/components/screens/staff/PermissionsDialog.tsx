@@ -1,11 +1,4 @@
-import {
-  can,
-  PERMISSIONS,
-  ROLES,
-  type Authority,
-  type Permission,
-  type Role,
-} from '@shift/domain/permissions';
+import { can, PERMISSIONS, ROLES, type Actor, type Permission, type Role } from '@shift/domain/permissions';
 import { authorityAfter, mayGrantRole } from '@shift/domain/staff/authority';
 import { useWatch } from 'react-hook-form';
 import { FormDialog } from '@/components/forms/FormDialog';
@@ -21,7 +14,7 @@ import { useForm } from '@/hooks/use-form';
 import { toast } from '@/services/toast';
 
 interface Props {
-  member: Authority & { id: string; name: string };
+  member: Actor & { name: string };
   onClose: () => void;
 }
 
