@@ -1,4 +1,5 @@
 import type { Forecast } from '@shift/domain/api/weather';
+import type { Point } from '@shift/domain/clock/places';
 import { z } from 'zod';
 import { fetchJson } from './fetch-json';
 
@@ -18,7 +19,7 @@ const answer = z.object({
 export function forecastUrl(
   baseUrl: string,
   apiKey: string | undefined,
-  { lat, lng, timezone }: { lat: number; lng: number; timezone: string },
+  { lat, lng, timezone }: Point & { timezone: string },
 ): string {
   const query = new URLSearchParams({
     latitude: String(lat),

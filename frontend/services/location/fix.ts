@@ -1,6 +1,6 @@
-export interface Fix {
-  lat: number;
-  lng: number;
+import type { Point } from '@shift/domain/clock/places';
+
+export interface Fix extends Point {
   /** In metres, and null if the device does not say. */
   accuracy: number | null;
   /** When the position was taken, and when it was handed over, both by the device's clock. */

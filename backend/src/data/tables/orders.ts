@@ -34,4 +34,3 @@ export const orderLines = pgTable(
       .where(sql`${line.outstanding} > 0`),
   ],
 );
-export type OrderLineRow = typeof orderLines.$inferSelect;

@@ -1,3 +1,4 @@
+import type { Fence } from '@shift/domain/clock/places';
 import {
   CORRECTION_STATUSES,
   ENTRY_ACTIONS,
@@ -24,7 +25,7 @@ import { editColumns, instant } from '../columns';
 import { belongsTo, tenantColumns, tenantKey } from '../tenant-table';
 import { members } from './members';
 
-const fence = () => jsonb().$type<{ lat: number; lng: number; radiusM: number }>();
+const fence = () => jsonb().$type<Fence>();
 
 /** The migration adds `time_entries_no_overlap`, which drizzle cannot express. */
 export const timeEntries = pgTable(

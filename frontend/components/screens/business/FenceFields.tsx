@@ -1,4 +1,5 @@
 import { FENCE_RADIUS_M } from '@shift/domain/business';
+import type { Point } from '@shift/domain/clock/places';
 import { parseCoordinates } from '@shift/domain/i18n/coordinates';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,11 +18,6 @@ import { useAction } from '@/hooks/use-action';
 import type { Form } from '@/hooks/use-form';
 import { takeFix } from '@/services/location';
 import type { LocationFailure } from '@/services/location/fix';
-
-interface Point {
-  lat: number;
-  lng: number;
-}
 
 export interface FenceValues {
   centre: Point | null;
