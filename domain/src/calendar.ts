@@ -109,6 +109,10 @@ export function monthOf(date: LocalDate, monthsLater = 0): DateRange {
   return { from: firstOf(monthsLater), to: addDays(firstOf(monthsLater + 1), -1) };
 }
 
+export function covers({ from, to }: DateRange, date: LocalDate): boolean {
+  return from <= date && date <= to;
+}
+
 export function datesIn({ from, to }: DateRange): LocalDate[] {
   return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
 }

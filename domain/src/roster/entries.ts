@@ -1,6 +1,6 @@
 import type { StaffRequest } from '../api/requests';
 import type { Shift } from '../api/shifts';
-import type { DateRange, LocalDate } from '../calendar';
+import { covers, type DateRange, type LocalDate } from '../calendar';
 import { createAbsenceCheck, memberDayKey, sharedDates, type UnavailableDay } from './absence';
 
 interface Placed {
@@ -52,7 +52,7 @@ export function rosterEntries(sources: RosterSources, range: DateRange, timezone
       return { kind: 'shift', key, memberId, date, shift, meetsAbsence: meetsAbsence(shift) };
     }),
     ...sources.unavailable
-      .filter(({ date }) => date >= range.from && date <= range.to)
+      .filter(({ date }) => covers(range, date))
       .map((day): UnavailableEntry => ({
         kind: 'unavailable',
         key: memberDayKey(day.memberId, day.date),

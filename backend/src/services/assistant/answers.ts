@@ -9,6 +9,7 @@ import { tipsFor } from '@shift/domain/assistant/tips';
 import { understand, type Intent, type Topic } from '@shift/domain/assistant/understand';
 import {
   addDays,
+  covers,
   datesIn,
   daysBetween,
   weekOf,
@@ -25,8 +26,6 @@ type Lines = (string | false | undefined)[];
 type Answerer = (asked: Asked, say: Wording) => Lines;
 
 const comingTwoWeeks = (today: LocalDate): DateRange => ({ from: today, to: addDays(today, 13) });
-
-const covers = ({ from, to }: DateRange, date: LocalDate): boolean => from <= date && date <= to;
 
 const shiftsOn = ({ shifts }: Asked, days: DateRange): OwnShift[] =>
   shifts.filter(({ date }) => covers(days, date));

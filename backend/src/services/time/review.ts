@@ -1,5 +1,5 @@
 import type { EntryFilter, MissedShift, Review } from '@shift/domain/api/time-entries';
-import { addDays, msBetween, type DateRange } from '@shift/domain/calendar';
+import { addDays, covers, msBetween, type DateRange } from '@shift/domain/calendar';
 import { memberDayKey, unavailableDays } from '@shift/domain/roster/absence';
 import { byClockIn, RECENT_DAYS } from '@shift/domain/time/entry';
 import { and, count, inArray, lt, min } from 'drizzle-orm';
@@ -73,7 +73,7 @@ export async function reviewEntries(
   );
 
   const needsALook = ({ memberId, date }: MissedShift): boolean =>
-    date >= recent.from && date <= recent.to && !excused.has(memberDayKey(memberId, date));
+    covers(recent, date) && !excused.has(memberDayKey(memberId, date));
   return {
     entries: batches.flatMap((batch) => batch.entries).sort((a, b) => byClockIn(b, a)),
     missedShifts: batches
