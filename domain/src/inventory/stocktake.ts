@@ -1,6 +1,7 @@
 import type { CountedPart } from '../api/stocktakes';
 import type { Instant } from '../calendar';
 import { groupBy } from '../group-by';
+import { sumBy } from '../sum-by';
 import { subtract, sum, valueCents, type Priced } from './quantity';
 
 /** A stocktake that nobody has added to for this long is finished for them, so that it never mixes with the next. */
@@ -96,7 +97,7 @@ export function differencesOf<Item extends Priced>(
       return { ...line, difference, valueCents: valueCents(difference, line.item) };
     })
     .sort((a, b) => Math.abs(b.valueCents ?? 0) - Math.abs(a.valueCents ?? 0));
-  return { differences, totalCents: differences.reduce((total, line) => total + (line.valueCents ?? 0), 0) };
+  return { differences, totalCents: sumBy(differences, (line) => line.valueCents) };
 }
 
 /** The next item along the shelf that nobody has counted. What was skipped lies behind, and does not come again. */

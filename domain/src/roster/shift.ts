@@ -9,6 +9,7 @@ import {
   type LocalDate,
   type LocalTime,
 } from '../calendar';
+import { sumBy } from '../sum-by';
 
 export const SHIFT_LIMITS = { hours: 16, roleLength: 40, tasks: 20, atOnce: 2000 } as const;
 
@@ -43,7 +44,7 @@ export function shiftProblem(shift: ShiftTimes): ShiftProblem | null {
 }
 
 export function plannedMin(shifts: readonly ShiftTimes[]): number {
-  return shifts.reduce((sum, shift) => sum + lengthMin(shift) - shift.breakMin, 0);
+  return sumBy(shifts, (shift) => lengthMin(shift) - shift.breakMin);
 }
 
 /** Spans that only touch do not overlap. */

@@ -5,6 +5,7 @@ import { groupBy } from '../group-by';
 import { valueCents } from '../inventory/quantity';
 import { byName } from '../inventory/search';
 import type { Language } from '../languages';
+import { sumBy } from '../sum-by';
 
 /** A line of the list or of an order, with its item. A note has none. */
 export type Described<Line> = Line & { name: string; item: Item | undefined };
@@ -42,5 +43,5 @@ export function groupBySupplier(
 
 /** What the priced lines come to. */
 export function estimatedCents(lines: readonly Described<{ amount: number }>[]): number {
-  return lines.reduce((total, { item, amount }) => total + ((item && valueCents(amount, item)) ?? 0), 0);
+  return sumBy(lines, ({ item, amount }) => item && valueCents(amount, item));
 }

@@ -1,5 +1,6 @@
 import type { Cell, Sheet } from '@shift/domain/stock-files/cells';
 import { IMPORT_LIMITS } from '@shift/domain/stock-files/limits';
+import { sumBy } from '@shift/domain/sum-by';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
 import { Refusal } from '../refusal';
@@ -59,8 +60,7 @@ export async function readWorkbook(archive: Buffer): Promise<Sheet[]> {
   try {
     const parts = unpack(archive);
     const worksheets = Object.values(parts).filter((xml) => xml.includes('sheetData'));
-    if (worksheets.reduce((cells, xml) => cells + cellsSpannedBy(xml), 0) > IMPORT_LIMITS.cells)
-      throw oversizedFile();
+    if (sumBy(worksheets, cellsSpannedBy) > IMPORT_LIMITS.cells) throw oversizedFile();
     // The reader gets only what has been measured.
     const sheets = await readExcelFile(Buffer.from(zipSync(parts, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(toCell)) }));

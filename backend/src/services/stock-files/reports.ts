@@ -4,7 +4,8 @@ import { groupBy } from '@shift/domain/group-by';
 import type { MovementKind } from '@shift/domain/inventory/ledger';
 import { sum, valueCents } from '@shift/domain/inventory/quantity';
 import type { ListedItem } from '@shift/domain/stock-files/listed-item';
-import { totalCents, USAGE_DAYS } from '@shift/domain/stock-files/report';
+import { USAGE_DAYS } from '@shift/domain/stock-files/report';
+import { sumBy } from '@shift/domain/sum-by';
 import { and, eq, gte, isNull, lt, not, or, sql } from 'drizzle-orm';
 import { items } from '../../data/tables/items';
 import { movements, type MovementRow } from '../../data/tables/movements';
@@ -47,7 +48,7 @@ export async function stockValue(caller: Caller, date: LocalDate = today(caller)
     const quantity = quantities.get(item.id);
     return quantity ? [{ ...item, itemId: item.id, quantity, valueCents: valueCents(quantity, item) }] : [];
   });
-  return { date, lines, totalCents: totalCents(lines, (line) => line.valueCents) };
+  return { date, lines, totalCents: sumBy(lines, (line) => line.valueCents) };
 }
 
 function usageOf(item: ListedItem, totals: Pick<MovementRow, 'kind' | 'reason' | 'amount'>[]): UsageLine {
@@ -66,7 +67,7 @@ function usageOf(item: ListedItem, totals: Pick<MovementRow, 'kind' | 'reason' |
     used,
     wasted: amountOf('waste'),
     usedCents: valueCents(used, item),
-    wastedCents: item.packPriceCents === null ? null : totalCents(waste, (part) => part.valueCents),
+    wastedCents: item.packPriceCents === null ? null : sumBy(waste, (part) => part.valueCents),
     waste,
   };
 }
@@ -93,7 +94,7 @@ export async function stockUsage(caller: Caller, asked: Partial<DateRange>): Pro
   return {
     ...range,
     lines,
-    usedCents: totalCents(lines, (line) => line.usedCents),
-    wastedCents: totalCents(lines, (line) => line.wastedCents),
+    usedCents: sumBy(lines, (line) => line.usedCents),
+    wastedCents: sumBy(lines, (line) => line.wastedCents),
   };
 }

@@ -1,5 +1,6 @@
 import type { TimeEntry } from '@shift/domain/api/time-entries';
 import { localDate } from '@shift/domain/calendar';
+import { sumBy } from '@shift/domain/sum-by';
 import { ranTooLong } from '@shift/domain/time/entry';
 import { minutesSoFar } from '@shift/domain/time/pay';
 import { router } from 'expo-router';
@@ -24,7 +25,7 @@ export function TodayEntries({ entries }: { entries: TimeEntry[] }) {
     entry.clockOut ? localDate(entry.clockOut, format.timezone) >= today : !ranTooLong(entry, now),
   );
   if (shown.length === 0) return null;
-  const totalMin = shown.reduce((sum, entry) => sum + minutesSoFar(entry, now), 0);
+  const totalMin = sumBy(shown, (entry) => minutesSoFar(entry, now));
 
   return (
     <Section title={t('common.today')} note={t('clock.worked', { duration: format.duration(totalMin) })}>

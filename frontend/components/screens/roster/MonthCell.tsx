@@ -2,6 +2,7 @@ import type { Shift } from '@shift/domain/api/shifts';
 import { monthOf, type LocalDate } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import { shiftsAmong, type RosterEntry } from '@shift/domain/roster/entries';
+import { sumBy } from '@shift/domain/sum-by';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -79,7 +80,7 @@ function Bars({ shifts, size, byRole }: Pick<Props, 'size' | 'byRole'> & { shift
         brief: format.time(start),
         detail: nameOf(memberId).split(' ')[0],
       }));
-  const hidden = bars.slice(MAX_BARS[size]).reduce((sum, { count }) => sum + count, 0);
+  const hidden = sumBy(bars.slice(MAX_BARS[size]), ({ count }) => count);
   return (
     <>
       {bars.slice(0, MAX_BARS[size]).map(({ roleLabel, brief, detail }, index) => (
