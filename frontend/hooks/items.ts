@@ -55,8 +55,6 @@ const stock: Resource<void, Stock> = {
   },
 };
 
-export const idOf = ({ id }: Item): string => id;
-
 /** Keeps the device's copy fresh, without the cost of sorting it. */
 export function useItemsOnDevice(): void {
   useResource(stock);

@@ -1,4 +1,5 @@
 import type { Area, Item } from '@shift/domain/api/items';
+import { idOf } from '@shift/domain/id-of';
 import { movedTo } from '@shift/domain/inventory/shelves';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { arrangeShelf } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
-import { idOf } from '@/hooks/items';
 
 export function ShelfOrder({ area, shelf }: { area: Area; shelf: Item[] }) {
   const t = useT();

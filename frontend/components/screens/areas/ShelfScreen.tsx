@@ -1,4 +1,5 @@
 import type { Area, Item } from '@shift/domain/api/items';
+import { idOf } from '@shift/domain/id-of';
 import { shelfOf } from '@shift/domain/inventory/shelves';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
@@ -7,7 +8,7 @@ import { MissingPage } from '@/components/screens/inventory/MissingPage';
 import { EmptyState } from '@/components/ui/States';
 import { removeArea, renameArea, useAreas } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
-import { idOf, useItems } from '@/hooks/items';
+import { useItems } from '@/hooks/items';
 import { together } from '@/hooks/together';
 import { confirm } from '@/services/confirm';
 import { goBack } from '@/services/navigation';

@@ -1,4 +1,5 @@
 import type { Item } from '@shift/domain/api/items';
+import { idOf } from '@shift/domain/id-of';
 import { nextToCount } from '@shift/domain/inventory/stocktake';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -8,7 +9,6 @@ import { MissingPage } from '@/components/screens/inventory/MissingPage';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { useT } from '@/hooks/i18n';
-import { idOf } from '@/hooks/items';
 import { useCan, useMe } from '@/hooks/session';
 import { goBack } from '@/services/navigation';
 import { Counter } from './Counter';

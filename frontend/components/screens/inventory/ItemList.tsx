@@ -1,10 +1,10 @@
 import type { Area, Item } from '@shift/domain/api/items';
+import { idOf } from '@shift/domain/id-of';
 import type { ItemGroup } from '@shift/domain/inventory/overview';
 import { useMemo, type ReactElement } from 'react';
 import { List, type ListSection } from '@/components/lists/List';
 import type { SectionHeading } from '@/components/ui/Section';
 import { useT } from '@/hooks/i18n';
-import { idOf } from '@/hooks/items';
 import type { OutlookOf } from '@/hooks/outlooks';
 import { ItemRow } from './ItemRow';
 import type { StepperActions } from './Stepper';

@@ -1,4 +1,5 @@
 import type { Item } from '@shift/domain/api/items';
+import { idOf } from '@shift/domain/id-of';
 import type { Outlook } from '@shift/domain/inventory/forecast';
 import { valueCents } from '@shift/domain/inventory/quantity';
 import { router } from 'expo-router';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useFormat, useT } from '@/hooks/i18n';
-import { idOf } from '@/hooks/items';
 import { useSuppliers } from '@/hooks/suppliers';
 import { areaNames, supplyText } from './item-texts';
 import type { ItemsProps } from './ItemList';

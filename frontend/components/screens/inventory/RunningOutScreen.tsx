@@ -1,4 +1,5 @@
 import type { Item } from '@shift/domain/api/items';
+import { idOf } from '@shift/domain/id-of';
 import { groupForOverview, statusOf } from '@shift/domain/inventory/overview';
 import { searchItems } from '@shift/domain/inventory/search';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -9,7 +10,7 @@ import { RunningOutDialog } from '@/components/screens/amount/RunningOutDialog';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { useT } from '@/hooks/i18n';
-import { idOf, useItems } from '@/hooks/items';
+import { useItems } from '@/hooks/items';
 import { useOutlooks } from '@/hooks/outlooks';
 import { useStockWording } from '@/hooks/stock-wording';
 import { goBack } from '@/services/navigation';

@@ -1,5 +1,6 @@
 import type { StaffRequest } from '@shift/domain/api/requests';
 import { daysBetween } from '@shift/domain/calendar';
+import { idOf } from '@shift/domain/id-of';
 import { mayDecide, REQUEST_TYPES, type RequestType } from '@shift/domain/roster/request';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -24,7 +25,6 @@ const ICONS: Record<RequestType, IconName> = {
 
 const isPending = ({ status }: StaffRequest): boolean => status === 'pending';
 const soonestFirst = (one: StaffRequest, other: StaffRequest): number => daysBetween(other.from, one.from);
-const idOf = ({ id }: StaffRequest): string => id;
 
 /** Opens where the link points, else where an answer is due, else where something last happened. Then it stays put. */
 function useTab(

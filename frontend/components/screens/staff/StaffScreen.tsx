@@ -1,5 +1,6 @@
 import type { Member } from '@shift/domain/api/members';
 import { createCollator, createMatcher, fold } from '@shift/domain/i18n/search';
+import { idOf } from '@shift/domain/id-of';
 import { MEMBER_STATUSES } from '@shift/domain/permissions';
 import { manages } from '@shift/domain/staff/authority';
 import { router } from 'expo-router';
@@ -16,8 +17,6 @@ import { useCan, useMe } from '@/hooks/session';
 import { AddMemberDialog } from './AddMemberDialog';
 import { ApprovalDialog } from './ApprovalDialog';
 import { StaffRow } from './StaffRow';
-
-const idOf = ({ id }: Member): string => id;
 
 export function StaffScreen() {
   const t = useT();
