@@ -1,6 +1,7 @@
 import type { AssistantContext, OwnRequest, OwnShift } from '@shift/domain/assistant/context';
 import type { Tip } from '@shift/domain/assistant/tips';
 import type { DateRange } from '@shift/domain/calendar';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { createFormat, type DateStyle, type Format } from '@shift/domain/i18n/format';
 import type { Language } from '@shift/domain/languages';
 import { textsIn, type Texts } from '../texts';
@@ -16,8 +17,6 @@ export interface Wording {
 
 export const bullet = (line: string): string => `• ${line}`;
 
-const joined = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' · ');
-
 export function createWording(
   { timezone }: AssistantContext,
   language: Language,
@@ -32,9 +31,9 @@ export function createWording(
     format,
     days,
     shift: ({ date, start, end, roleLabel }) =>
-      joined(format.date(date, dateStyle), format.timeRange(start, end), roleLabel),
+      dotted(format.date(date, dateStyle), format.timeRange(start, end), roleLabel),
     request: ({ type, status, halfDay, ...range }) =>
-      joined(
+      dotted(
         t(`requests.type.${type}`),
         days(range),
         halfDay && t('requests.halfDay'),

@@ -1,9 +1,9 @@
 import type { ChecklistItem, ChecklistRun, ItemResult } from '@shift/domain/api/checklists';
 import { itemState, resultOf } from '@shift/domain/checklists/results';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { useState } from 'react';
 import { Row } from '@/components/lists/Row';
 import { Icon } from '@/components/ui/Icon';
-import { present } from '@/components/ui/optional';
 import { Text } from '@/components/ui/Text';
 import { answerItem } from '@/hooks/checklists';
 import { useFormat, useT } from '@/hooks/i18n';
@@ -29,9 +29,7 @@ const STATE_COLORS = {
 function useSignature(result: ItemResult | undefined): string | undefined {
   const format = useFormat();
   const nameOf = useMemberName();
-  return result?.done
-    ? present([nameOf(result.answeredBy), format.time(result.answeredAt)]).join(' · ')
-    : undefined;
+  return result?.done ? dotted(nameOf(result.answeredBy), format.time(result.answeredAt)) : undefined;
 }
 
 export function CheckRow({ run, item, isEditable }: Props) {

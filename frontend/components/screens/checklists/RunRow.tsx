@@ -1,8 +1,8 @@
 import type { ChecklistRun } from '@shift/domain/api/checklists';
 import { itemsIn } from '@shift/domain/checklists/results';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { router } from 'expo-router';
 import { Row } from '@/components/lists/Row';
-import { present } from '@/components/ui/optional';
 import { Tag } from '@/components/ui/Tag';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useMemberName } from '@/hooks/members';
@@ -31,7 +31,7 @@ export function RunRow({ run }: { run: ChecklistRun }) {
       chevron
       icon={KIND_ICONS[run.kind]}
       title={run.title}
-      subtitle={present([nameOf(run.memberId), run.completedAt && format.time(run.completedAt)]).join(' · ')}
+      subtitle={dotted(nameOf(run.memberId), run.completedAt && format.time(run.completedAt))}
       right={<RunTag run={run} />}
       onPress={() => router.push(`/checklists/runs/${run.id}?date=${run.date}`)}
     />

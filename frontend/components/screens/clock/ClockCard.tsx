@@ -1,8 +1,8 @@
 import type { Shift } from '@shift/domain/api/shifts';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { minutesSoFar } from '@shift/domain/time/pay';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { present } from '@/components/ui/optional';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
@@ -34,9 +34,9 @@ export function ClockCard({ shift }: Props) {
       <Card brand>
         <Stack gap="none">
           <Text variant="label" color="onBrand">
-            {present([format.relativeDay(shift?.start ?? today, today), shift?.roleLabel])
-              .join(' · ')
-              .toLocaleUpperCase(format.language)}
+            {dotted(format.relativeDay(shift?.start ?? today, today), shift?.roleLabel).toLocaleUpperCase(
+              format.language,
+            )}
           </Text>
           <Text variant="heading" color="onBrand">
             {shift

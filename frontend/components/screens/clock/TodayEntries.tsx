@@ -1,5 +1,6 @@
 import type { TimeEntry } from '@shift/domain/api/time-entries';
 import { localDate } from '@shift/domain/calendar';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { sumBy } from '@shift/domain/sum-by';
 import { ranTooLong } from '@shift/domain/time/entry';
 import { minutesSoFar } from '@shift/domain/time/pay';
@@ -7,7 +8,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Row, Rows } from '@/components/lists/Row';
 import { IconButton } from '@/components/ui/IconButton';
-import { present } from '@/components/ui/optional';
 import { Section } from '@/components/ui/Section';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useNow, useToday } from '@/hooks/now';
@@ -40,10 +40,10 @@ export function TodayEntries({ entries }: { entries: TimeEntry[] }) {
                 ? format.timeRange(entry.clockIn, entry.clockOut)
                 : t('clock.untilNow', { time: format.time(entry.clockIn) })
             }
-            subtitle={present([
+            subtitle={dotted(
               entry.breakMin > 0 && t('clock.breakOf', { duration: format.duration(entry.breakMin) }),
               entry.source === 'kiosk' && t('kiosk.title'),
-            ]).join(' · ')}
+            )}
             right={format.shortDuration(minutesSoFar(entry, now))}
             onPress={() => router.push(`/time-entries/${entry.id}`)}
             actions={

@@ -1,9 +1,9 @@
 import type { Item } from '@shift/domain/api/items';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { subtract } from '@shift/domain/inventory/quantity';
 import { placesOf } from '@shift/domain/inventory/stocktake';
 import { AmountFields } from '@/components/screens/amount/AmountFields';
 import type { Amount } from '@/components/screens/amount/use-amount';
-import { dotted } from '@/components/screens/inventory/item-texts';
 import { Card } from '@/components/ui/Card';
 import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';

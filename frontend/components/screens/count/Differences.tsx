@@ -1,9 +1,9 @@
 import type { Item } from '@shift/domain/api/items';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { differencesOf, type CountLine, type Difference } from '@shift/domain/inventory/stocktake';
 import type { ReactNode } from 'react';
 import { List } from '@/components/lists/List';
 import { Row } from '@/components/lists/Row';
-import { dotted } from '@/components/screens/inventory/item-texts';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';

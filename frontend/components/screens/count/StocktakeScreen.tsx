@@ -1,8 +1,8 @@
+import { dotted } from '@shift/domain/i18n/dotted';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layouts/Screen';
 import { Row, Rows } from '@/components/lists/Row';
-import { dotted } from '@/components/screens/inventory/item-texts';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { EmptyState, Loaded } from '@/components/ui/States';

@@ -2,11 +2,11 @@ import type { ClockedIn, Dashboard } from '@shift/domain/api/dashboard';
 import type { Shift } from '@shift/domain/api/shifts';
 import { clockStateOf, type OpenEntry } from '@shift/domain/clock/state';
 import { attendanceAt, type Attendance } from '@shift/domain/home/attendance';
+import { dotted } from '@shift/domain/i18n/dotted';
 import type { ReactNode } from 'react';
 import { Row, Rows } from '@/components/lists/Row';
 import { STATE_TONES } from '@/components/screens/clock/ClockStatus';
 import { Avatar } from '@/components/ui/Avatar';
-import { present } from '@/components/ui/optional';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import type { TeamShifts } from '@/hooks/home';
@@ -44,9 +44,7 @@ function PersonRow({ memberId, shift, isAbsent, clockTag }: PersonProps) {
       left={<Avatar name={name} />}
       title={name}
       subtitle={
-        shift
-          ? present([shift.roleLabel, format.timeRange(shift.start, shift.end)]).join(' · ')
-          : t('clock.noShift')
+        shift ? dotted(shift.roleLabel, format.timeRange(shift.start, shift.end)) : t('clock.noShift')
       }
       tag={!isRoomy && status}
       right={isRoomy && status}

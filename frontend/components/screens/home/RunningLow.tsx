@@ -1,9 +1,10 @@
 import type { Item } from '@shift/domain/api/items';
+import { dotted } from '@shift/domain/i18n/dotted';
 import type { Outlook } from '@shift/domain/inventory/forecast';
 import { lowItemsToList } from '@shift/domain/shopping/list';
 import { router } from 'expo-router';
 import { Row, Rows } from '@/components/lists/Row';
-import { daysLeftText, dotted } from '@/components/screens/inventory/item-texts';
+import { daysLeftText } from '@/components/screens/inventory/item-texts';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';

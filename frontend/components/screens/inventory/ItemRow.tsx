@@ -1,10 +1,11 @@
 import type { Item } from '@shift/domain/api/items';
+import { dotted } from '@shift/domain/i18n/dotted';
 import type { Outlook } from '@shift/domain/inventory/forecast';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { Row } from '@/components/lists/Row';
 import { useT } from '@/hooks/i18n';
-import { daysLeftText, dotted, supplyText } from './item-texts';
+import { daysLeftText, supplyText } from './item-texts';
 import { StatusTag } from './StatusTag';
 import { Stepper, type StepperActions } from './Stepper';
 

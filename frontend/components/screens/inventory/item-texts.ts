@@ -1,10 +1,7 @@
 import type { Area, Item } from '@shift/domain/api/items';
 import type { Outlook } from '@shift/domain/inventory/forecast';
 import { positionIn } from '@shift/domain/inventory/shelves';
-import { present, type Optional } from '@/components/ui/optional';
 import type { Translate } from '@/services/i18n';
-
-export const dotted = (...parts: Optional<string>[]): string => present(parts).join(' · ');
 
 export function daysLeftText(t: Translate, { daysLeft }: Outlook): string {
   return daysLeft === 0 ? t('inventory.underADay') : t('inventory.daysLeft', { count: daysLeft });

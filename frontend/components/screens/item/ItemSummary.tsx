@@ -1,6 +1,7 @@
 import type { Item } from '@shift/domain/api/items';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { valueCents } from '@shift/domain/inventory/quantity';
-import { areaNames, daysLeftText, dotted, supplyText } from '@/components/screens/inventory/item-texts';
+import { areaNames, daysLeftText, supplyText } from '@/components/screens/inventory/item-texts';
 import { StatusTag } from '@/components/screens/inventory/StatusTag';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';

@@ -1,8 +1,8 @@
 import type { Item, Movement } from '@shift/domain/api/items';
+import { dotted } from '@shift/domain/i18n/dotted';
 import type { MovementKind } from '@shift/domain/inventory/ledger';
 import { valueCents } from '@shift/domain/inventory/quantity';
 import { Row } from '@/components/lists/Row';
-import { dotted } from '@/components/screens/inventory/item-texts';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tag } from '@/components/ui/Tag';

@@ -1,4 +1,5 @@
 import type { Order } from '@shift/domain/api/orders';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { dueDate } from '@shift/domain/shopping/delivery';
 import { router } from 'expo-router';
 import { Row } from '@/components/lists/Row';
@@ -7,7 +8,6 @@ import { Tag } from '@/components/ui/Tag';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useToday } from '@/hooks/now';
 import { useSupplier } from '@/hooks/suppliers';
-import { dotted } from '../inventory/item-texts';
 
 export function OrderRow({ order }: { order: Order }) {
   const t = useT();

@@ -1,4 +1,5 @@
 import type { Instant } from '@shift/domain/calendar';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { lastCounts, mayBeInCount } from '@shift/domain/shopping/arrival';
 import type { Described } from '@shift/domain/shopping/groups';
 import { useState } from 'react';
@@ -10,7 +11,6 @@ import { Text } from '@/components/ui/Text';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useCountedParts } from '@/hooks/stocktake';
 import { haptics } from '@/services/haptics';
-import { dotted } from '../inventory/item-texts';
 import { useLineWording } from './use-line-wording';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { dotted } from '@shift/domain/i18n/dotted';
 import { unbroken } from '@shift/domain/i18n/format';
 import { nextDelivery } from '@shift/domain/inventory/forecast';
 import { estimatedCents, type SupplierGroup } from '@shift/domain/shopping/groups';
@@ -6,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useToday } from '@/hooks/now';
-import { dotted } from '../inventory/item-texts';
 
 interface Props {
   group: SupplierGroup;

@@ -1,4 +1,5 @@
 import type { ShoppingLine } from '@shift/domain/api/shopping';
+import { dotted } from '@shift/domain/i18n/dotted';
 import type { Described } from '@shift/domain/shopping/groups';
 import { Row } from '@/components/lists/Row';
 import { useT } from '@/hooks/i18n';
@@ -6,7 +7,6 @@ import { useMemberName } from '@/hooks/members';
 import { changeLine } from '@/hooks/shopping';
 import { haptics } from '@/services/haptics';
 import { AmountButton } from './AmountButton';
-import { dotted } from '../inventory/item-texts';
 import { useLineWording } from './use-line-wording';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { Member } from '@shift/domain/api/members';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { manages } from '@shift/domain/staff/authority';
 import { router } from 'expo-router';
 import { Row } from '@/components/lists/Row';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { present } from '@/components/ui/optional';
 import { Tag } from '@/components/ui/Tag';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useCan, useMe } from '@/hooks/session';
@@ -44,10 +44,10 @@ export function StaffRow({ member, onDecide }: { member: Member; onDecide: (appl
   return (
     <Row
       {...person}
-      subtitle={present([
+      subtitle={dotted(
         (role !== 'employee' || !lacksLogin) && t(`staff.roles.${role}`),
         lacksLogin && t('staff.noLogin'),
-      ]).join(' · ')}
+      )}
       right={
         hourlyWageCents === null
           ? needsWage && <Tag tone="warning" label={t('staff.noWage')} />

@@ -1,4 +1,5 @@
 import type { EntryChange, EntryDetail } from '@shift/domain/api/time-entries';
+import { dotted } from '@shift/domain/i18n/dotted';
 import type { EntryAction } from '@shift/domain/time/entry';
 import { storyOf, type Punch } from '@shift/domain/time/story';
 import { Row, Rows } from '@/components/lists/Row';
@@ -47,7 +48,7 @@ function ChangeRow({ change: { action, at, byName, note, before, after } }: { ch
     <Row
       icon={ICONS[action]}
       title={t(`time.action.${action}`)}
-      subtitle={[format.dateTime(at), byName].filter(Boolean).join(' · ')}
+      subtitle={dotted(format.dateTime(at), byName)}
     >
       <TimesChange before={before} after={after} />
       {note ? <Text>{note}</Text> : null}

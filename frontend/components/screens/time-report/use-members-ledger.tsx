@@ -1,4 +1,5 @@
 import type { MemberTotals } from '@shift/domain/api/time-reports';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { Row } from '@/components/lists/Row';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tag } from '@/components/ui/Tag';
@@ -13,9 +14,7 @@ export function useMembersLedger(members: MemberTotals[], onOpen: (memberId: str
   const t = useT();
   const { name, totals } = useSharedColumns();
   const daysOf = (member: MemberTotals): string =>
-    [t('timeReport.daysWorked', { count: member.daysWorked }), absenceText(t, member)]
-      .filter(Boolean)
-      .join(' · ');
+    dotted(t('timeReport.daysWorked', { count: member.daysWorked }), absenceText(t, member));
 
   return useLedger<MemberTotals>({
     items: members,

@@ -1,4 +1,5 @@
 import type { Review } from '@shift/domain/api/time-entries';
+import { dotted } from '@shift/domain/i18n/dotted';
 import { isAtWork } from '@shift/domain/time/queue';
 import { useMemo } from 'react';
 import { Row } from '@/components/lists/Row';
@@ -92,9 +93,10 @@ export function useQueueLedger(review: ResourceState<Review>, onEdit: (item: Que
         >
           {isEntry(item) && <Text variant="label">{spanWithBreak(item)}</Text>}
           <Text variant="caption">
-            {[isEntry(item) && item.clockOut && hoursOf(item), times && t('time.plannedTimes', { times })]
-              .filter(Boolean)
-              .join(' · ')}
+            {dotted(
+              isEntry(item) && item.clockOut && hoursOf(item),
+              times && t('time.plannedTimes', { times }),
+            )}
           </Text>
           <QueueRemarks item={item} />
         </Row>
