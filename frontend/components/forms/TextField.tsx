@@ -1,3 +1,4 @@
+import { LIMITS } from '@shift/domain/limits';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useT } from '@/hooks/i18n';
@@ -26,16 +27,13 @@ export function EmailField<Values extends FieldValues>(props: TextFieldProps<Val
   );
 }
 
-export function PasswordField<Values extends FieldValues>({
-  isNew,
-  ...props
-}: TextFieldProps<Values> & { isNew?: boolean }) {
+export function PasswordField<Values extends FieldValues>(props: TextFieldProps<Values>) {
   const t = useT();
   const [isShown, setShown] = useState(false);
   return (
     <TextField
       secureTextEntry={!isShown}
-      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
       button={{
@@ -43,6 +41,17 @@ export function PasswordField<Values extends FieldValues>({
         label: t(isShown ? 'common.hide' : 'common.show'),
         onPress: () => setShown(!isShown),
       }}
+      {...props}
+    />
+  );
+}
+
+export function NewPasswordField<Values extends FieldValues>(props: TextFieldProps<Values>) {
+  const t = useT();
+  return (
+    <PasswordField
+      autoComplete="new-password"
+      hint={t('problems.too_short', { limit: LIMITS.minPasswordLength })}
       {...props}
     />
   );

@@ -1,5 +1,4 @@
-import { LIMITS } from '@shift/domain/limits';
-import { EmailField, PasswordField, TextField } from '@/components/forms/TextField';
+import { EmailField, NewPasswordField, TextField } from '@/components/forms/TextField';
 import { useT } from '@/hooks/i18n';
 import { narrow, type Form } from '@/hooks/use-form';
 
@@ -18,13 +17,7 @@ export function AccountFields<Values extends typeof NEW_ACCOUNT>(props: { form: 
         autoCapitalize="words"
       />
       <EmailField form={form} name="email" label={t('common.email')} />
-      <PasswordField
-        isNew
-        form={form}
-        name="password"
-        label={t('common.password')}
-        hint={t('problems.too_short', { limit: LIMITS.minPasswordLength })}
-      />
+      <NewPasswordField form={form} name="password" label={t('common.password')} />
     </>
   );
 }

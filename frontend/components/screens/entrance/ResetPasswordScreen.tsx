@@ -1,8 +1,7 @@
-import { LIMITS } from '@shift/domain/limits';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { PasswordField } from '@/components/forms/TextField';
+import { NewPasswordField } from '@/components/forms/TextField';
 import { EntranceLayout } from '@/components/layouts/EntranceLayout';
 import { ToStart } from '@/components/navigation/ToStart';
 import { Button } from '@/components/ui/Button';
@@ -23,13 +22,7 @@ export function ResetPasswordScreen() {
   if (isDone) return <ToStart />;
   return (
     <EntranceLayout icon="lock-reset" title={t('entrance.newPassword')}>
-      <PasswordField
-        isNew
-        form={form}
-        name="password"
-        label={t('entrance.newPassword')}
-        hint={t('problems.too_short', { limit: LIMITS.minPasswordLength })}
-      />
+      <NewPasswordField form={form} name="password" label={t('entrance.newPassword')} />
       <SubmitButton form={form} label={t('common.save')} />
       <Button kind="text" label={t('common.cancel')} onPress={() => setDone(true)} />
     </EntranceLayout>

@@ -1,6 +1,5 @@
-import { LIMITS } from '@shift/domain/limits';
 import { FormDialog } from '@/components/forms/FormDialog';
-import { PasswordField } from '@/components/forms/TextField';
+import { NewPasswordField, PasswordField } from '@/components/forms/TextField';
 import { useT } from '@/hooks/i18n';
 import { changePassword } from '@/hooks/settings';
 import { useForm } from '@/hooks/use-form';
@@ -20,13 +19,7 @@ export function PasswordDialog({ onClose }: { onClose: () => void }) {
   return (
     <FormDialog form={form} title={t('settings.changePassword')} onClose={onClose}>
       <PasswordField form={form} name="currentPassword" label={t('settings.currentPassword')} autoFocus />
-      <PasswordField
-        isNew
-        form={form}
-        name="password"
-        label={t('entrance.newPassword')}
-        hint={t('problems.too_short', { limit: LIMITS.minPasswordLength })}
-      />
+      <NewPasswordField form={form} name="password" label={t('entrance.newPassword')} />
     </FormDialog>
   );
 }
