@@ -30,7 +30,6 @@ interface Sort {
 interface Props<Item> extends Pick<ListProps<Item>, 'keyOf' | 'header' | 'footer' | 'empty' | 'resetKey'> {
   items: readonly Item[];
   columns: readonly Column<Item>[];
-  initialSort?: Sort;
 }
 
 const TITLES = Symbol('the line of column titles');
@@ -59,9 +58,9 @@ function useSorted<Item>(
 }
 
 /** A virtualised table for wide screens. Like `List`, it fills a `Screen` with `scroll={false}`. */
-export function Table<Item>({ items, columns, initialSort, keyOf, ...list }: Props<Item>) {
+export function Table<Item>({ items, columns, keyOf, ...list }: Props<Item>) {
   const t = useT();
-  const [sort, setSort] = useState(initialSort);
+  const [sort, setSort] = useState<Sort>();
   const sorted = useSorted(items, columns.find(({ key }) => key === sort?.key)?.sortBy, sort?.descending);
   const lines = useMemo(
     (): (Item | typeof TITLES)[] => (sorted.length > 0 ? [TITLES, ...sorted] : []),
