@@ -149,6 +149,28 @@ describe('an edit', () => {
     });
     expect([answer.headers.get('x-edit-conflict'), answer.body.breakMin]).toEqual(['lost', 30]);
   });
+
+  it.each([
+    ['PATCH /timeentries/:id', { clockOut: addMs(START, -3 * HOUR_MS) }, 'lost', 300],
+    ['POST /timeentries/:id/void', {}, 'lost', 300],
+    ['PATCH /timeentries/:id', { clockIn: addMs(START, -7 * HOUR_MS) }, null, 360],
+  ])(
+    'that was queued before the clock-out leaves it standing: %s %j',
+    async (name, edit, conflict, workedMin) => {
+      const open = await punchAt(world, emil, 'in', addMs(START, -6 * HOUR_MS));
+      await punchAt(world, emil, 'out', addMs(START, -HOUR_MS));
+      world.clock.set(START);
+      const answer = await owner.attempt(name, {
+        ...on(open, { ...edit, editNote: 'Typed in the cellar' }),
+        headers: {
+          'x-edited-at': addMs(START, -2 * HOUR_MS),
+          'x-device-time': START,
+          'x-seen-version': open.updatedAt,
+        },
+      });
+      expect([answer.headers.get('x-edit-conflict'), answer.body.workedMin]).toEqual([conflict, workedMin]);
+    },
+  );
 });
 
 it('a voided entry stays on record, earns nothing and frees its time', async () => {

@@ -171,3 +171,33 @@ describe('a correction', () => {
     expect(await emil.call('GET /corrections')).toMatchObject([{ status: 'pending' }]);
   });
 });
+
+it('hours that their own member changed are not among those that one tap confirms', async () => {
+  const manager = await world.hire(owner, { role: 'manager', hourlyWageCents: 1800 });
+  await addEntry(manager, manager, '2027-01-05 09:00-12:00');
+  const withBreak = await addEntry(manager, emil, '2027-01-04 09:00-12:00 30');
+  await emil.call('PUT /timeentries/:id/break', on(withBreak, { breakMin: 0 }));
+  await addEntry(manager, emil, '2027-01-03 09:00-12:00');
+
+  expect((await review()).entries.map(({ remarks }) => remarks)).toEqual([
+    ['self_edited'],
+    ['self_edited'],
+    [],
+  ]);
+});
+
+it('the report counts the corrections that would still change it', async () => {
+  const paid = await addConfirmed(owner, emil, '2027-01-01 00:10-03:00');
+  const ask = (text, entryId) =>
+    emil.call('POST /corrections', { body: { ...times(text), entryId, reason: 'My phone was flat' } });
+  await ask('2026-12-31 23:00-03:00', paid.id);
+  const missing = await ask('2027-01-04 09:00-12:00');
+  await ask('2026-12-20 09:00-12:00');
+  const january = (memberId) =>
+    owner.call('GET /reports/time', { query: { from: '2027-01-01', to: '2027-01-31', memberId } });
+
+  expect(await january()).toMatchObject({ unconfirmedCount: 0, pendingCorrectionCount: 2 });
+  expect(await january(owner.id)).toMatchObject({ pendingCorrectionCount: 0 });
+  await owner.call('POST /corrections/:id/decide', on(missing, { status: 'approved', reply: 'Fine' }));
+  expect(await january()).toMatchObject({ unconfirmedCount: 1, pendingCorrectionCount: 1 });
+});

@@ -41,6 +41,19 @@ export function absenceText(t: Translate, { leaveDays, sickDays }: MemberTotals)
   return parts.filter(Boolean).join(' · ');
 }
 
+/** What a file or a sheet would miss if it were made now. */
+export function leftOutTexts(
+  t: Translate,
+  { unconfirmedCount, pendingCorrectionCount }: TimeReport,
+): string[] {
+  return [
+    ...(unconfirmedCount > 0 ? [t('timeReport.unconfirmed', { count: unconfirmedCount })] : []),
+    ...(pendingCorrectionCount > 0
+      ? [t('timeReport.correctionsWait', { number: pendingCorrectionCount })]
+      : []),
+  ];
+}
+
 function hoursTable({ t, format }: Wording, { member, days }: Timesheet): Html {
   const figures = (row: Totals & { hourlyWageCents?: number | null }): Html => html`
     <td class="number">${format.duration(row.breakMin)}</td>

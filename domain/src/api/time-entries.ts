@@ -143,6 +143,8 @@ export const timeEntryEndpoints = {
     summary: 'Change an entry, which keeps the original in its history and reopens it',
     params: byId,
     body: z.object({
+      /** May only repeat the entry's own. Hours of the wrong person are voided, and added for the right one. */
+      memberId: id.optional(),
       clockIn: instant.optional(),
       clockOut: instant.optional(),
       breakMin: breakMinutes.optional(),

@@ -45,6 +45,8 @@ const timeReport = z.object({
   totals,
   /** Open and pending entries in the range, which the report leaves out. */
   unconfirmedCount: z.number(),
+  /** Corrections that wait for a reply, and would change the range's hours. */
+  pendingCorrectionCount: z.number(),
 });
 export type TimeReport = z.output<typeof timeReport>;
 

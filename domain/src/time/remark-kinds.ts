@@ -3,6 +3,7 @@ export const REMARKS = [
   'open_too_long',
   'deactivated',
   'self_reported',
+  'self_edited',
   'mocked_location',
   'correction_asked',
   'no_wage',

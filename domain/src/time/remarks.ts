@@ -7,6 +7,8 @@ import { workingTimeRemarks } from './working-time';
 export interface JudgedEntry extends DatedEntry {
   flag: EntryFlag | null;
   selfReported: boolean;
+  /** It was added or edited by hand, and its own member had the last word. */
+  selfEdited: boolean;
   mocked: boolean;
 }
 
@@ -37,6 +39,7 @@ export function judgeEntries(
       open_too_long: ranTooLong(entry, now),
       deactivated: entry.flag === 'deactivated',
       self_reported: entry.selfReported,
+      self_edited: entry.selfEdited,
       mocked_location: entry.mocked,
       correction_asked: disputedIds.has(entry.id),
       no_wage: !hasWage,

@@ -1,10 +1,10 @@
 import type { BodyOf } from '@shift/domain/api/catalogue';
 import type { Correction } from '@shift/domain/api/time-entries';
-import { addMs, DAY_MS, type Instant } from '@shift/domain/calendar';
+import { addMs, DAY_MS, instantsOf, type DateRange, type Instant } from '@shift/domain/calendar';
 import { can } from '@shift/domain/permissions';
 import { MAX_PENDING_CORRECTIONS, RECENT_DAYS, timesOf, type EntryTimes } from '@shift/domain/time/entry';
 import { withTimes, type NewTimes } from '@shift/domain/time/entry-times';
-import { and, desc, eq, gt, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, lt, or, type SQL } from 'drizzle-orm';
 import {
   corrections,
   timeEntries,
@@ -17,6 +17,7 @@ import { notify } from '../notifications';
 import { found, invalidInput, notAllowed, Refusal, refuseOn } from '../refusal';
 import type { Caller } from '../scope';
 import { insertByHand, requireNotVoided, retime } from './editing';
+import { isWithin } from './filters';
 import { lockEntry, requireValidTimes } from './history';
 
 const isPending = eq(corrections.status, 'pending');
@@ -38,6 +39,23 @@ export function listCorrections(caller: Caller): Promise<Correction[]> {
   const isRecent = gt(corrections.updatedAt, addMs(caller.now, -RECENT_DAYS * DAY_MS));
   const isVisible = can(caller.member, 'time') ? undefined : eq(corrections.memberId, caller.member.id);
   return readCorrections(caller, and(isVisible, or(isPending, isRecent)));
+}
+
+/** Those that would put hours into the range, or change an entry that lies in it. */
+export async function countPendingCorrections(
+  { db, business }: Caller,
+  range: DateRange,
+  memberId: string | undefined,
+): Promise<number> {
+  const { start, end } = instantsOf(range, business.timezone);
+  const startsWithin = and(gte(corrections.clockIn, start), lt(corrections.clockIn, end));
+  const isTheirs = memberId ? eq(corrections.memberId, memberId) : undefined;
+  const rows = await db
+    .select({ id: corrections.id })
+    .from(corrections)
+    .leftJoin(timeEntries, eq(timeEntries.id, corrections.entryId))
+    .where(and(isPending, isTheirs, or(startsWithin, isWithin(range))));
+  return rows.length;
 }
 
 async function publish(caller: Caller, { id, memberId }: CorrectionRow): Promise<Correction> {

@@ -5,8 +5,8 @@ import { withTimes, type NewTimes } from '@shift/domain/time/entry-times';
 import { and, eq, ne } from 'drizzle-orm';
 import { members } from '../../data/tables/members';
 import { timeEntries, type TimeEntryRow } from '../../data/tables/time-entries';
-import { editStamp, editWins } from '../last-write';
-import { found, Refusal } from '../refusal';
+import { editStamp, editWins, type EditStamp } from '../last-write';
+import { found, invalidInput, Refusal } from '../refusal';
 import type { Caller } from '../scope';
 import {
   changeEntry,
@@ -83,20 +83,28 @@ export async function addEntry(
   );
 }
 
+/** A punch leaves no edit stamp. Yet an end or a voiding that was queued before the clock-out must lose to it. */
+function countingClockOut(entry: TimeEntryRow): EditStamp {
+  const punchedAt = entry.outSource && entry.clockOut;
+  const isLastWrite = punchedAt && (entry.editedAt === null || entry.editedAt < punchedAt);
+  return isLastWrite ? { ...entry, editedAt: punchedAt, editedBy: entry.memberId } : entry;
+}
+
 export async function editEntry(
   caller: Caller,
   id: string,
-  { editNote, ...times }: BodyOf<'PATCH /timeentries/:id'>,
+  { editNote, memberId, ...times }: BodyOf<'PATCH /timeentries/:id'>,
 ): Promise<TimeEntry> {
   let entry = await lockEntry(caller, id);
-  if (editWins(caller, entry))
+  if (memberId && memberId !== entry.memberId) throw invalidInput({ memberId: { code: 'invalid' } });
+  if (editWins(caller, times.clockOut ? countingClockOut(entry) : entry))
     entry = await retime(caller, entry, times, { action: 'edited', note: editNote });
   return presentEntry(caller, entry, caller.member);
 }
 
 export async function voidEntry(caller: Caller, id: string, note: string): Promise<TimeEntry> {
   let entry = await lockEntry(caller, id);
-  if (entry.status !== 'voided' && editWins(caller, entry)) {
+  if (entry.status !== 'voided' && editWins(caller, countingClockOut(entry))) {
     entry = await changeEntry(
       caller,
       entry,

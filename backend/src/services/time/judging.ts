@@ -4,7 +4,7 @@ import { groupBy } from '@shift/domain/group-by';
 import type { PlannedShift } from '@shift/domain/time/plan';
 import { judgeEntries, type JudgedEntry } from '@shift/domain/time/remarks';
 import { wageOn } from '@shift/domain/time/wages';
-import { and, between, eq, gte, inArray, lt, ne } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lt, ne, sql } from 'drizzle-orm';
 import { shifts } from '../../data/tables/shifts';
 import { corrections, timeEntries, type TimeEntryRow } from '../../data/tables/time-entries';
 import type { Caller, Tenant } from '../scope';
@@ -17,13 +17,16 @@ export type Judgement = Pick<Review, 'entries' | 'missedShifts'>;
 const CONTEXT_DAYS = 2;
 
 async function entriesByMember(
-  { db }: Tenant,
+  { db, member }: Caller,
   memberIds: string[],
   { from, to }: DateRange,
 ): Promise<Map<string, JudgedEntry[]>> {
   const { id, memberId, date, clockIn, clockOut, breakMin, flag, selfReported, mocked } = timeEntries;
+  // Nobody needs to be warned of their own edit.
+  const selfEdited = sql<boolean>`(${timeEntries.editNote} <> '' and ${timeEntries.editedBy} = ${memberId}
+    and ${memberId} <> ${member.id}) is true`;
   const rows = await db
-    .select({ id, memberId, date, clockIn, clockOut, breakMin, flag, selfReported, mocked })
+    .select({ id, memberId, date, clockIn, clockOut, breakMin, flag, selfReported, selfEdited, mocked })
     .from(timeEntries)
     .where(and(inArray(memberId, memberIds), between(date, from, to), ne(timeEntries.status, 'voided')));
   return groupBy(rows, (entry) => entry.memberId);

@@ -20,8 +20,9 @@ export function WageSection({ file }: { file: StaffFile }) {
 
   const newestFirst = [...file.wages].reverse();
   const current = newestFirst.find(({ validFrom }) => validFrom <= today);
+  const hasWage = newestFirst.length > 0;
   const addWage = (): void =>
-    setDraft({ hourlyWageCents: null, validFrom: today, asksForDate: newestFirst.length > 0 });
+    setDraft({ hourlyWageCents: null, validFrom: hasWage ? today : SINCE_ALWAYS, asksForDate: hasWage });
 
   return (
     <Section
@@ -29,7 +30,7 @@ export function WageSection({ file }: { file: StaffFile }) {
       action={maySet ? { label: t('staff.newWage'), onPress: addWage } : undefined}
     >
       <Rows>
-        {newestFirst.length === 0 && (
+        {!hasWage && (
           <Row
             icon="cash-remove"
             iconColor="warning"
