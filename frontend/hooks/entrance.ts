@@ -6,7 +6,7 @@ export async function openDemo(): Promise<void> {
   await signIn(await api('POST /demo', { body: { language: currentLanguage() } }));
 }
 
-export async function logIn(body: Input<'POST /auth/login'>['body']): Promise<void> {
+export async function signInWithPassword(body: Input<'POST /auth/login'>['body']): Promise<void> {
   await signIn(await api('POST /auth/login', { body }));
 }
 

@@ -5,7 +5,7 @@ import { EntranceLayout } from '@/components/layouts/EntranceLayout';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Stack';
-import { logIn } from '@/hooks/entrance';
+import { signInWithPassword } from '@/hooks/entrance';
 import { useT } from '@/hooks/i18n';
 import { useForm } from '@/hooks/use-form';
 import { BackToWelcome } from './BackToWelcome';
@@ -13,7 +13,10 @@ import { BackToWelcome } from './BackToWelcome';
 export function SignInScreen() {
   const t = useT();
   const [showsHelp, setShowsHelp] = useState(false);
-  const form = useForm('POST /auth/login', { initial: { email: '', password: '' }, onSubmit: logIn });
+  const form = useForm('POST /auth/login', {
+    initial: { email: '', password: '' },
+    onSubmit: signInWithPassword,
+  });
 
   return (
     <EntranceLayout icon="lock-outline" title={t('entrance.signIn')}>
