@@ -3,12 +3,11 @@ import { stockOf } from '../backend/test/support/stock';
 import { startWeatherServer } from '../backend/test/support/weather';
 import { wipeExpiredDemos } from '../backend/src/services/demo/wipe';
 import { DESKTOP, DOOR, expect, PASSWORD, standAt, test } from './support/fixtures';
-import { button, field } from './support/locators';
+import { button, field, main } from './support/locators';
 
 /** A Wednesday, 18:00 in Berlin. */
 const EVENING = '2027-01-06T17:00:00.000Z';
 
-const main = (page) => page.getByRole('main');
 const title = (page) => page.getByRole('heading', { level: 1 });
 const plan = (owner, { id }, start, end) =>
   owner.call('POST /shifts', {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addConfirmed, addEntry, linesOf, planShift, work } from '../backend/test/support/hours';
 import { DESKTOP, expect, standAt, test } from './support/fixtures';
-import { button, field } from './support/locators';
+import { button, field, main } from './support/locators';
 
 /** A Wednesday, 11:00 in Berlin. */
 const MORNING = '2027-01-06T10:00:00.000Z';
@@ -12,7 +12,6 @@ async function cafeAt(world, instant) {
   return { owner, emil: await world.hire(owner, { name: 'Emil', hourlyWageCents: 1400 }) };
 }
 
-const main = (page) => page.getByRole('main');
 const dialog = (page) => page.getByRole('dialog').last();
 const choice = (page, name) => page.getByRole('radio', { name });
 const sum = (page, name) => page.getByRole('group', { name });

@@ -3,3 +3,5 @@
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+export const main = (page) => page.getByRole('main');
