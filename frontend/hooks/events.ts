@@ -12,8 +12,8 @@ const byDate = (rows: BusinessEvent[]): BusinessEvent[] =>
 const events = defineResource('GET /events', {
   refreshOn: ['event.changed'],
   overlays: {
-    'POST /events': (rows, { body: { id = '', note = '', ...fields } }, { madeAt }) =>
-      byDate(withRow(rows, { ...fields, id, note, updatedAt: madeAt })),
+    'POST /events': (rows, { body: { id = '', note = '', ...fields } }, { me, madeAt }) =>
+      byDate(withRow(rows, { ...fields, id, businessId: me.business.id, note, updatedAt: madeAt })),
     'PATCH /events/:id': (rows, { params, body }) => byDate(patchRow(rows, params.id, body)),
     'DELETE /events/:id': (rows, { params }) => withoutRow(rows, params.id),
   },

@@ -18,8 +18,8 @@ const counted = (item: Item, amount: number, occurredAt: Instant): Item =>
 
 export const itemOverlays: Overlays<void, Item[]> = {
   ...shoppingItemOverlays,
-  'POST /inventory/items': (items, { body: { id = '', ...fields } }, { madeAt }) =>
-    withRow(items, createdItem({ ...fields, id }, madeAt)),
+  'POST /inventory/items': (items, { body: { id = '', ...fields } }, { me, madeAt }) =>
+    withRow(items, createdItem({ ...fields, id, businessId: me.business.id }, madeAt)),
   'PATCH /inventory/items/:id': (items, { params, body: { quantity, ...fields } }, { madeAt }) =>
     patchRow(items, params.id, (item) =>
       withFields(quantity === undefined ? item : counted(item, quantity, asServerTime(madeAt)), fields),

@@ -32,6 +32,7 @@ const requestsResource = defineResource('GET /requests', {
       const request: StaffRequest = {
         ...days,
         id,
+        businessId: me.business.id,
         memberId,
         halfDay,
         comment,

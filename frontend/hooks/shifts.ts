@@ -7,7 +7,7 @@ import { patched, withoutRow } from '@/services/cache/rows';
 import { enqueue, newId, submit } from '@/services/client';
 import { useResource, type ResourceOptions, type ResourceState } from './use-resource';
 
-export type ShiftFields = Omit<Shift, 'id' | 'date' | 'updatedAt'>;
+export type ShiftFields = Omit<Shift, 'id' | 'businessId' | 'date' | 'updatedAt'>;
 
 type SentShift = Input<'POST /shifts'>['body'];
 
@@ -21,7 +21,10 @@ function withShifts(
 ): Shift[] {
   const changed = sent.map(({ id = '', memberId, start, end, ...details }) => {
     const date = localDate(start, me.business.timezone);
-    return patched<Shift>({ ...BLANK, id, memberId, date, start, end, updatedAt: madeAt }, details);
+    return patched<Shift>(
+      { ...BLANK, id, businessId: me.business.id, memberId, date, start, end, updatedAt: madeAt },
+      details,
+    );
   });
   const isListed = ({ date, memberId }: Shift): boolean =>
     date >= (query.from ?? date) && date <= (query.to ?? date) && memberId === (query.memberId ?? memberId);
@@ -72,7 +75,7 @@ export async function saveShift(fields: ShiftFields, label: string, existing?: S
   }
 }
 
-const underNewId = ({ date, updatedAt, ...fields }: Shift): ShiftFields & { id: string } => ({
+const underNewId = ({ businessId, date, updatedAt, ...fields }: Shift): ShiftFields & { id: string } => ({
   ...fields,
   id: newId(),
 });

@@ -27,7 +27,7 @@ export const accountRoutes = [
     systemTransaction(server, (scope) => endSession(scope, account)),
   ),
 
-  accountRoute('GET /me', ({ account }) => describeAccount(account)),
+  accountRoute('GET /me', ({ server, account }) => describeAccount(server, account)),
   accountRoute('PATCH /me', ({ server, account }, { body }) =>
     systemTransaction(server, (scope) => changePreferences(scope, account, body)),
   ),

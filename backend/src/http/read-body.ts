@@ -38,6 +38,10 @@ export function keepJsonUnparsed(app: FastifyInstance): void {
   app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes),
   );
+  // Axios and curl label a missing body as a form.
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(bytes.length > 0 ? notJson() : null),
+  );
 }
 
 export function readJson(request: FastifyRequest): unknown {

@@ -13,6 +13,12 @@ function ownIdOf(endpoint: EndpointName, input: object): string | undefined {
   return endpoint.startsWith('POST ') ? (input as { body?: { id?: string } }).body?.id : undefined;
 }
 
+/** An entry takes the id of its clock-in, so a clock-out that carries the same id is no resend. */
+function actionOf(endpoint: EndpointName, input: object): string {
+  const direction = (input as { body?: { direction?: string } }).body?.direction;
+  return direction ? `${endpoint} ${direction}` : endpoint;
+}
+
 /**
  * Runs a call in one transaction of one business, at most once per edit id.
  *
@@ -31,7 +37,7 @@ export async function tenantCall<Name extends EndpointName, Context extends Tena
       const { context, senderId } = await identify(scope);
       const input = call.input();
       const id = ownIdOf(endpoint, input) ?? call.editId;
-      if (id) key = { businessId: context.business.id, id, senderId, endpoint };
+      if (id) key = { businessId: context.business.id, id, senderId, endpoint: actionOf(endpoint, input) };
       await chargeDemoQuota(context, endpoint, input);
 
       const reply = call.reply(await handler(context, input));

@@ -23,10 +23,17 @@ const me = z.object({
     .object({
       id: z.string(),
       businessId: z.string(),
+      userId: z.string(),
       name: z.string(),
+      email: z.string().nullable(),
+      phone: z.string().nullable(),
+      language,
       role: z.enum(ROLES),
       status: z.enum(MEMBER_STATUSES),
       permissions: z.array(z.enum(PERMISSIONS)),
+      /** Today's wage. */
+      hourlyWageCents: z.number().nullable(),
+      joinedAt: z.string(),
       hasPin: z.boolean(),
       mutedTopics: z.array(z.enum(NOTIFICATION_TOPICS)),
     })

@@ -7,6 +7,7 @@ export type EventFields = z.output<typeof eventFields>;
 
 const businessEvent = z.object({
   id: z.string(),
+  businessId: z.string(),
   title: z.string(),
   date: z.string(),
   note: z.string(),

@@ -33,6 +33,7 @@ export type NewItem = z.output<typeof newItem>;
 
 export const item = z.object({
   id: z.string(),
+  businessId: z.string(),
   name: z.string(),
   /** One of `UNITS`, free text, or empty. */
   unit: z.string(),

@@ -11,7 +11,13 @@ export const pin = z.string().refine(isPin, 'invalid_pin');
 
 const whoPunches = { memberId: id, pin };
 
-const kiosk = z.object({ id: z.string(), deviceId: z.string(), label: z.string(), enabledAt: z.string() });
+const kiosk = z.object({
+  id: z.string(),
+  businessId: z.string(),
+  deviceId: z.string(),
+  label: z.string(),
+  enabledAt: z.string(),
+});
 export type Kiosk = z.output<typeof kiosk>;
 
 const kioskMember = z.object({

@@ -16,6 +16,7 @@ const member = z.object({
   /** The account was deleted, and `name` is a neutral label. */
   anonymised: z.boolean(),
   permissions: z.array(z.enum(PERMISSIONS)).nullable(),
+  userId: z.string().nullable(),
   email: z.string().nullable(),
   phone: z.string().nullable(),
   personnelNumber: z.string().nullable(),

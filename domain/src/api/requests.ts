@@ -5,6 +5,7 @@ import { byId, date, dateRange, id, note } from './fields';
 
 export const staffRequest = z.object({
   id: z.string(),
+  businessId: z.string(),
   memberId: z.string(),
   type: z.enum(REQUEST_TYPES),
   from: z.string(),

@@ -27,6 +27,7 @@ const newShift = shiftFields.extend({
 
 export const shift = z.object({
   id: z.string(),
+  businessId: z.string(),
   memberId: z.string(),
   /** The business's date at the start. */
   date: z.string(),

@@ -50,11 +50,15 @@ export function withFields(item: Item, { areaIds, ...fields }: Partial<ItemField
   return judged({ ...item, ...statedFields(fields), placements: placements ?? item.placements });
 }
 
-export function createdItem({ quantity = 0, ...fields }: NewItem & { id: string }, now: Instant): Item {
+export function createdItem(
+  { quantity = 0, ...fields }: NewItem & Pick<Item, 'id' | 'businessId'>,
+  now: Instant,
+): Item {
   const blank: Item = {
     ...ITEM_DEFAULTS,
     ...openingBalance(quantity),
     id: fields.id,
+    businessId: fields.businessId,
     name: fields.name,
     deliveryDays: [],
     placements: [],

@@ -8,8 +8,8 @@ import type { Tenant } from '../scope';
 
 const { businessId, editedAt, editedBy, ...shownColumns } = getTableColumns(shifts);
 
-export function presentShift({ business }: Tenant, row: Omit<Shift, 'date'>): Shift {
-  return { ...row, date: localDate(row.start, business.timezone) };
+export function presentShift({ business }: Tenant, row: Omit<Shift, 'businessId' | 'date'>): Shift {
+  return { ...row, businessId: business.id, date: localDate(row.start, business.timezone) };
 }
 
 /** The shifts that start on those days, earliest first. */

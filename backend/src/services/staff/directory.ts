@@ -24,7 +24,15 @@ function present(caller: Caller, row: MemberRow, wagesOf: Map<string, Wage[]>): 
     hourlyWageCents: wageOn(wagesOf.get(row.id) ?? [], today(caller)),
     ...(seesFile
       ? { hasLogin: row.userId !== null, hasPin: row.pinHash !== null }
-      : { permissions: null, email: null, phone: null, personnelNumber: null, hasLogin: null, hasPin: null }),
+      : {
+          permissions: null,
+          userId: null,
+          email: null,
+          phone: null,
+          personnelNumber: null,
+          hasLogin: null,
+          hasPin: null,
+        }),
   };
 }
 
