@@ -266,3 +266,18 @@ test('deactivation ends tokens and sockets at once, and reactivation restores th
   await change(owner, emil, { status: 'active' });
   expect((await fileOf(again, emil)).permissions).toEqual(['inventory']);
 });
+
+test('a first wage that was given a date still holds from it once an earlier one is added', async () => {
+  const owner = await world.business();
+  const emil = await world.hire(owner, { hourlyWageCents: 1460, wageValidFrom: '2027-01-01' });
+  const { body } = await change(owner, emil, { hourlyWageCents: 1390, wageValidFrom: '2026-12-01' });
+  expect(body.hourlyWageCents).toBe(1460);
+});
+
+test('the dashboard counts applicants only for those who can approve them', async () => {
+  const owner = await world.business();
+  const clerk = await world.hire(owner, { permissions: ['staff'] });
+  await world.applicant(owner);
+  expect(await owner.call('GET /dashboard')).toMatchObject({ waitingMemberCount: 1 });
+  expect(await clerk.call('GET /dashboard')).toMatchObject({ waitingMemberCount: 0 });
+});

@@ -2,6 +2,7 @@ import type { Dashboard } from '@shift/domain/api/dashboard';
 import { DAY_MS, msBetween } from '@shift/domain/calendar';
 import { FIRST_STEPS, FIRST_STEPS_DAYS, type FirstStep } from '@shift/domain/home/first-steps';
 import { can } from '@shift/domain/permissions';
+import { manages } from '@shift/domain/staff/authority';
 import { and, eq, sql } from 'drizzle-orm';
 import { prepared } from '../data/queries';
 import { checklistTemplates } from '../data/tables/checklists';
@@ -46,7 +47,9 @@ export async function describeDashboard(caller: Caller): Promise<Dashboard> {
     dueChecklistCount: (await dueChecklists(caller)).length,
     pendingRequestCount: await countRequestsToDecide(caller),
     timeToConfirmCount: await countToConfirm(caller),
-    waitingMemberCount: can(member, 'staff') ? await db.$count(members, eq(members.status, 'pending')) : 0,
+    waitingMemberCount: manages(member, { role: 'employee' })
+      ? await db.$count(members, eq(members.status, 'pending'))
+      : 0,
     clockedIn: can(member, 'time') ? await clockedInQuery(db).execute() : null,
     nextSteps: await nextSteps(caller),
   };

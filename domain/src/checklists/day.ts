@@ -38,14 +38,14 @@ export function shiftAtHand<Shift extends Span>(
     .sort((one, other) => distance(one) - distance(other))[0];
 }
 
-/** Closing at 00:30 counts for the evening before, also for an owner who is on no shift. */
+/** Closing at 00:30 counts for the evening before, also for someone who is on no shift, or on none yet. */
 export function runDate(
   kind: ChecklistKind,
   shift: Span | undefined,
   now: Instant,
   timezone: string,
 ): LocalDate {
-  if (shift) return localDate(shift.start, timezone);
+  if (shift && shift.start <= now) return localDate(shift.start, timezone);
   const closesLastNight = kind === 'closing' && localTime(now, timezone) < NIGHT_ENDS;
   return addDays(localDate(now, timezone), closesLastNight ? -1 : 0);
 }

@@ -38,6 +38,13 @@ test('without a shift, only closing in the small hours counts for the day before
   expect(runDate('opening', undefined, at(6, '03:30'), BERLIN)).toBe('2027-01-06');
 });
 
+test('closing at 00:30 is not taken for the closing of a shift that starts later that day', () => {
+  expect(runDate('closing', nextDay, at(6, '00:30'), BERLIN)).toBe('2027-01-05');
+  expect(runDate('closing', { ...nextDay, start: at(6, '00:00') }, at(6, '04:00'), BERLIN)).toBe(
+    '2027-01-06',
+  );
+});
+
 test("a colleague's closing counts for my shift, but their temperature check does not", () => {
   const runs = ['closing', 'hygiene'].map((templateId) =>
     blankRun(board, { id: `their ${templateId}`, templateId, memberId: 'colleague' }, at(5, '23:00'), BERLIN),
