@@ -1,6 +1,7 @@
 import type { Item, ItemFields, NewItem } from '../api/items';
 import { msBetween, type Instant } from '../calendar';
 import { CLOCK_DOUBT_MS } from '../device-time';
+import { statedFields } from '../stated-fields';
 import { forecastAfter } from './forecast';
 import { balanceAfter, openingBalance, type LedgerEntry } from './ledger';
 import { add } from './quantity';
@@ -23,11 +24,6 @@ export const ITEM_DEFAULTS = {
 } satisfies Partial<ItemFields>;
 
 const END_OF_SHELF = Number.MAX_SAFE_INTEGER;
-
-/** Without the fields that are undefined, which would otherwise overwrite what they are spread over. */
-export function statedFields<Fields extends object>(fields: Fields): Fields {
-  return Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;
-}
 
 const judged = (item: Item): Item => ({ ...item, low: isLow(item) });
 

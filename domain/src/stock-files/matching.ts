@@ -2,6 +2,7 @@ import { groupBy } from '../group-by';
 import { STOCK_LIMITS } from '../inventory/limits';
 import { add, MAX_QUANTITY } from '../inventory/quantity';
 import { barcodeKey, nameKey } from '../inventory/search';
+import { statedFields } from '../stated-fields';
 import { differences } from './differences';
 import type { Entry, EntryRules } from './entries';
 import type { ImportProblem } from './fields';
@@ -84,8 +85,13 @@ function addedUp(first: Entry, next: Entry): Entry | null {
       : add(first.quantity ?? 0, next.quantity ?? 0);
   const isWithinLimits = areas.length <= STOCK_LIMITS.areas && (quantity ?? 0) <= MAX_QUANTITY;
   if (new Set(areas.map(nameKey)).size < areas.length || !isWithinLimits) return null;
-  const statedFirst = Object.fromEntries(Object.entries(first).filter(([, value]) => value !== undefined));
-  return { ...next, ...statedFirst, areas, quantity, doubts: [...first.doubts, ...next.doubts, 'addedUp'] };
+  return {
+    ...next,
+    ...statedFields(first),
+    areas,
+    quantity,
+    doubts: [...first.doubts, ...next.doubts, 'addedUp'],
+  };
 }
 
 export function matchEntries(

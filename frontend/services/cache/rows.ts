@@ -1,4 +1,6 @@
-/** Overlay helpers for lists. Rows that are not touched keep their identity. */
+import { statedFields } from '@shift/domain/stated-fields';
+
+// What overlays do to lists. Rows that are not touched keep their identity.
 
 interface Row {
   id: string;
@@ -11,7 +13,7 @@ export function withRow<Item extends Row>(rows: Item[], row: Item): Item[] {
 
 /** Fields that are undefined stay as they are, as they do on the server. */
 export function patched<Item extends object>(row: Item, patch: NoInfer<Partial<Item>>): Item {
-  return { ...row, ...Object.fromEntries(Object.entries(patch).filter(([, value]) => value !== undefined)) };
+  return { ...row, ...statedFields(patch) };
 }
 
 export function patchRow<Item extends Row>(
