@@ -11,12 +11,12 @@ import { members } from '../data/tables/members';
 import { shifts } from '../data/tables/shifts';
 import { timeEntries } from '../data/tables/time-entries';
 import { dueChecklists } from './checklists/templates';
-import { isOpen } from './clock/open-entry';
 import { countLowItems } from './inventory/item-views';
 import { found } from './refusal';
 import { countRequestsToDecide } from './roster/requests';
 import type { Caller } from './scope';
 import { countToConfirm } from './time/confirming';
+import { isOpen } from './time/filters';
 
 const clockedInQuery = prepared((db) => {
   const { memberId, clockIn, breakMin, breakStartedAt } = timeEntries;

@@ -5,10 +5,11 @@ import {
   type Obstacle,
   type OpenEntry,
 } from '@shift/domain/clock/state';
-import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
 import { timeEntries, type TimeEntryRow } from '../../data/tables/time-entries';
 import { found, Refusal } from '../refusal';
 import type { Tenant } from '../scope';
+import { isOpen } from '../time/filters';
 import { lockEntries } from '../time/history';
 
 const MESSAGES: Record<Obstacle, string> = {
@@ -18,9 +19,6 @@ const MESSAGES: Record<Obstacle, string> = {
   break_running: 'A break is running. End it, or state the break minutes.',
   no_break_running: 'No break is running.',
 };
-
-/** A literal, because a prepared plan cannot use the partial index for a parameter. */
-export const isOpen = sql`${timeEntries.status} = 'open'`;
 
 export function isOpenEntryOf(memberId: string | Placeholder): SQL | undefined {
   return and(eq(timeEntries.memberId, memberId), isOpen);

@@ -5,8 +5,8 @@ import { prepared } from '../../data/queries';
 import { timeEntries } from '../../data/tables/time-entries';
 import { today } from '../date-range';
 import type { Caller } from '../scope';
+import { isOpen } from '../time/filters';
 import { presentEntries } from '../time/present';
-import { isOpen } from './open-entry';
 
 const recentQuery = prepared((db) =>
   db

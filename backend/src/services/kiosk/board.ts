@@ -4,8 +4,8 @@ import { prepared } from '../../data/queries';
 import { pinLocks } from '../../data/tables/kiosks';
 import { members } from '../../data/tables/members';
 import { timeEntries } from '../../data/tables/time-entries';
-import { isOpen } from '../clock/open-entry';
 import type { Tenant } from '../scope';
+import { isOpen } from '../time/filters';
 
 const staffQuery = prepared((db) =>
   db

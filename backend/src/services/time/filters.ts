@@ -1,10 +1,13 @@
 import type { DateRange } from '@shift/domain/calendar';
 import { MAX_LISTED_ENTRIES, RECENT_DAYS, UNCONFIRMED_STATUSES } from '@shift/domain/time/entry';
-import { between, eq, inArray, type SQL } from 'drizzle-orm';
+import { between, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { timeEntries } from '../../data/tables/time-entries';
 import { resolveRange } from '../date-range';
 import { Refusal } from '../refusal';
 import type { Tenant } from '../scope';
+
+/** A literal, because a prepared plan cannot use the partial index for a parameter. */
+export const isOpen = sql`${timeEntries.status} = 'open'`;
 
 export const isUnconfirmed = inArray(timeEntries.status, UNCONFIRMED_STATUSES);
 

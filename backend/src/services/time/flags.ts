@@ -4,9 +4,8 @@ import { and, eq, isNull, lt, type SQL } from 'drizzle-orm';
 import { timeEntries } from '../../data/tables/time-entries';
 import { notify } from '../notifications';
 import type { Scope, Tenant } from '../scope';
+import { isOpen } from './filters';
 import { announceEntry } from './history';
-
-const isOpen = eq(timeEntries.status, 'open');
 
 function isNewlyOverdue(now: Instant): SQL | undefined {
   return and(
