@@ -8,12 +8,8 @@ import {
   type Instant,
   type LocalDate,
 } from '../calendar';
+import type { Span } from '../roster/shift';
 import type { ChecklistKind } from './checklist';
-
-interface Span {
-  start: Instant;
-  end: Instant;
-}
 
 const OVERTIME_MS = 3 * HOUR_MS;
 const NIGHT_ENDS = '05:00';
