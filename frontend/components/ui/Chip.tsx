@@ -12,6 +12,13 @@ export interface Option<Value> {
   icon?: IconName;
 }
 
+export interface Named {
+  id: string;
+  name: string;
+}
+
+export const optionOf = ({ id, name }: Named): Option<string> => ({ value: id, label: name });
+
 interface ChipProps {
   label: string;
   onPress: () => void;

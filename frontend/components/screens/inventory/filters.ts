@@ -1,6 +1,6 @@
 import type { Area, Item } from '@shift/domain/api/items';
 import { shelfOf } from '@shift/domain/inventory/shelves';
-import type { Option } from '@/components/ui/Chip';
+import { optionOf, type Option } from '@/components/ui/Chip';
 import type { IconName } from '@/components/ui/Icon';
 import type { Colors } from '@/constants/theme';
 import type { OutlookOf } from '@/hooks/outlooks';
@@ -49,7 +49,7 @@ export function filterOptions(
   return [
     { value: 'all', label: t('common.all') },
     ...warnings,
-    ...areas.map(({ id, name }) => ({ value: id, label: name })),
+    ...areas.map(optionOf),
     ...(showsArchive ? [{ value: 'archived', label: t('inventory.status.archived') }] : []),
   ];
 }

@@ -9,7 +9,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { NameDialog } from '@/components/screens/areas/NameDialog';
 import { Button } from '@/components/ui/Button';
-import type { Option } from '@/components/ui/Chip';
+import { optionOf, type Named } from '@/components/ui/Chip';
 import { Columns, Stack } from '@/components/ui/Stack';
 import { createArea, useAreas } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
@@ -18,13 +18,6 @@ import { addSupplier, useSuppliers } from '@/hooks/suppliers';
 import type { Form } from '@/hooks/use-form';
 import { UnitField } from './UnitField';
 import type { ItemValues } from './use-item-form';
-
-interface Named {
-  id: string;
-  name: string;
-}
-
-const optionOf = ({ id, name }: Named): Option<string | null> => ({ value: id, label: name });
 
 function AddByName({
   label,

@@ -11,6 +11,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { ToggleField } from '@/components/forms/ToggleField';
 import { Row } from '@/components/lists/Row';
+import { optionOf } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Columns } from '@/components/ui/Stack';
 import { useT } from '@/hooks/i18n';
@@ -107,7 +108,7 @@ export function NewRequestScreen() {
             name="memberId"
             label={t('roster.employee')}
             hint={t('requests.forOthersHint')}
-            options={team.map(({ id, name }) => ({ value: id, label: name }))}
+            options={team.map(optionOf)}
           />
         )}
         <Columns minWidth={200}>

@@ -12,7 +12,7 @@ import { NumberField } from '@/components/forms/NumberField';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { Banner } from '@/components/ui/Banner';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, optionOf } from '@/components/ui/Chip';
 import { Columns, Inline, Stack } from '@/components/ui/Stack';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useMemberName } from '@/hooks/members';
@@ -105,12 +105,7 @@ export function ShiftEditor({ slot, roster, templates, onClose }: Props) {
       actions={[shift && { label: t('common.delete'), kind: 'dangerText', onPress: () => remove(shift) }]}
       onClose={onClose}
     >
-      <SelectField
-        form={form}
-        name="memberId"
-        label={t('roster.employee')}
-        options={team.map(({ id, name }) => ({ value: id, label: name }))}
-      />
+      <SelectField form={form} name="memberId" label={t('roster.employee')} options={team.map(optionOf)} />
       <DateField form={form} name="date" label={t('common.date')} />
       <Columns minWidth={110}>
         <TimeField form={form} name="start" label={t('roster.start')} />

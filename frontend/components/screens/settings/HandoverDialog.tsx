@@ -1,6 +1,7 @@
 import { FormDialog } from '@/components/forms/FormDialog';
 import { SelectField } from '@/components/forms/SelectField';
 import { Banner } from '@/components/ui/Banner';
+import { optionOf } from '@/components/ui/Chip';
 import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useT } from '@/hooks/i18n';
@@ -16,7 +17,7 @@ export function HandoverDialog({ onClose }: { onClose: () => void }) {
   const members = useMembers();
   const successors = (members.data ?? [])
     .filter(({ id, status, hasLogin }) => id !== me.id && status === 'active' && hasLogin)
-    .map(({ id, name }) => ({ value: id, label: name }));
+    .map(optionOf);
 
   const form = useForm('POST /business/handover', {
     initial: { memberId: null as string | null },

@@ -5,6 +5,7 @@ import { FormDialog } from '@/components/forms/FormDialog';
 import { SelectField } from '@/components/forms/SelectField';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
+import { optionOf } from '@/components/ui/Chip';
 import { useT } from '@/hooks/i18n';
 import { changeLine, clearLines } from '@/hooks/shopping';
 import { useSuppliers } from '@/hooks/suppliers';
@@ -15,7 +16,7 @@ export function LineDialog({ line, onClose }: { line: Described<ShoppingLine>; o
   const t = useT();
   const { item } = line;
   const usualSupplierId = item?.supplierId ?? null;
-  const suppliers = (useSuppliers().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const suppliers = (useSuppliers().data ?? []).map(optionOf);
   const form = useForm('PATCH /shopping-list/:id', {
     initial: {
       ...partsOf(line.amount, item?.packSize ?? null),

@@ -1,6 +1,6 @@
 import { createCollator } from '@shift/domain/i18n/search';
 import { useMemo } from 'react';
-import type { Option } from '@/components/ui/Chip';
+import { optionOf, type Option } from '@/components/ui/Chip';
 import { useLanguage } from '@/hooks/i18n';
 import { useMembers } from '@/hooks/members';
 
@@ -13,6 +13,6 @@ export function useEmployeeOptions(): Option<string>[] {
     const byName = [...(data ?? [])].sort((a, b) => compare(a.name, b.name));
     return ['active', 'inactive']
       .flatMap((status) => byName.filter((member) => member.status === status))
-      .map(({ id, name }) => ({ value: id, label: name }));
+      .map(optionOf);
   }, [data, language]);
 }
