@@ -3,6 +3,7 @@ import { addMs, HOUR_MS, MINUTE_MS } from '@shift/domain/calendar';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { handledEdits } from '../src/data/tables/handled-edits';
+import { refusal } from './support/calls';
 import { DOOR } from './support/people';
 import { punchByPhone } from './support/punches';
 import { START, startWorld } from './support/world';
@@ -25,7 +26,6 @@ const enterBreak = (person, { id }, breakMin) =>
 const entries = () => mira.call('GET /timeentries/clock');
 const detailOf = ({ id }) => owner.call('GET /timeentries/:id', { params: { id } });
 const wait = (minutes) => world.clock.advance(minutes * MINUTE_MS);
-const refusal = (status, code, details) => ({ status, error: { code, ...details } });
 
 describe('the punch', () => {
   test('two hours with a 15 minute break at 14.00 are 105 minutes and 24.50', async () => {

@@ -6,6 +6,7 @@ import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import { kiosks } from '../src/data/tables/kiosks';
 import { members } from '../src/data/tables/members';
 import { createKeys } from '../src/services/accounts/keys';
+import { notificationsOf, refusal } from './support/calls';
 import { PASSWORD } from './support/people';
 import { punchByPhone, setUpKiosk } from './support/punches';
 import { START, startWorld } from './support/world';
@@ -22,7 +23,6 @@ beforeEach(async () => {
   kiosk = await setUpKiosk(world, owner);
 });
 
-const refusal = (status, code, details) => ({ status, error: { code, ...details } });
 const tileOf = async (person) => (await kiosk.call('GET /kiosk')).staff.find(({ id }) => id === person.id);
 const resetPin = (manager, { id }, pin) =>
   manager.attempt('PUT /members/:id/pin', { params: { id }, body: { pin } });
@@ -160,8 +160,7 @@ describe('PINs', () => {
   });
 
   test('managers hear of the second lock, not of the first', async () => {
-    const warnings = async () =>
-      (await owner.call('GET /notifications')).filter(({ type }) => type === 'pin_locked');
+    const warnings = () => notificationsOf(owner, 'pin_locked');
     await guessWrong(5);
     expect(await warnings()).toEqual([]);
     world.clock.advance(5 * MINUTE_MS);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMs, HOUR_MS } from '@shift/domain/calendar';
 import { beforeEach, expect, test } from 'vitest';
-import { on } from './support/hours';
+import { on } from './support/calls';
 import { DOOR } from './support/people';
 import { START, startWorld } from './support/world';
 

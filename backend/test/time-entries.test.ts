@@ -2,18 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@shift/domain/calendar';
 import { addedByHand, afterEdit, afterVoiding } from '@shift/domain/time/entry-edits';
 import { beforeEach, describe, expect, it } from 'vitest';
-import {
-  addConfirmed,
-  addEntry,
-  confirmation,
-  detailOf,
-  notificationsOf,
-  on,
-  punchAt,
-  refusal,
-  times,
-  work,
-} from './support/hours';
+import { notificationsOf, on, refusal } from './support/calls';
+import { addConfirmed, addEntry, confirmation, detailOf, punchAt, times, work } from './support/hours';
 import { DOOR, PASSWORD } from './support/people';
 import { START, startWorld } from './support/world';
 

@@ -1,6 +1,7 @@
 import { endpoints } from '@shift/domain/api/catalogue';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { addEntry, confirmation, on, times, work } from './support/hours';
+import { on } from './support/calls';
+import { addEntry, confirmation, times, work } from './support/hours';
 import { DOOR } from './support/people';
 import { START, startWorld } from './support/world';
 

@@ -1,14 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { notificationsOf, on, refusal } from './support/calls';
 import {
   addConfirmed,
   addEntry,
   confirmation,
   detailOf,
-  notificationsOf,
-  on,
   planShift,
   punchAt,
-  refusal,
   times,
   work,
 } from './support/hours';

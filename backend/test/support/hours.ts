@@ -1,5 +1,6 @@
 import { stampsOf } from '@shift/domain/time/entry-times';
 import Papa from 'papaparse';
+import { on } from './calls';
 import { DOOR } from './people';
 
 /** Reads `2027-01-05 09:00-17:00 30`: the day, the times in Berlin and the break. */
@@ -53,12 +54,4 @@ export function linesOf(csv) {
   return data;
 }
 
-/** The input of a call about one record. */
-export const on = ({ id }, body) => ({ params: { id }, body });
-
-export const refusal = (status, code) => ({ status, error: { code } });
-
 export const detailOf = (entry, viewer) => viewer.call('GET /timeentries/:id', on(entry));
-
-export const notificationsOf = async (person, type) =>
-  (await person.call('GET /notifications')).filter((one) => one.type === type);

@@ -1,3 +1,5 @@
+import { notificationsOf } from './calls';
+
 /** The stock calls of one person, in few words. */
 export function stockOf(person) {
   const book = (item, kind, amount, more) =>
@@ -15,8 +17,7 @@ export function stockOf(person) {
     historyOf: ({ id }, query) =>
       person.call('GET /inventory/items/:id/movements', { params: { id }, query }),
     undo: ({ id }) => person.call('POST /inventory/movements/:id/undo', { params: { id } }),
-    told: async (type) =>
-      (await person.call('GET /notifications')).filter((message) => message.type === type),
+    told: (type) => notificationsOf(person, type),
     countPart: (item, area, amount, more) =>
       person.call('PUT /inventory/stocktake/parts', {
         body: { itemId: item.id, areaId: area?.id, amount, ...more },
