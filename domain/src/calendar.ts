@@ -113,8 +113,12 @@ export function covers({ from, to }: DateRange, date: LocalDate): boolean {
   return from <= date && date <= to;
 }
 
-export function datesIn({ from, to }: DateRange): LocalDate[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, days) => addDays(from, days));
+export function dayCount({ from, to }: DateRange): number {
+  return daysBetween(from, to) + 1;
+}
+
+export function datesIn(range: DateRange): LocalDate[] {
+  return Array.from({ length: dayCount(range) }, (_, days) => addDays(range.from, days));
 }
 
 /** The moments that the days cover: from `start` up to, but without, `end`. */

@@ -1,4 +1,4 @@
-import { daysBetween, type DateRange } from '../calendar';
+import { dayCount, daysBetween, type DateRange } from '../calendar';
 import { createAbsenceCheck, unavailableDays } from '../roster/absence';
 import { isAbsence } from '../roster/request';
 import { minutesBetween } from '../time/pay';
@@ -48,7 +48,7 @@ function shiftTips({ shifts, requests, now, today, timezone }: AssistantContext)
 /** What stands out in the coming shifts, earliest first. A split shift gets each tip once. */
 export function tipsFor(context: AssistantContext): Tip[] {
   const longRuns = runsOf(context.shifts.map(({ date }) => date))
-    .filter(({ from, to }) => to >= context.today && daysBetween(from, to) + 1 >= LONG_RUN_DAYS)
+    .filter((run) => run.to >= context.today && dayCount(run) >= LONG_RUN_DAYS)
     .map((run): Tip => ({ kind: 'longRun', ...run }));
   const tips = new Map([...longRuns, ...shiftTips(context)].map((tip) => [tip.kind + tip.from, tip]));
   return [...tips.values()].sort((one, other) => daysBetween(other.from, one.from));

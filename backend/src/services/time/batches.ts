@@ -1,5 +1,5 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
-import { daysBetween, type DateRange } from '@shift/domain/calendar';
+import { dayCount, type DateRange } from '@shift/domain/calendar';
 import { chunksOf } from '@shift/domain/chunks';
 import { createCollator } from '@shift/domain/i18n/search';
 import { and, eq, ne } from 'drizzle-orm';
@@ -35,7 +35,7 @@ export async function inBatches<Result>(
   read: (caller: Caller, batch: Person[]) => Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (const batch of chunksOf(people, Math.ceil(MEMBER_DAYS_PER_BATCH / (daysBetween(from, to) + 1)))) {
+  for (const batch of chunksOf(people, Math.ceil(MEMBER_DAYS_PER_BATCH / dayCount({ from, to })))) {
     results.push(await transact((caller) => read(caller, batch)));
     await letOthersIn();
   }

@@ -1,5 +1,5 @@
 import type { StaffRequest } from '@shift/domain/api/requests';
-import { daysBetween } from '@shift/domain/calendar';
+import { dayCount } from '@shift/domain/calendar';
 import { takesSickNote, type RequestStatus } from '@shift/domain/roster/request';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
@@ -39,7 +39,7 @@ export function RequestCard({
   const days = from === to ? format.date(from, 'full') : format.dateRange(request);
   const length = halfDay
     ? t('requests.halfDay')
-    : from !== to && t('requests.days', { count: daysBetween(from, to) + 1 });
+    : from !== to && t('requests.days', { count: dayCount({ from, to }) });
 
   return (
     <View role="group" aria-label={labelOf(request)}>

@@ -1,4 +1,4 @@
-import { daysBetween } from '@shift/domain/calendar';
+import { dayCount } from '@shift/domain/calendar';
 import type { PreferredEntry, RosterEntry, ShiftEntry, UnavailableEntry } from '@shift/domain/roster/entries';
 import { mayDecide } from '@shift/domain/roster/request';
 import { intervalText } from '@shift/domain/time/intervals';
@@ -96,7 +96,7 @@ function PreferredMarker(props: Props<PreferredEntry>) {
   return (
     <Marker
       {...props}
-      lines={[...lines, from !== to && t('requests.days', { count: daysBetween(from, to) + 1 })]}
+      lines={[...lines, from !== to && t('requests.days', { count: dayCount({ from, to }) })]}
     >
       <Inline wrap gap="none" style={styles.answers}>
         <IconButton
