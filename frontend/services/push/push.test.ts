@@ -8,7 +8,7 @@ import english from '../../locales/en.json';
 import { openCafe } from '../../test/phone/cafe';
 import { bundle } from './bundles';
 import { createLocalGateway } from './local-gateway';
-import { word } from './wording';
+import { wordBundle } from './wording';
 
 const world = await startWorld();
 
@@ -65,7 +65,7 @@ describe('the wording', () => {
 
   test("makes one message of a stocktake's warnings, which opens all low items", () => {
     expect(
-      bundle([low('Limes', 0), low('Flour', 1), low('Butter', 2)]).map((one) => word(one, words)),
+      bundle([low('Limes', 0), low('Flour', 1), low('Butter', 2)]).map((one) => wordBundle(one, words)),
     ).toEqual([
       { id: 'Limes', title: 'Below the minimum', body: 'Flour · Limes', href: '/inventory?filter=low' },
       { id: 'Butter', title: 'Below the minimum', body: 'Butter', href: '/inventory/butter' },
@@ -74,12 +74,14 @@ describe('the wording', () => {
 
   test('names at most six', () => {
     const [many] = bundle([...'GFEDCBA'].map((name) => low(name, 0)));
-    expect(word(many, words).body).toBe('A · B · C · D · E · F · …');
+    expect(wordBundle(many, words).body).toBe('A · B · C · D · E · F · …');
   });
 
   test('gives every kind a title of its own', () => {
     const kinds = Object.keys(TOPIC_OF);
-    const titles = kinds.map((type) => word([{ ...low('Limes', 0), date: '2027-01-08', type }], words).title);
+    const titles = kinds.map(
+      (type) => wordBundle([{ ...low('Limes', 0), date: '2027-01-08', type }], words).title,
+    );
     expect(new Set(titles).size).toBe(kinds.length);
     expect(titles.join()).not.toContain('notifications.');
   });

@@ -9,7 +9,7 @@ import { pushGateway } from './gateway';
 import { markRead } from './mark-read';
 import type { PushMessage } from './push-gateway';
 import { systemNotifications } from './system-notifications';
-import { word, type Words } from './wording';
+import { wordBundle, type Words } from './wording';
 
 const SHOWN_ONE_BY_ONE = 3;
 
@@ -40,7 +40,7 @@ async function show({ notifications }: PushMessage, timezone: string): Promise<v
     nameOf: (memberId) => members.find(({ id }) => id === memberId)?.name ?? '',
   };
   for (const one of bundles.reverse()) {
-    const notification = word(one, words);
+    const notification = wordBundle(one, words);
     shown.set(notification.href, one);
     await pushGateway.showLocal(notification);
   }

@@ -71,7 +71,7 @@ function wordOne(news: Notification, { t, format, nameOf }: Words): Wording {
 }
 
 /** The same words serve the list in the app and the system's notification. */
-export function word(bundled: Bundle, words: Words): LocalNotification {
+export function wordBundle(bundled: Bundle, words: Words): LocalNotification {
   const [newest] = bundled;
   const { title, href, listHref = href } = wordOne(newest, words);
   const subjects = [...new Set(bundled.map((one) => wordOne(one, words).body))].reverse();

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/now';
 import type { Bundle } from '@/services/push/bundles';
 import { markRead } from '@/services/push/mark-read';
-import { word, type Words } from '@/services/push/wording';
+import { wordBundle, type Words } from '@/services/push/wording';
 
 const ICONS: Record<NotificationTopic | 'account', IconName> = {
   stock: 'package-variant',
@@ -22,7 +22,7 @@ export function NotificationRow({ bundled, words }: { bundled: Bundle; words: Wo
   const today = useToday();
   const { format } = words;
   const [{ type, createdAt, readAt }] = bundled;
-  const { title, body, href } = word(bundled, words);
+  const { title, body, href } = wordBundle(bundled, words);
 
   function open(): void {
     markRead(bundled);
