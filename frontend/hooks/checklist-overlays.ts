@@ -1,4 +1,4 @@
-import type { Input } from '@shift/domain/api/catalogue';
+import type { Input, SentBody } from '@shift/domain/api/catalogue';
 import type { ChecklistBoard, ChecklistItem, ChecklistRun } from '@shift/domain/api/checklists';
 import { isCompliant, withAnswer } from '@shift/domain/checklists/results';
 import { blankRun } from '@shift/domain/checklists/tasks';
@@ -7,7 +7,7 @@ import { patchRow, withoutRow, withRow } from '@/services/cache/rows';
 
 type Recording = Input<'PUT /checklists/runs/:id'>;
 
-function storedItems(items: Input<'POST /checklists/templates'>['body']['items']): ChecklistItem[] {
+function storedItems(items: SentBody<'POST /checklists/templates'>['items']): ChecklistItem[] {
   return items.map(({ id = '', minC = null, maxC = null, ...item }) => ({ id, minC, maxC, ...item }));
 }
 

@@ -1,3 +1,4 @@
+import type { SentBody } from '@shift/domain/api/catalogue';
 import type {
   ChecklistBoard,
   ChecklistRun,
@@ -14,7 +15,6 @@ import { toast } from '@/services/toast';
 import { boardOverlays } from './checklist-overlays';
 import { useNow } from './now';
 import { useMe } from './session';
-import type { FormBody } from './use-form';
 import { useResource, type ResourceOptions, type ResourceState } from './use-resource';
 
 const board = defineResource('GET /checklists', {
@@ -46,7 +46,7 @@ export function useRunsOn(date: LocalDate, options?: ResourceOptions): ResourceS
 }
 
 export function saveTemplate(
-  body: FormBody<'POST /checklists/templates'>,
+  body: SentBody<'POST /checklists/templates'>,
   current?: ChecklistTemplate,
 ): Promise<unknown> {
   const options = { label: body.title, seenVersion: current?.updatedAt };

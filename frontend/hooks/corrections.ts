@@ -1,11 +1,11 @@
-import type { Input } from '@shift/domain/api/catalogue';
+import type { SentBody } from '@shift/domain/api/catalogue';
 import type { Correction } from '@shift/domain/api/time-entries';
 import { defineResource } from '@/services/cache/resource';
 import { patchRow, withRow } from '@/services/cache/rows';
 import { enqueue, newId, submit } from '@/services/client';
 import { useResource } from './use-resource';
 
-export type Decision = Input<'POST /corrections/:id/decide'>['body'];
+export type Decision = SentBody<'POST /corrections/:id/decide'>;
 
 const corrections = defineResource('GET /corrections', {
   refreshOn: ['correction.changed', 'timeentry.changed'],
@@ -36,7 +36,7 @@ export function useCorrections(memberId?: string): Correction[] {
   return memberId ? data.filter((correction) => correction.memberId === memberId) : data;
 }
 
-export function askForCorrection(asked: Input<'POST /corrections'>['body'], label: string): Promise<unknown> {
+export function askForCorrection(asked: SentBody<'POST /corrections'>, label: string): Promise<unknown> {
   return submit('POST /corrections', { body: { ...asked, id: newId() } }, { label });
 }
 

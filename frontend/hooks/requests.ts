@@ -1,4 +1,4 @@
-import type { Input } from '@shift/domain/api/catalogue';
+import type { Input, SentBody } from '@shift/domain/api/catalogue';
 import type { StaffRequest } from '@shift/domain/api/requests';
 import type { DateRange } from '@shift/domain/calendar';
 import { unavailableDays, type UnavailableDay } from '@shift/domain/roster/absence';
@@ -13,7 +13,7 @@ import { useCan } from './session';
 import { useResource, type ResourceState } from './use-resource';
 
 type RequestQuery = Input<'GET /requests'>['query'];
-export type RequestFields = Omit<Input<'POST /requests'>['body'], 'id'>;
+export type RequestFields = Omit<SentBody<'POST /requests'>, 'id'>;
 
 function isListed({ type, memberId, from, to }: StaffRequest, query: RequestQuery): boolean {
   return (
@@ -91,7 +91,7 @@ export async function sendRequest(
 
 export function setRequestStatus(
   { id, updatedAt }: StaffRequest,
-  body: Input<'PATCH /requests/:id'>['body'],
+  body: SentBody<'PATCH /requests/:id'>,
   label: string,
 ): void {
   enqueue('PATCH /requests/:id', { params: { id }, body }, { label, seenVersion: updatedAt });

@@ -1,5 +1,6 @@
 import type { Me } from '@shift/domain/api/accounts';
 import type { Business } from '@shift/domain/api/businesses';
+import type { SentBody } from '@shift/domain/api/catalogue';
 import type { NotificationTopic } from '@shift/domain/notifications';
 import { defineResource } from '@/services/cache/resource';
 import { patched } from '@/services/cache/rows';
@@ -7,7 +8,6 @@ import { api, download, enqueue, refreshMe, signOut, submit } from '@/services/c
 import { t } from '@/services/i18n';
 import { saveFile } from '@/services/save-file';
 import { useMe } from './session';
-import type { FormBody } from './use-form';
 import { useResource, type ResourceState } from './use-resource';
 
 const account = defineResource('GET /me', {
@@ -35,11 +35,11 @@ export function muteTopics(mutedTopics: NotificationTopic[]): void {
   enqueue('PATCH /me', { body: { mutedTopics } }, { label: t('nav.notifications') });
 }
 
-export function saveBusiness({ updatedAt }: Business, body: FormBody<'PATCH /business'>): Promise<unknown> {
+export function saveBusiness({ updatedAt }: Business, body: SentBody<'PATCH /business'>): Promise<unknown> {
   return submit('PATCH /business', { body }, { label: t('settings.business'), seenVersion: updatedAt });
 }
 
-export function changePassword(body: FormBody<'PUT /me/password'>): Promise<void> {
+export function changePassword(body: SentBody<'PUT /me/password'>): Promise<void> {
   return api('PUT /me/password', { body });
 }
 
@@ -47,16 +47,16 @@ export async function exportBusiness(): Promise<void> {
   await saveFile(await download('GET /business/export'));
 }
 
-export function handOverBusiness(body: FormBody<'POST /business/handover'>): Promise<void> {
+export function handOverBusiness(body: SentBody<'POST /business/handover'>): Promise<void> {
   return api('POST /business/handover', { body });
 }
 
-export async function closeBusiness(body: FormBody<'DELETE /business'>): Promise<void> {
+export async function closeBusiness(body: SentBody<'DELETE /business'>): Promise<void> {
   await api('DELETE /business', { body });
   await refreshMe();
 }
 
-export async function deleteAccount(body: FormBody<'DELETE /me'>): Promise<void> {
+export async function deleteAccount(body: SentBody<'DELETE /me'>): Promise<void> {
   await api('DELETE /me', { body });
   await signOut();
 }

@@ -1,4 +1,4 @@
-import type { Input } from '@shift/domain/api/catalogue';
+import type { Input, SentBody } from '@shift/domain/api/catalogue';
 import type { Shift } from '@shift/domain/api/shifts';
 import { localDate, type DateRange } from '@shift/domain/calendar';
 import { byStart } from '@shift/domain/roster/shift';
@@ -9,7 +9,7 @@ import { useResource, type ResourceOptions, type ResourceState } from './use-res
 
 export type ShiftFields = Omit<Shift, 'id' | 'businessId' | 'date' | 'updatedAt'>;
 
-type SentShift = Input<'POST /shifts'>['body'];
+type SentShift = SentBody<'POST /shifts'>;
 
 const BLANK = { breakMin: 0, roleLabel: '', note: '', templateIds: [] };
 

@@ -1,4 +1,4 @@
-import type { Input } from '@shift/domain/api/catalogue';
+import type { Input, SentBody } from '@shift/domain/api/catalogue';
 import type { EntryDetail, Review, ReviewedEntry, TimeEntry } from '@shift/domain/api/time-entries';
 import type { DateRange } from '@shift/domain/calendar';
 import { addedByHand, afterEdit, afterVoiding } from '@shift/domain/time/entry-edits';
@@ -11,7 +11,7 @@ export interface HoursFilter extends DateRange {
   memberId?: string;
 }
 
-type NewEntry = Input<'POST /timeentries'>['body'];
+type NewEntry = SentBody<'POST /timeentries'>;
 
 function withAdded(
   review: Review,
@@ -84,7 +84,7 @@ export function addEntry(entry: NewEntry, label: string): Promise<unknown> {
 
 export function editEntry(
   { id, updatedAt }: TimeEntry,
-  body: Input<'PATCH /timeentries/:id'>['body'],
+  body: SentBody<'PATCH /timeentries/:id'>,
   label: string,
 ): Promise<unknown> {
   return submit('PATCH /timeentries/:id', { params: { id }, body }, { label, seenVersion: updatedAt });

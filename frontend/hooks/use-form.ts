@@ -1,4 +1,4 @@
-import type { EndpointName, Input } from '@shift/domain/api/catalogue';
+import type { EndpointName, SentBody } from '@shift/domain/api/catalogue';
 import { useEffect, useRef, useState } from 'react';
 import {
   useForm as useFields,
@@ -9,8 +9,6 @@ import {
 } from 'react-hook-form';
 import { ApiError, toApiError } from '@/services/api/api-error';
 import { errorText, problemText } from '@/services/error-text';
-
-export type FormBody<Name extends EndpointName> = Input<Name> extends { body: infer Body } ? Body : never;
 
 /** A body whose required fields may still be empty. The endpoint's rules find them. */
 type Draft<Body> = { [Field in keyof Body]: Body[Field] | null };
@@ -50,7 +48,7 @@ const loadRules = (): Promise<typeof import('@/services/input-rules') | undefine
 /** A form whose rules are those of the endpoint's body, so that each is declared once for form and server. */
 export function useForm<Name extends EndpointName, Values extends FieldValues>(
   endpoint: Name,
-  { initial, toBody, fieldOf = {}, onSubmit }: FormOptions<Values, FormBody<Name>>,
+  { initial, toBody, fieldOf = {}, onSubmit }: FormOptions<Values, SentBody<Name>>,
 ): Form<Values> {
   const fields = useFields<Values>({ defaultValues: initial as DefaultValues<Values> });
   const { isDirty, isSubmitting, errors } = fields.formState;
@@ -76,7 +74,7 @@ export function useForm<Name extends EndpointName, Values extends FieldValues>(
       const problems = (await loadRules())?.problemsIn(endpoint, body) ?? {};
       if (Object.keys(problems).length > 0)
         throw new ApiError({ status: 400, code: 'invalid_input', fields: problems });
-      await onSubmit(body as FormBody<Name>, values);
+      await onSubmit(body as SentBody<Name>, values);
       fields.reset(fields.getValues(), { keepValues: true });
     } catch (thrown) {
       if (!(thrown instanceof ApiError)) console.error(thrown);
