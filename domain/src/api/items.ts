@@ -11,7 +11,7 @@ export const positiveQuantity = quantity.positive();
 
 const unit = text(STOCK_LIMITS.unitLength);
 
-export const itemFields = z.object({
+const itemFields = z.object({
   name,
   unit,
   minQuantity: quantity,
@@ -89,7 +89,7 @@ export type Movement = z.output<typeof movement>;
 /** When something happened by the device's clock, and what that clock showed at sending. */
 export const deviceTimes = z.object({ occurredAt: instant.optional(), deviceTime: instant.optional() });
 
-export const newMovement = deviceTimes
+const newMovement = deviceTimes
   .extend({
     id: id.optional(),
     itemId: id,
@@ -102,7 +102,7 @@ export const newMovement = deviceTimes
 const area = z.object({ id: z.string(), name: z.string(), updatedAt: z.string() });
 export type Area = z.output<typeof area>;
 
-export const areaFields = z.object({ name });
+const areaFields = z.object({ name });
 
 export const itemEndpoints = {
   'GET /inventory/items': {

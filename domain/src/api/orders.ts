@@ -5,7 +5,7 @@ import { byId, id, language, name, text } from './fields';
 import { positiveQuantity, quantity } from './items';
 import { lineRef, manyLines, wantedLine } from './shopping';
 
-export const supplierFields = z.object({
+const supplierFields = z.object({
   name,
   contact: text(SHOPPING_LIMITS.contactLength),
   customerNumber: text(SHOPPING_LIMITS.customerNumberLength),

@@ -3,7 +3,7 @@ import { REQUEST_STATUSES, REQUEST_TYPES } from '../roster/request';
 import type { Endpoints } from './endpoint';
 import { byId, date, dateRange, id, note } from './fields';
 
-export const staffRequest = z.object({
+const staffRequest = z.object({
   id: z.string(),
   businessId: z.string(),
   memberId: z.string(),

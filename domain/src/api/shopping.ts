@@ -26,7 +26,7 @@ const itemId = id.nullable().default(null);
 export const lineRef = z.object({ id, itemId });
 export type LineRef = z.output<typeof lineRef>;
 
-export const lineFields = z.object({ text: name, amount: positiveQuantity, supplierId: id.nullable() });
+const lineFields = z.object({ text: name, amount: positiveQuantity, supplierId: id.nullable() });
 
 const wanted = lineRef.extend({
   text: name.nullable().default(null),

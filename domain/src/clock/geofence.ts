@@ -2,10 +2,10 @@ import haversine from 'haversine-distance';
 import { msBetween, type Instant } from '../calendar';
 import type { Fence, Point } from './places';
 
-export const MAX_FIX_AGE_MS = 30_000;
-export const WORST_ACCURACY_M = 150;
+const MAX_FIX_AGE_MS = 30_000;
+const WORST_ACCURACY_M = 150;
 /** A fix gets the benefit of its own inaccuracy, up to this. */
-export const MAX_ALLOWANCE_M = 50;
+const MAX_ALLOWANCE_M = 50;
 
 export interface ReportedFix extends Point {
   accuracy?: number | null;

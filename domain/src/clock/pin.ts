@@ -2,7 +2,7 @@ import { addMs, DAY_MS, MINUTE_MS, msBetween, type Instant } from '../calendar';
 
 export const PIN_LENGTH = 4;
 export const WRONG_PINS_TO_LOCK = 5;
-export const PIN_LOCK_MS = 5 * MINUTE_MS;
+const PIN_LOCK_MS = 5 * MINUTE_MS;
 
 export interface PinLock {
   /** In a row, since the last right PIN or the last lock. */

@@ -18,9 +18,7 @@ export function placesOf({ placements }: Placed): (string | null)[] {
   return placements.length > 0 ? placements.map(({ areaId }) => areaId) : [null];
 }
 
-export function partsByItem<Counted extends { itemId: string }>(
-  parts: readonly Counted[],
-): Map<string, Counted[]> {
+function partsByItem<Counted extends { itemId: string }>(parts: readonly Counted[]): Map<string, Counted[]> {
   return groupBy(parts, ({ itemId }) => itemId);
 }
 

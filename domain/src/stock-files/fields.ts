@@ -16,7 +16,7 @@ export const IMPORT_FIELDS = [
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
 export const AMOUNT_FIELDS = ['quantity', 'minQuantity', 'targetQuantity', 'packSize'] as const;
-export const PRICE_FIELDS = ['packPriceCents', 'unitPriceCents'] as const;
+const PRICE_FIELDS = ['packPriceCents', 'unitPriceCents'] as const;
 export const NUMBER_FIELDS = [...AMOUNT_FIELDS, ...PRICE_FIELDS] as const;
 export type NumberField = (typeof NUMBER_FIELDS)[number];
 

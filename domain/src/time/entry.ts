@@ -7,7 +7,7 @@ export const ENTRY_STATUSES = ['open', 'closed', 'edited', 'confirmed', 'voided'
 export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 
 /** Finished, and waiting for a manager. */
-export const PENDING_STATUSES = ['closed', 'edited'] as const satisfies EntryStatus[];
+const PENDING_STATUSES = ['closed', 'edited'] as const satisfies EntryStatus[];
 export const UNCONFIRMED_STATUSES = ['open', ...PENDING_STATUSES] as const satisfies EntryStatus[];
 
 /** Why an entry was brought to the managers' attention while it was open. */

@@ -3,7 +3,7 @@ import { groupBy } from '../group-by';
 import { byClockIn, MAX_OPEN_HOURS, type DatedEntry } from './entry';
 import { minutesBetween } from './pay';
 
-export const PLAN_TOLERANCE_MIN = 30;
+const PLAN_TOLERANCE_MIN = 30;
 
 export interface PlannedShift {
   id: string;
