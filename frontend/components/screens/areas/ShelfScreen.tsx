@@ -3,8 +3,8 @@ import { idOf } from '@shift/domain/id-of';
 import { shelfOf } from '@shift/domain/inventory/shelves';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { MissingPage } from '@/components/layouts/MissingPage';
 import { Screen } from '@/components/layouts/Screen';
-import { MissingPage } from '@/components/screens/inventory/MissingPage';
 import { EmptyState } from '@/components/ui/States';
 import { removeArea, renameArea, useAreas } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
@@ -68,8 +68,13 @@ function Shelf({ area, areas, items }: { area: Area; areas: Area[]; items: Item[
 }
 
 export function ShelfScreen() {
+  const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const stock = together({ items: useItems(), areas: useAreas() });
   const area = stock.data?.areas.find((candidate) => candidate.id === id);
-  return stock.data && area ? <Shelf area={area} {...stock.data} /> : <MissingPage query={stock} />;
+  return stock.data && area ? (
+    <Shelf area={area} {...stock.data} />
+  ) : (
+    <MissingPage title={t('nav.inventory')} query={stock} />
+  );
 }

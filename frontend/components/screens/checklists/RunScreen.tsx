@@ -1,12 +1,12 @@
 import type { ChecklistRun } from '@shift/domain/api/checklists';
 import { itemsIn, obstacleToCompleting } from '@shift/domain/checklists/results';
 import { router, useLocalSearchParams } from 'expo-router';
+import { MissingPage } from '@/components/layouts/MissingPage';
 import { Screen } from '@/components/layouts/Screen';
 import { Rows } from '@/components/lists/Row';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
-import { EmptyState, Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useRun, type RunAddress } from '@/hooks/checklist-run';
 import { completeRun, useChecklistTemplates } from '@/hooks/checklists';
@@ -27,13 +27,7 @@ export function RunScreen() {
   const opened = useRun(useLocalSearchParams<RunAddress>());
 
   if (!opened.data?.run) {
-    return (
-      <Screen title={t('checklists.checklist')}>
-        <Loaded query={opened}>
-          {() => <EmptyState icon="format-list-checks" title={t('errors.not_found')} />}
-        </Loaded>
-      </Screen>
-    );
+    return <MissingPage title={t('checklists.checklist')} icon="format-list-checks" query={opened} />;
   }
 
   const { run, isEditable } = opened.data;

@@ -7,8 +7,7 @@ import { ChipsField } from '@/components/forms/ChipsField';
 import { FieldGroup } from '@/components/forms/FieldGroup';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
-import { Screen } from '@/components/layouts/Screen';
-import { EmptyState, Loaded } from '@/components/ui/States';
+import { MissingPage } from '@/components/layouts/MissingPage';
 import { deleteTemplate, saveTemplate, useChecklistTemplates } from '@/hooks/checklists';
 import { useFormat, useT } from '@/hooks/i18n';
 import { refuse, useForm } from '@/hooks/use-form';
@@ -27,11 +26,12 @@ export function TemplateScreen() {
 
   if (template || id === 'new') return <TemplateForm template={template} />;
   return (
-    <Screen title={t('checklists.checklist')} permission="checklists">
-      <Loaded query={templates}>
-        {() => <EmptyState icon="format-list-checks" title={t('errors.not_found')} />}
-      </Loaded>
-    </Screen>
+    <MissingPage
+      title={t('checklists.checklist')}
+      permission="checklists"
+      icon="format-list-checks"
+      query={templates}
+    />
   );
 }
 

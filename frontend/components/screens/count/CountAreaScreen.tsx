@@ -3,9 +3,9 @@ import { idOf } from '@shift/domain/id-of';
 import { nextToCount } from '@shift/domain/inventory/stocktake';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { MissingPage } from '@/components/layouts/MissingPage';
 import { Screen } from '@/components/layouts/Screen';
 import { List } from '@/components/lists/List';
-import { MissingPage } from '@/components/screens/inventory/MissingPage';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { useT } from '@/hooks/i18n';
@@ -98,6 +98,7 @@ function Walk({ place, stocktake, onlyId }: Props & { onlyId: string | undefined
 }
 
 export function CountAreaScreen() {
+  const t = useT();
   const { areaId, item } = useLocalSearchParams<{ areaId: string; item?: string }>();
   const query = useStocktake();
   const place = query.data?.places.find(({ slug }) => slug === areaId);
@@ -105,6 +106,6 @@ export function CountAreaScreen() {
   return query.data && place ? (
     <Walk key={areaId} place={place} stocktake={query.data} onlyId={item} />
   ) : (
-    <MissingPage query={query} />
+    <MissingPage title={t('nav.inventory')} query={query} />
   );
 }

@@ -1,7 +1,7 @@
 import type { Item } from '@shift/domain/api/items';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { MissingPage } from '@/components/screens/inventory/MissingPage';
+import { MissingPage } from '@/components/layouts/MissingPage';
 import { useT } from '@/hooks/i18n';
 import { changeItem, useAllItems } from '@/hooks/items';
 import { goBack } from '@/services/navigation';
@@ -29,8 +29,9 @@ function EditItem({ item }: { item: Item }) {
 }
 
 export function EditItemScreen() {
+  const t = useT();
   const { id } = useLocalSearchParams<{ id: string }>();
   const items = useAllItems();
   const item = items.data?.find((candidate) => candidate.id === id);
-  return item ? <EditItem item={item} /> : <MissingPage query={items} />;
+  return item ? <EditItem item={item} /> : <MissingPage title={t('nav.inventory')} query={items} />;
 }

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { MissingPage } from '@/components/layouts/MissingPage';
 import { Screen } from '@/components/layouts/Screen';
-import { MissingPage } from '@/components/screens/inventory/MissingPage';
 import { Banner } from '@/components/ui/Banner';
 import { useT } from '@/hooks/i18n';
 import { setArchived, useAllItems } from '@/hooks/items';
@@ -15,7 +15,7 @@ export function ItemScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const items = useAllItems();
   const item = items.data?.find((candidate) => candidate.id === id);
-  if (!item) return <MissingPage query={items} />;
+  if (!item) return <MissingPage title={t('nav.inventory')} query={items} />;
 
   const restore = { label: t('inventory.restore'), onPress: () => setArchived(item, false) };
   return (
