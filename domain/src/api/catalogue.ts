@@ -55,11 +55,11 @@ type PartsOf<Name extends EndpointName> = Extract<keyof Catalogue[Name], Part>;
 /** What a caller sends. */
 export type Input<Name extends EndpointName> = { [P in PartsOf<Name>]: z.input<Catalogue[Name][P]> };
 
-/** The body as a client sends it. `BodyOf` is the same after the server has checked it. */
-export type SentBody<Name extends EndpointName> = Input<Name> extends { body: infer Body } ? Body : never;
-
 /** The same after validation, with defaults filled in. */
 export type Parsed<Name extends EndpointName> = { [P in PartsOf<Name>]: z.output<Catalogue[Name][P]> };
+
+/** The body as a client sends it. `BodyOf` is the same after the server has checked it. */
+export type SentBody<Name extends EndpointName> = Input<Name> extends { body: infer Body } ? Body : never;
 
 export type BodyOf<Name extends EndpointName> = Catalogue[Name] extends { body: infer Body }
   ? z.output<Body>
