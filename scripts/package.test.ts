@@ -53,11 +53,9 @@ test.each(sized({ quick: ['the tarball'], full: Object.keys(SOURCES) }))(
     expect((await site.run('backup', 'copy.gz')).code).toBe(0);
     const link = new URL((await site.run('reset-link', owner.email)).output);
     expect(link.origin).toBe(node.url);
-    await node
-      .as()
-      .call('POST /auth/reset-password', {
-        body: { token: link.searchParams.get('token'), password: 'a new password' },
-      });
+    await node.as().call('POST /auth/reset-password', {
+      body: { token: link.searchParams.get('token'), password: 'a new password' },
+    });
     expect((await owner.attempt('GET /me')).status).toBe(401);
     expect((await site.run('restore', 'copy.gz')).code).toBe(0);
     expect((await owner.attempt('GET /me')).status).toBe(200);

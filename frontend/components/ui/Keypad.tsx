@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS } from '@/constants/theme';
 import { useHardwareKeys } from '@/hooks/hardware-keys';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useTheme } from '@/hooks/theme';
