@@ -79,7 +79,7 @@ export function createTypedCalls(send: Send): TypedCalls {
     return {
       bytes: new Uint8Array(reply.data as ArrayBuffer),
       mimeType: reply.header('content-type') ?? 'application/octet-stream',
-      name: /filename="([^"]+)"/.exec(reply.header('content-disposition') ?? '')?.[1] ?? 'download',
+      name: /filename="?([^";]+)/.exec(reply.header('content-disposition') ?? '')?.[1] ?? 'download',
     };
   }
 
