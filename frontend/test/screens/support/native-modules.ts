@@ -3,7 +3,10 @@ import { jest } from '@jest/globals';
 import 'react-native-gesture-handler/jestSetup';
 import WebSocket from 'ws';
 
-globalThis.WebSocket = WebSocket;
+// Node throws an error that nobody listens for, where a phone only closes the socket.
+globalThis.WebSocket = function (address) {
+  return new WebSocket(address).on('error', () => {});
+};
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@notifee/react-native', () => {
