@@ -1,6 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { migrate } from '../src/data/migrate';
+import { packedRows } from '../src/data/packed-rows';
+import { items } from '../src/data/tables/items';
+import { shifts } from '../src/data/tables/shifts';
+import { timeEntries } from '../src/data/tables/time-entries';
 import { confineTo } from '../src/data/transaction';
 import { embeddedDatabaseJobs } from '../src/jobs/embedded-database';
 import { runDueJobs } from '../src/jobs/runner';
@@ -138,3 +142,23 @@ test.skipIf(POSTGRES_URL)(
     expect((await stateOf('password_resets')).rows).toBe(-1);
   },
 );
+
+describe('reading', () => {
+  test.each(['UTC', 'Asia/Kolkata'])(
+    'gives the same instants and packed rows in the timezone %s',
+    (timezone) =>
+      world.asSystem(async ({ db }) => {
+        await db.execute(sql`select set_config('timezone', ${timezone}, true)`);
+        for (const fraction of ['000', '100', '120', '007']) {
+          const stored = `2027-01-06T23:59:50.${fraction}Z`;
+          const [{ updatedAt }] = await db.update(shifts).set({ updatedAt: stored }).returning();
+          expect(updatedAt).toBe(stored);
+        }
+        for (const table of [items, shifts, timeEntries]) {
+          const packed = () => db.select({ rows: packedRows(getTableColumns(table)) }).from(table);
+          expect(await packed()).toEqual([{ rows: await db.select().from(table) }]);
+          expect(await packed().where(sql`false`)).toEqual([{ rows: [] }]);
+        }
+      }),
+  );
+});

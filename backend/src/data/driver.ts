@@ -24,6 +24,9 @@ export interface Driver {
   close(): Promise<void>;
 }
 
+/** Times in UTC are the quickest to read, and compiling a query takes longer than any of ours runs. */
+export const SESSION_SETTINGS = "set timezone = 'UTC'; set jit = off";
+
 export class DatabaseUnavailable extends Error {}
 
 // A broken connection also fails its running query, which is where it is handled.

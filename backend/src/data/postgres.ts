@@ -4,6 +4,7 @@ import {
   connectionOn,
   DatabaseUnavailable,
   ignoreBreak,
+  SESSION_SETTINGS,
   type Connection,
   type Driver,
   type Listener,
@@ -15,7 +16,11 @@ const RELISTEN_DELAY_MS = 500;
 
 export function openPostgres(connectionString: string): Driver {
   const config = { connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
-  const pool = new pg.Pool({ ...config, max: POOL_SIZE });
+  const pool = new pg.Pool({
+    ...config,
+    max: POOL_SIZE,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
+  });
   pool.on('error', ignoreBreak);
 
   const connections = new WeakMap<pg.PoolClient, Connection>();

@@ -1,5 +1,5 @@
 import type { PgTable } from 'drizzle-orm/pg-core';
-import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Db } from './driver';
 
@@ -12,6 +12,10 @@ export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
     return query;
   };
 }
+
+/** Like `inArray`, but with one parameter however many ids there are. */
+export const isAmong = (column: Column, ids: readonly string[] | Placeholder): SQL =>
+  sql`${column} = any(${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[])`;
 
 /**
  * Inserts any number of rows as one JSON parameter, which is many times quicker than Drizzle's

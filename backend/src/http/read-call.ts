@@ -3,6 +3,7 @@ import { id, instant } from '@shift/domain/api/fields';
 import { check } from '@shift/domain/api/problems';
 import { inTurn, onServerClock } from '@shift/domain/device-time';
 import { HEADERS } from '@shift/domain/headers';
+import { remembered } from '@shift/domain/remembered';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { sessionIdOf } from '../services/accounts/sessions';
@@ -30,9 +31,11 @@ export function bearerOf(request: FastifyRequest): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
+const compiled = remembered((schema: z.ZodType) => z.compile(schema));
+
 function replyWith({ answer: schema }: Endpoint, answer: unknown): Reply {
   if (schema === 'file') return { download: answer as Download };
-  return { json: schema && JSON.stringify(schema.parse(answer)) };
+  return { json: schema && JSON.stringify(compiled(schema).parse(answer)) };
 }
 
 export async function readCall(server: Server, endpoint: Endpoint, request: FastifyRequest): Promise<Call> {

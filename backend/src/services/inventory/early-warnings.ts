@@ -2,10 +2,10 @@ import { addMs, DAY_MS, localTime, type Instant } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import { FORECAST, outlooksAt } from '@shift/domain/inventory/forecast';
 import { and, eq, gt, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../../data/queries';
 import { items } from '../../data/tables/items';
 import { notify } from '../notifications';
 import type { Tenant } from '../scope';
-import { isAmong } from './item-store';
 import { findItems } from './item-views';
 
 const WAKING_HOURS = { from: '08:00', until: '20:00' };

@@ -1,8 +1,7 @@
 import { isLow } from '@shift/domain/inventory/reorder';
-import { getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
-import { insertMany, prepared } from '../../data/queries';
-import { rowReplacer } from '../../data/replace-rows';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { insertMany, isAmong, prepared } from '../../data/queries';
+import { rowWriter } from '../../data/row-writer';
 import { currentTransaction, items, type ItemRow } from '../../data/tables/items';
 import { announce } from '../announcements';
 import { notify } from '../notifications';
@@ -10,10 +9,6 @@ import { found, notFound } from '../refusal';
 import type { Tenant } from '../scope';
 
 export type NewItemRow = Omit<ItemRow, 'businessId' | 'changedIn'>;
-
-/** Like `inArray`, but with one parameter however many ids there are. */
-export const isAmong = (column: AnyPgColumn, ids: readonly string[] | Placeholder): SQL =>
-  sql`${column} = any(${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[])`;
 
 const selectLocked = prepared((db) =>
   db
@@ -25,7 +20,7 @@ const selectLocked = prepared((db) =>
     .prepare('lock_items'),
 );
 
-const replaceItems = rowReplacer(items);
+const replaceItems = rowWriter(items).replace;
 
 /** Every change to an item or its movements starts here. The rows come stamped with this transaction, for saving. */
 export async function lockItems({ db }: Tenant, ids: readonly string[]): Promise<Map<string, ItemRow>> {

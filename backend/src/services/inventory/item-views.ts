@@ -3,12 +3,12 @@ import { byName } from '@shift/domain/inventory/search';
 import { can } from '@shift/domain/permissions';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../data/driver';
+import { packedRows } from '../../data/packed-rows';
 import { prepared } from '../../data/queries';
 import { items, placements } from '../../data/tables/items';
 import { orderLines } from '../../data/tables/orders';
 import { shoppingLines } from '../../data/tables/shopping';
 import { suppliers } from '../../data/tables/suppliers';
-import { packedRows } from '../packed-rows';
 import { found } from '../refusal';
 import type { Caller, Tenant } from '../scope';
 

@@ -3,8 +3,7 @@ import type { Instant } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import { forecastAfter, forecastFrom } from '@shift/domain/inventory/forecast';
 import { inLedgerOrder, openingBalance, replay, takesOut } from '@shift/domain/inventory/ledger';
-import { insertMany } from '../../data/queries';
-import { rowReplacer } from '../../data/replace-rows';
+import { rowWriter } from '../../data/row-writer';
 import type { ItemRow } from '../../data/tables/items';
 import { movements, type MovementRow } from '../../data/tables/movements';
 import { nextVersion } from '../last-write';
@@ -34,7 +33,7 @@ interface Outcome {
   needsNewForecast: boolean;
 }
 
-const replaceMovements = rowReplacer(movements);
+const { insert: insertMovements, replace: replaceMovements } = rowWriter(movements);
 
 const reachesBack = ({ item, since }: Posting): boolean => item.movedAt !== null && since <= item.movedAt;
 
@@ -73,7 +72,7 @@ async function post(tenant: Tenant, postings: Posting[]): Promise<MovementRow[]>
   );
   const outcomes = postings.map((posting) => outcomeOf(posting, tails.get(posting.item.id) ?? []));
   const added = outcomes.flatMap((outcome) => outcome.added);
-  await insertMany(tenant.db, movements, added);
+  await insertMovements(tenant.db, added);
   await replaceMovements(
     tenant.db,
     outcomes.flatMap(({ rewritten }) => rewritten),

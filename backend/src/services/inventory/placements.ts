@@ -1,10 +1,10 @@
 import { rearranged, type ShelfChange } from '@shift/domain/inventory/shelves';
 import { and, eq, max } from 'drizzle-orm';
-import { insertMany } from '../../data/queries';
+import { insertMany, isAmong } from '../../data/queries';
 import { areas, placements } from '../../data/tables/items';
 import { found } from '../refusal';
 import type { Tenant } from '../scope';
-import { isAmong, lockItems, markItemsChanged } from './item-store';
+import { lockItems, markItemsChanged } from './item-store';
 
 const placeKey = ({ itemId, areaId }: { itemId: string; areaId: string }): string => `${itemId} ${areaId}`;
 

@@ -5,12 +5,13 @@ import type { CountedPart, FinishedStocktake } from '@shift/domain/api/stocktake
 import { addMs, HOUR_MS, type Instant } from '@shift/domain/calendar';
 import { ABANDONED_AFTER_HOURS, reviewOf, type Review } from '@shift/domain/inventory/stocktake';
 import { and, desc, eq, gte, isNull, lt, lte, not, or } from 'drizzle-orm';
+import { isAmong } from '../../data/queries';
 import { items } from '../../data/tables/items';
 import { countedParts, movements, stocktakes } from '../../data/tables/movements';
 import { announce } from '../announcements';
 import { datedInTurn, nextVersion } from '../last-write';
 import type { Caller, Tenant } from '../scope';
-import { isAmong, lockItem, lockItems } from './item-store';
+import { lockItem, lockItems } from './item-store';
 import { findItems } from './item-views';
 import { bookMovements, nextMoment, type Booker } from './ledger';
 import { quantityAt } from './ledger-reads';

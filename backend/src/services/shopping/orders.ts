@@ -5,7 +5,7 @@ import { groupBy } from '@shift/domain/group-by';
 import { allArrived, awaitedSince, missingOf, relistedLines } from '@shift/domain/shopping/delivery';
 import { and, eq, gt } from 'drizzle-orm';
 import { insertMany } from '../../data/queries';
-import { rowReplacer } from '../../data/replace-rows';
+import { rowWriter } from '../../data/row-writer';
 import { orderLines, orders } from '../../data/tables/orders';
 import { announce } from '../announcements';
 import { markItemsChanged } from '../inventory/item-store';
@@ -15,7 +15,7 @@ import { bookArrivals } from './arrivals';
 import { addAmounts, closeLines, itemIdsOf, lockList, withRows } from './lines';
 import { isStillWanted } from './list';
 
-const replaceOrderLines = rowReplacer(orderLines);
+const replaceOrderLines = rowWriter(orderLines).replace;
 
 function announceOrder(tenant: Tenant, id: string): void {
   announce(tenant, 'order.changed', id, { permission: 'inventory' });

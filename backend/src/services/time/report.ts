@@ -6,9 +6,10 @@ import { can } from '@shift/domain/permissions';
 import { absenceTotals, type AbsenceTotals } from '@shift/domain/roster/absence';
 import { totalOf } from '@shift/domain/time/pay';
 import { dayRowsOf, type PaidEntry, type Timesheet } from '@shift/domain/time/report';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { packedRows } from '../../data/packed-rows';
+import { isAmong } from '../../data/queries';
 import { timeEntries } from '../../data/tables/time-entries';
-import { packedRows } from '../packed-rows';
 import { found } from '../refusal';
 import { absencesIn } from '../roster/absences';
 import type { Caller, Tenant } from '../scope';
@@ -30,7 +31,7 @@ async function confirmedByMember(
   const packed = await db
     .select({ rows: packedRows({ id, memberId, date, clockIn, clockOut, breakMin, editNote }) })
     .from(timeEntries)
-    .where(and(inArray(memberId, memberIds), isWithin(range), eq(timeEntries.status, 'confirmed')));
+    .where(and(isAmong(memberId, memberIds), isWithin(range), eq(timeEntries.status, 'confirmed')));
   const ended = found(packed).rows.filter(
     (entry): entry is typeof entry & PaidEntry => entry.clockOut !== null,
   );

@@ -2,7 +2,8 @@ import type { LocalDate } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import { maySettlePayOf } from '@shift/domain/time/access';
 import { planWageChange, type Wage, type WageChange } from '@shift/domain/time/wages';
-import { and, eq, gte, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
+import { isAmong } from '../../data/queries';
 import { members } from '../../data/tables/members';
 import { timeEntries } from '../../data/tables/time-entries';
 import { wages } from '../../data/tables/wages';
@@ -23,7 +24,7 @@ export async function wagesByMember({ db }: Tenant, memberIds?: string[]): Promi
   const rows = await db
     .select({ memberId: wages.memberId, validFrom: wages.validFrom, hourlyWageCents: wages.hourlyWageCents })
     .from(wages)
-    .where(memberIds && inArray(wages.memberId, memberIds))
+    .where(memberIds && isAmong(wages.memberId, memberIds))
     .orderBy(wages.validFrom);
   return groupBy(rows, (wage) => wage.memberId);
 }
