@@ -32,6 +32,10 @@ const TARGETS: Record<string, Target> = {
         outdir: 'backend/dist',
         bundle: true,
         splitting: true,
+        // A node keeps its source in memory. Names stay, for stack traces.
+        minifyWhitespace: true,
+        lineLimit: 200,
+        legalComments: 'linked',
         platform: 'node',
         format: 'esm',
         // The root's dependencies bring binaries or other files of their own, so they cannot be bundled.
