@@ -3,7 +3,7 @@ import { can, type Authority } from '@shift/domain/permissions';
 import { enterAccount, sessionIdOf } from '../services/accounts/sessions';
 import { chargeDemoQuota } from '../services/demo/quota';
 import { notAllowed } from '../services/refusal';
-import type { Account, Caller, Scope, Server } from '../services/scope';
+import type { Account, Caller, Scope, Server, Transact } from '../services/scope';
 import { systemTransaction } from '../services/transactions';
 import { route, type Call, type Handler, type MemberAccess, type Route } from './route';
 import { tenantCall } from './tenant-call';
@@ -14,7 +14,7 @@ export interface Visitor {
 }
 
 export interface Stages extends Pick<Caller, 'server' | 'business' | 'member' | 'user'> {
-  transact<Result>(work: (caller: Caller) => Promise<Result>): Promise<Result>;
+  transact: Transact;
 }
 
 /** Open to anyone. The handler opens its own transactions. */

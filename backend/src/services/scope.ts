@@ -47,6 +47,9 @@ export interface Caller extends Tenant {
   edit: Edit;
 }
 
+/** Runs the work in a transaction of its own. */
+export type Transact<Who = Caller> = <Result>(work: (caller: Who) => Promise<Result>) => Promise<Result>;
+
 /** Someone who is signed in, whether or not they belong to a business. */
 export interface Account {
   sessionId: string;

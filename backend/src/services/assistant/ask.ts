@@ -7,7 +7,7 @@ import { today } from '../date-range';
 import { Refusal } from '../refusal';
 import { listRequests } from '../roster/requests';
 import { shiftsIn } from '../roster/shifts';
-import type { Caller } from '../scope';
+import type { Caller, Transact } from '../scope';
 import { countAttempt } from '../throttle';
 import { answerByRules } from './answers';
 import { storeExchange } from './chat';
@@ -31,7 +31,7 @@ async function contextOf(caller: Caller): Promise<AssistantContext> {
 
 /** Holds no transaction while a model writes. A question that gets no answer is not stored. */
 export async function ask(
-  transact: <Result>(work: (caller: Caller) => Promise<Result>) => Promise<Result>,
+  transact: Transact,
   question: string,
   language: Language,
 ): Promise<AssistantMessage> {

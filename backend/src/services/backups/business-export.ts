@@ -6,9 +6,8 @@ import { rowsAfter, storedTables, type StoredRow, type StoredTable } from '../..
 import { sickNotes } from '../../data/tables/requests';
 import { BYTE_ORDER_MARK, csvLines, type Cell, type Download } from '../csv';
 import { today } from '../date-range';
-import type { Caller } from '../scope';
+import type { Transact } from '../scope';
 
-type Transact = <Result>(work: (caller: Caller) => Promise<Result>) => Promise<Result>;
 type ZipEntry = { name: string; input: AsyncIterable<string> } | { name: string; input: Uint8Array };
 
 /** The server's own bookkeeping, and what only its member may read. */

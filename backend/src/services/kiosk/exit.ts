@@ -7,7 +7,7 @@ import { asSystem } from '../../data/transaction';
 import { isPasswordOf } from '../accounts/passwords';
 import { startSession } from '../accounts/sessions';
 import { Refusal } from '../refusal';
-import type { Server } from '../scope';
+import type { Server, Transact } from '../scope';
 import { limitGuesses } from '../throttle';
 import { removeKiosk, type KioskCaller } from './devices';
 
@@ -30,7 +30,7 @@ function keyHoldersOf({ db, kiosk }: KioskCaller): Promise<{ user: UserRow }[]> 
 
 export interface KioskStages {
   server: Server;
-  transact<Result>(work: (caller: KioskCaller) => Promise<Result>): Promise<Result>;
+  transact: Transact<KioskCaller>;
 }
 
 export async function exitKiosk(

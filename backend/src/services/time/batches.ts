@@ -4,10 +4,7 @@ import { chunksOf } from '@shift/domain/chunks';
 import { createCollator } from '@shift/domain/i18n/search';
 import { and, eq, ne } from 'drizzle-orm';
 import { members, type MemberRow } from '../../data/tables/members';
-import type { Caller } from '../scope';
-
-/** Runs the work in a transaction of its own. */
-export type Transact = <Result>(work: (caller: Caller) => Promise<Result>) => Promise<Result>;
+import type { Caller, Transact } from '../scope';
 
 export type Person = Pick<MemberRow, 'id' | 'name' | 'personnelNumber'>;
 

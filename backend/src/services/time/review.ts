@@ -7,8 +7,8 @@ import { timeEntries } from '../../data/tables/time-entries';
 import { today } from '../date-range';
 import { found } from '../refusal';
 import { absencesIn } from '../roster/absences';
-import type { Caller, Tenant } from '../scope';
-import { inBatches, peopleOf, type Person, type Transact } from './batches';
+import type { Caller, Tenant, Transact } from '../scope';
+import { inBatches, peopleOf, type Person } from './batches';
 import { isOf, isUnconfirmed, isWithin, rangeOf, requireListable } from './filters';
 import { judge, type Judgement } from './judging';
 
