@@ -24,6 +24,7 @@ const sorters = new Map(
 );
 const sorted = (items: Item[], language: Language): Item[] => sorters.get(language)?.(items) ?? items;
 const inUse = remembered((items: Item[]) => items.filter((item) => !item.archived));
+const low = remembered((items: Item[]) => items.filter((item) => item.low));
 const byId = remembered((items: Item[]) => new Map(items.map((item) => [item.id, item])));
 const NO_ITEMS: Item[] = [];
 
@@ -77,6 +78,12 @@ export function useDeferredItems(): ResourceState<Item[]> & { fresh: Item[] } {
       ? data.items.filter((item, index) => item !== settled[index])
       : NO_ITEMS;
   return { ...state, fresh, data: settled && sorted(settled, language) };
+}
+
+/** Unlike the server's count, it knows what was booked without a signal. */
+export function useLowItems(): Item[] | undefined {
+  const { data } = useDeferredItems();
+  return data && low(data);
 }
 
 /** The items in use, by name. */

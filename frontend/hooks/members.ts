@@ -1,6 +1,7 @@
 import type { Input } from '@shift/domain/api/catalogue';
 import type { Member, MemberChanges, StaffFile } from '@shift/domain/api/members';
-import { useMemo } from 'react';
+import { remembered } from '@shift/domain/remembered';
+import { useCallback } from 'react';
 import { defineResource } from '@/services/cache/resource';
 import { patched, patchRow } from '@/services/cache/rows';
 import { api, submit } from '@/services/client';
@@ -36,13 +37,12 @@ export function useMembers(): ResourceState<Member[]> {
   return useResource(members);
 }
 
+const namesById = remembered((team: Member[]) => new Map(team.map(({ id, name }) => [id, name])));
+
 /** Looks up a name, which is empty for an unknown member and while the list loads. */
 export function useMemberName(): (memberId: string | null | undefined) => string {
   const { data } = useMembers();
-  return useMemo(() => {
-    const names = new Map(data?.map(({ id, name }) => [id, name]));
-    return (memberId) => names.get(memberId ?? '') ?? '';
-  }, [data]);
+  return useCallback((memberId) => (data && namesById(data).get(memberId ?? '')) ?? '', [data]);
 }
 
 export function useStaffFile(id: string): ResourceState<StaffFile> {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { LoadingState } from '@/components/ui/States';
 
 type LaterPages = typeof import('@/components/later-pages');
@@ -19,6 +19,7 @@ export function laterPage(name: keyof LaterPages): ComponentType {
     useEffect(() => void loadLaterPages().then(setPages, setFailure), []);
     if (failure) throw failure;
     const Page = pages?.[name] ?? LoadingState;
-    return <Page />;
+    // The router renders a route again whenever it is covered or uncovered.
+    return useMemo(() => <Page />, [Page]);
   };
 }

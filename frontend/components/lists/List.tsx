@@ -48,6 +48,8 @@ function cellsOf<Item>(sections: readonly ListSection<Item>[], keyOf: (item: Ite
 }
 
 const STAY_AT_OFFSET = { disabled: true };
+/** As on phones. The web's default draws twice as far, and every keystroke of a search pays for it. */
+const DRAW_DISTANCE = 250;
 
 /** A virtualised list that fills a `Screen` with `scroll={false}`. */
 export function List<Item>({
@@ -97,6 +99,7 @@ export function List<Item>({
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { OverflowMenu } from '@/components/ui/OverflowMenu';
@@ -10,7 +11,7 @@ import { useT } from '@/hooks/i18n';
 import { useMe } from '@/hooks/session';
 import { useTheme, useThemeChoice } from '@/hooks/theme';
 
-export function AccountMenu() {
+export const AccountMenu = memo(function AccountMenu() {
   const t = useT();
   const { member, business } = useMe();
   const { isDark } = useTheme();
@@ -45,7 +46,7 @@ export function AccountMenu() {
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s },

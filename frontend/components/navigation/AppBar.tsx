@@ -1,4 +1,5 @@
 import { DrawerActions, useNavigation, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -23,7 +24,7 @@ export interface AppBarProps {
 }
 
 /** The drawer's own pages get its button, and all others a way back. */
-function LeadingButton() {
+const LeadingButton = memo(function LeadingButton() {
   const t = useT();
   const isWide = useIsWide();
   const navigation = useNavigation();
@@ -48,7 +49,7 @@ function LeadingButton() {
       onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
     />
   );
-}
+});
 
 export function AppBar({ title, actions, menu = [], main }: AppBarProps & { main?: Optional<ButtonProps> }) {
   const hasRoom = useHasColumns();

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { DemoBar } from '@/components/screens/demo/DemoBar';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -56,7 +57,7 @@ function SyncBar() {
 }
 
 /** What concerns the whole app, under the app bar of every page. */
-export function StatusBars() {
+export const StatusBars = memo(function StatusBars() {
   const t = useT();
   const install = useNewVersion((state) => state.install);
   return (
@@ -66,7 +67,7 @@ export function StatusBars() {
       {install && <Bar tone="success" icon="update" text={t('sync.newVersion')} onPress={install} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import type { Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
 
@@ -12,7 +12,7 @@ interface Props {
   color?: keyof Colors;
 }
 
-export function Icon({ name, size = 22, color = 'muted' }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'muted' }: Props) {
   const { colors } = useTheme();
   return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

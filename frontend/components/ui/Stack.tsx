@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACE } from '@/constants/theme';
 
 interface Props extends ViewProps {
@@ -10,13 +10,17 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-function layoutOf({ gap = 'none', align, justify, grow }: Props): ViewStyle {
-  return {
-    gap: gap === 'none' ? 0 : SPACE[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex: grow ? 1 : undefined,
-  };
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
+
+function layoutOf({ gap = 'none', align, justify, grow }: Props): StyleProp<ViewStyle> {
+  return [
+    gaps[gap],
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+    grow && styles.grow,
+  ];
 }
 
 /** Children one below the other. */
@@ -27,7 +31,7 @@ export function Stack({ gap = 'm', align, justify, grow, style, ...rest }: Props
 /** Children side by side. */
 export function Inline({
   gap = 's',
-  align = 'center',
+  align,
   justify,
   grow,
   wrap,
@@ -63,7 +67,8 @@ export function Columns({
 }
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: 'row' },
+  grow: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   column: { flexGrow: 1, flexShrink: 1 },
 });

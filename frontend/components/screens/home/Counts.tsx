@@ -1,5 +1,6 @@
 import type { Dashboard } from '@shift/domain/api/dashboard';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconCircle } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +9,7 @@ import { Inline, Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { useFormat, useT } from '@/hooks/i18n';
+import { useLowItems } from '@/hooks/items';
 import { useHasColumns } from '@/hooks/layout';
 import { useCan } from '@/hooks/session';
 
@@ -19,7 +21,7 @@ interface TileProps {
   warns?: boolean;
 }
 
-function Tile({ label, icon, href, count, warns }: TileProps) {
+const Tile = memo(function Tile({ label, icon, href, count, warns }: TileProps) {
   const format = useFormat();
   const isRoomy = useHasColumns();
   const color = warns && count ? 'danger' : 'primary';
@@ -38,17 +40,13 @@ function Tile({ label, icon, href, count, warns }: TileProps) {
       {!isRoomy && caption}
     </Card>
   );
-}
-
-interface Props {
-  dashboard: Dashboard | undefined;
-  lowStockCount: number | undefined;
-}
+});
 
 /** The tiles are there before their numbers, so that nothing moves under a thumb. */
-export function Counts({ dashboard, lowStockCount }: Props) {
+export function Counts({ dashboard }: { dashboard: Dashboard | undefined }) {
   const t = useT();
   const can = useCan();
+  const lowStockCount = useLowItems()?.length ?? dashboard?.lowStockCount;
   return (
     <Inline wrap gap={useHasColumns() ? 'l' : 'm'} align="stretch">
       <Tile

@@ -1,19 +1,23 @@
-import type { ClockedIn, Dashboard } from '@shift/domain/api/dashboard';
+import type { ClockedIn } from '@shift/domain/api/dashboard';
 import type { Shift } from '@shift/domain/api/shifts';
 import { clockStateOf, type OpenEntry } from '@shift/domain/clock/state';
 import { attendanceAt, type Attendance } from '@shift/domain/home/attendance';
 import { dotted } from '@shift/domain/i18n/dotted';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Row, Rows } from '@/components/lists/Row';
 import { STATE_TONES } from '@/components/screens/clock/ClockStatus';
 import { Avatar } from '@/components/ui/Avatar';
 import { Section } from '@/components/ui/Section';
+import { Loaded } from '@/components/ui/States';
 import { Tag } from '@/components/ui/Tag';
-import type { TeamShifts } from '@/hooks/home';
+import { useDashboard } from '@/hooks/dashboard';
+import { useTeamShifts, type TeamShifts } from '@/hooks/home';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useHasColumns } from '@/hooks/layout';
 import { useMemberName } from '@/hooks/members';
 import { useNow } from '@/hooks/now';
+import { together } from '@/hooks/together';
+import type { ResourceState } from '@/hooks/use-resource';
 import { QuietCard } from './QuietCard';
 
 function ClockTag({ open }: { open: OpenEntry | undefined }) {
@@ -27,18 +31,18 @@ function ClockTag({ open }: { open: OpenEntry | undefined }) {
 }
 
 interface PersonProps {
-  memberId: string;
+  name: string;
   shift: Shift | undefined;
   isAbsent: boolean;
-  clockTag?: ReactNode;
+  showsClock?: boolean;
+  open?: OpenEntry;
 }
 
-function PersonRow({ memberId, shift, isAbsent, clockTag }: PersonProps) {
+const PersonRow = memo(function PersonRow({ name, shift, isAbsent, showsClock, open }: PersonProps) {
   const t = useT();
   const format = useFormat();
   const isRoomy = useHasColumns();
-  const name = useMemberName()(memberId);
-  const status = isAbsent ? <Tag label={t('roster.unavailable')} /> : clockTag;
+  const status = isAbsent ? <Tag label={t('roster.unavailable')} /> : showsClock && <ClockTag open={open} />;
   return (
     <Row
       left={<Avatar name={name} />}
@@ -50,49 +54,65 @@ function PersonRow({ memberId, shift, isAbsent, clockTag }: PersonProps) {
       right={isRoomy && status}
     />
   );
+});
+
+type TeamToday = TeamShifts & Attendance<Shift, ClockedIn> & { showsClock: boolean };
+
+/** Deferred, so that the rows of a large team do not hold up the clock's button. */
+function useTeamToday(): ResourceState<TeamToday> {
+  const now = useNow();
+  const { timezone } = useFormat();
+  const query = together({ dashboard: useDashboard(), team: useTeamShifts() });
+  const { dashboard, team } = useDeferredValue(query.data) ?? {};
+  const clockedIn = dashboard?.clockedIn;
+  return {
+    ...query,
+    data: team && {
+      ...team,
+      ...attendanceAt(team.shifts, clockedIn ?? [], now, timezone),
+      showsClock: Boolean(clockedIn),
+    },
+  };
 }
 
-interface Props {
-  team: TeamShifts;
-  dashboard: Dashboard;
-}
-
-function useAttendance({ team, dashboard }: Props): Attendance<Shift, ClockedIn> {
-  return attendanceAt(team.shifts, dashboard.clockedIn ?? [], useNow(), useFormat().timezone);
-}
-
-export function OnShiftNow({ team, dashboard }: Props) {
+export function OnShiftNow() {
   const t = useT();
-  const { current } = useAttendance({ team, dashboard });
+  const nameOf = useMemberName();
   return (
-    <Section title={t('home.onShift')}>
-      {current.length === 0 && <QuietCard icon="account-clock-outline" text={t('home.nobodyOnShift')} />}
-      <Rows>
-        {current.map(({ memberId, shift, open }) => (
-          <PersonRow
-            key={memberId}
-            memberId={memberId}
-            shift={shift}
-            isAbsent={!open && shift !== undefined && team.isAbsentFrom(shift)}
-            clockTag={dashboard.clockedIn && <ClockTag open={open} />}
-          />
-        ))}
-      </Rows>
-    </Section>
+    <Loaded query={useTeamToday()}>
+      {({ current, isAbsentFrom, showsClock }) => (
+        <Section title={t('home.onShift')}>
+          {current.length === 0 && <QuietCard icon="account-clock-outline" text={t('home.nobodyOnShift')} />}
+          <Rows>
+            {current.map(({ memberId, shift, open }) => (
+              <PersonRow
+                key={memberId}
+                name={nameOf(memberId)}
+                shift={shift}
+                isAbsent={!open && shift !== undefined && isAbsentFrom(shift)}
+                showsClock={showsClock}
+                open={open}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
+    </Loaded>
   );
 }
 
-export function LaterToday({ team, dashboard }: Props) {
+export function LaterToday() {
   const t = useT();
-  const { later } = useAttendance({ team, dashboard });
-  if (later.length === 0) return null;
+  const nameOf = useMemberName();
+  const team = useTeamToday().data;
+  if (!team?.later.length) return null;
   return (
     <Section title={t('home.laterToday')}>
       <Rows>
-        {later.map((shift) => (
+        {team.later.map((shift) => (
           <PersonRow
             key={shift.id}
-            memberId={shift.memberId}
+            name={nameOf(shift.memberId)}
             shift={shift}
             isAbsent={team.isAbsentFrom(shift)}
           />

@@ -3,12 +3,14 @@ import { dotted } from '@shift/domain/i18n/dotted';
 import type { Outlook } from '@shift/domain/inventory/forecast';
 import { lowItemsToList } from '@shift/domain/shopping/list';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { Row, Rows } from '@/components/lists/Row';
 import { daysLeftText } from '@/components/screens/inventory/item-texts';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Tag } from '@/components/ui/Tag';
 import { useFormat, useT } from '@/hooks/i18n';
+import { useLowItems } from '@/hooks/items';
 import { useOutlooks } from '@/hooks/outlooks';
 import { useCan } from '@/hooks/session';
 import { addLowItemsToList } from '@/hooks/shopping';
@@ -25,7 +27,7 @@ function SupplyTag({ item }: { item: Item }) {
   return item.quantity === 0 && <Tag tone="danger" label={t('inventory.status.out')} />;
 }
 
-function LowItemRow({ item, outlook }: { item: Item; outlook: Outlook | null }) {
+const LowItemRow = memo(function LowItemRow({ item, outlook }: { item: Item; outlook: Outlook | null }) {
   const t = useT();
   const quantity = useFormat().number(item.quantity);
   const minimum = useStockWording().amount(item.minQuantity, item.unit);
@@ -40,14 +42,15 @@ function LowItemRow({ item, outlook }: { item: Item; outlook: Outlook | null }) 
       onPress={() => router.push(`/inventory/${item.id}`)}
     />
   );
-}
+});
 
 /** The items that are furthest below their minimum. */
-export function RunningLow({ items }: { items: Item[] }) {
+export function RunningLow() {
   const t = useT();
+  const items = useLowItems();
   const can = useCan();
   const outlookOf = useOutlooks();
-  if (items.length === 0) return null;
+  if (!items?.length) return null;
 
   const scarcest = [...items].sort((one, other) => shareLeft(one) - shareLeft(other)).slice(0, SHOWN_ITEMS);
   const mayList = can('inventory') && lowItemsToList(items).length > 0;

@@ -1,6 +1,6 @@
 import type { Area, Item } from '@shift/domain/api/items';
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, startTransition, useDeferredValue, useMemo, useState } from 'react';
+import { memo, startTransition, useMemo, useState } from 'react';
 import { BookingDialog } from '@/components/screens/amount/BookingDialog';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/Chip';
@@ -25,6 +25,16 @@ function AddButton({ onPress }: { onPress: () => void }) {
   return useIsWide() ? <Button {...add} /> : <IconButton filled {...add} />;
 }
 
+/** Shows each letter at once. The rows follow. */
+function ItemSearch({ placeholder, onSearch }: { placeholder: string; onSearch: (query: string) => void }) {
+  const [typed, setTyped] = useState('');
+  function change(text: string): void {
+    setTyped(text);
+    startTransition(() => onSearch(text));
+  }
+  return <SearchBar value={typed} onChangeText={change} placeholder={placeholder} />;
+}
+
 interface Props {
   items: Item[];
   areas: Area[];
@@ -40,7 +50,6 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
   const { filter: wanted = 'all' } = useLocalSearchParams<{ filter?: string }>();
   const [query, setQuery] = useState('');
   const [typingFor, setTypingFor] = useState<Item | null>(null);
-  const searchedFor = useDeferredValue(query);
 
   const options = useMemo(
     () => filterOptions(t, items, areas, outlookOf, wanted),
@@ -55,7 +64,7 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
       onNumber: setTypingFor,
       onStep(item, step) {
         haptics.tap();
-        hold(item);
+        startTransition(() => hold(item));
         tap(item, step);
       },
     }),
@@ -64,7 +73,7 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
 
   function search(text: string): void {
     setQuery(text);
-    startTransition(release);
+    release();
   }
 
   function choose(value: string): void {
@@ -77,7 +86,7 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
       <AboveList>
         <Inline>
           <Stack grow>
-            <SearchBar value={query} onChangeText={search} placeholder={t('inventory.search', { count })} />
+            <ItemSearch onSearch={search} placeholder={t('inventory.search', { count })} />
           </Stack>
           {canManage && <AddButton onPress={onAdd} />}
         </Inline>
@@ -87,7 +96,7 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
         items={items}
         areas={areas}
         filter={filter}
-        query={searchedFor}
+        query={query}
         outlookOf={outlookOf}
         asPlaced={asPlaced}
         actions={actions}

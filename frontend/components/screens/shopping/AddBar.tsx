@@ -2,7 +2,7 @@ import type { Item } from '@shift/domain/api/items';
 import { amountToList } from '@shift/domain/inventory/reorder';
 import { findByName, searchItems } from '@shift/domain/inventory/search';
 import { LIMITS } from '@shift/domain/limits';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { List } from '@/components/lists/List';
 import { Row } from '@/components/lists/Row';
@@ -27,7 +27,7 @@ interface Props {
 const amountToAdd = (item: Item): number => (item.onShoppingList ? (item.packSize ?? 1) : amountToList(item));
 
 /** The field for adding, and under it what the typed text could mean. */
-export function AddBar({ query, onChange, items }: Props) {
+export const AddBar = memo(function AddBar({ query, onChange, items }: Props) {
   const t = useT();
   const wording = useLineWording();
   const input = useRef<TextInput>(null);
@@ -92,7 +92,7 @@ export function AddBar({ query, onChange, items }: Props) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l, paddingBottom: SPACE.xs },

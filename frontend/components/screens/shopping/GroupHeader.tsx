@@ -2,6 +2,8 @@ import { dotted } from '@shift/domain/i18n/dotted';
 import { unbroken } from '@shift/domain/i18n/format';
 import { nextDelivery } from '@shift/domain/inventory/forecast';
 import { estimatedCents, type SupplierGroup } from '@shift/domain/shopping/groups';
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { Row } from '@/components/lists/Row';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +16,13 @@ interface Props {
   onOrder: (group: SupplierGroup) => void;
 }
 
-export function GroupHeader({ group: { supplier, lines }, onOrder }: Props) {
+const isSame = ({ group: { supplier, lines }, onOrder }: Props, other: Props): boolean =>
+  onOrder === other.onOrder &&
+  supplier === other.group.supplier &&
+  lines.length === other.group.lines.length &&
+  lines.every((line, index) => shallow(line, other.group.lines[index]));
+
+export const GroupHeader = memo(function GroupHeader({ group: { supplier, lines }, onOrder }: Props) {
   const t = useT();
   const format = useFormat();
   const today = useToday();
@@ -50,4 +58,4 @@ export function GroupHeader({ group: { supplier, lines }, onOrder }: Props) {
       {facts ? <Text variant="caption">{facts}</Text> : null}
     </Row>
   );
-}
+}, isSame);

@@ -1,6 +1,8 @@
 import type { ShoppingLine } from '@shift/domain/api/shopping';
 import { dotted } from '@shift/domain/i18n/dotted';
 import type { Described } from '@shift/domain/shopping/groups';
+import { memo } from 'react';
+import { shallow } from 'zustand/shallow';
 import { Row } from '@/components/lists/Row';
 import { useT } from '@/hooks/i18n';
 import { useMemberName } from '@/hooks/members';
@@ -14,7 +16,10 @@ interface Props {
   onEdit: (line: Described<ShoppingLine>) => void;
 }
 
-export function LineRow({ line, onEdit }: Props) {
+const isSame = (one: Props, other: Props): boolean =>
+  one.onEdit === other.onEdit && shallow(one.line, other.line);
+
+export const LineRow = memo(function LineRow({ line, onEdit }: Props) {
   const t = useT();
   const wording = useLineWording();
   const [reporter] = useMemberName()(line.reportedBy).split(' ');
@@ -37,4 +42,4 @@ export function LineRow({ line, onEdit }: Props) {
       actions={<AmountButton line={line} amount={line.amount} onPress={() => onEdit(line)} />}
     />
   );
-}
+}, isSame);
