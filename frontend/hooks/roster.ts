@@ -1,7 +1,7 @@
 import type { Member } from '@shift/domain/api/members';
 import type { Shift } from '@shift/domain/api/shifts';
 import { addDays, weekOf, type LocalDate } from '@shift/domain/calendar';
-import { createCollator } from '@shift/domain/i18n/search';
+import { byName } from '@shift/domain/i18n/search';
 import { rosterEntries, type RosterEntry } from '@shift/domain/roster/entries';
 import { rangeAround, shownRange, type RosterView } from '@shift/domain/roster/period';
 import { copyWeek, type WeekCopy } from '@shift/domain/roster/week-copy';
@@ -51,12 +51,11 @@ export function useRoster(view: RosterView, date: LocalDate): ResourceState<Rost
     const sources = { shifts: shifts.data, unavailable: unavailable ?? [], requests: requests ?? [] };
     const entries = rosterEntries(sources, { from, to }, timezone);
     const listed = new Set(entries.map(({ memberId }) => memberId));
-    const compare = createCollator(language);
     return {
       entries,
       people: members.data
         .filter(({ id, status }) => status === 'active' || listed.has(id))
-        .sort((one, other) => compare(one.name, other.name)),
+        .sort(byName(language)),
       nearbyShifts: view === 'week' ? [...(before ?? []), ...shifts.data, ...(after ?? [])] : shifts.data,
     };
   }, [shifts.data, members.data, unavailable, requests, before, after, view, from, to, timezone, language]);

@@ -1,5 +1,5 @@
 import type { Supplier, SupplierFields } from '@shift/domain/api/orders';
-import { byName } from '@shift/domain/inventory/search';
+import { byName } from '@shift/domain/i18n/search';
 import { useMemo } from 'react';
 import { defineResource } from '@/services/cache/resource';
 import { patched, patchRow, withoutRow, withRow } from '@/services/cache/rows';

@@ -23,3 +23,8 @@ export function createMatcher(query: string): (foldedText: string) => boolean {
 export function createCollator(language: Language): (one: string, other: string) => number {
   return new Intl.Collator(LOCALES[language], { numeric: true }).compare;
 }
+
+export function byName(language: Language): (a: { name: string }, b: { name: string }) => number {
+  const compare = createCollator(language);
+  return (a, b) => compare(a.name, b.name);
+}

@@ -1,4 +1,4 @@
-import { createCollator, createMatcher, fold } from '../i18n/search';
+import { byName, createMatcher, fold } from '../i18n/search';
 import type { Language } from '../languages';
 import { remembered } from '../remembered';
 
@@ -40,11 +40,6 @@ export function searchItems<Item extends Searchable>(items: readonly Item[], que
 export function findByName<Item extends Searchable>(items: readonly Item[], name: string): Item | undefined {
   const key = nameKey(name);
   return items.find((item) => keysOf(item).name === key);
-}
-
-export function byName(language: Language): (a: { name: string }, b: { name: string }) => number {
-  const compare = createCollator(language);
-  return (a, b) => compare(a.name, b.name);
 }
 
 /** Sorts by name again and again. Collating is slow on phones, so it is repeated only when a new name turns up. */

@@ -2,8 +2,8 @@ import type { Item } from '../api/items';
 import type { Supplier } from '../api/orders';
 import type { ShoppingLine } from '../api/shopping';
 import { groupBy } from '../group-by';
+import { byName } from '../i18n/search';
 import { valueCents } from '../inventory/quantity';
-import { byName } from '../inventory/search';
 import type { Language } from '../languages';
 import { sumBy } from '../sum-by';
 

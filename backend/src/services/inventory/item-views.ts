@@ -1,5 +1,5 @@
 import type { Item } from '@shift/domain/api/items';
-import { byName } from '@shift/domain/inventory/search';
+import { byName } from '@shift/domain/i18n/search';
 import { can } from '@shift/domain/permissions';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../data/driver';

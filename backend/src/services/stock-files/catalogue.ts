@@ -1,4 +1,4 @@
-import { byName } from '@shift/domain/inventory/search';
+import { byName } from '@shift/domain/i18n/search';
 import type { ListedItem } from '@shift/domain/stock-files/listed-item';
 import { sql } from 'drizzle-orm';
 import { items, placements } from '../../data/tables/items';

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { dayCount, type DateRange } from '@shift/domain/calendar';
 import { chunksOf } from '@shift/domain/chunks';
-import { createCollator } from '@shift/domain/i18n/search';
+import { byName } from '@shift/domain/i18n/search';
 import { and, eq, ne } from 'drizzle-orm';
 import { members, type MemberRow } from '../../data/tables/members';
 import type { Caller, Transact } from '../scope';
@@ -17,8 +17,7 @@ export async function peopleOf({ db, user }: Caller, memberId: string | undefine
     .from(members)
     .where(and(ne(members.status, 'pending'), memberId ? eq(members.id, memberId) : undefined))
     .orderBy(members.id);
-  const compare = createCollator(user.language);
-  return people.sort((a, b) => compare(a.name, b.name));
+  return people.sort(byName(user.language));
 }
 
 /**

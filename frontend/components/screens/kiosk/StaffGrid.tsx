@@ -1,5 +1,5 @@
 import type { KioskMember } from '@shift/domain/api/kiosk';
-import { createCollator, createMatcher, fold } from '@shift/domain/i18n/search';
+import { byName, createMatcher, fold } from '@shift/domain/i18n/search';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -26,10 +26,8 @@ export function StaffGrid({ staff, chosenId, onChoose }: Props) {
   const [width, setWidth] = useState(0);
 
   const shown = useMemo(() => {
-    const [compare, matches] = [createCollator(language), createMatcher(query)];
-    return staff
-      .filter(({ name }) => matches(fold(name)))
-      .sort((one, other) => compare(one.name, other.name));
+    const matches = createMatcher(query);
+    return staff.filter(({ name }) => matches(fold(name))).sort(byName(language));
   }, [staff, language, query]);
 
   function choose(memberId: string): void {

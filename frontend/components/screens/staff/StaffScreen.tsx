@@ -1,5 +1,5 @@
 import type { Member } from '@shift/domain/api/members';
-import { createCollator, createMatcher, fold } from '@shift/domain/i18n/search';
+import { byName, createMatcher, fold } from '@shift/domain/i18n/search';
 import { idOf } from '@shift/domain/id-of';
 import { MEMBER_STATUSES } from '@shift/domain/permissions';
 import { manages } from '@shift/domain/staff/authority';
@@ -52,10 +52,9 @@ function StaffList({ members }: { members: Member[] }) {
 
   const sections = useMemo((): ListSection<Member>[] => {
     const matches = createMatcher(query);
-    const compare = createCollator(language);
     const found = members
       .filter(({ name, personnelNumber }) => matches(fold(`${name} ${personnelNumber ?? ''}`)))
-      .sort((one, other) => compare(one.name, other.name));
+      .sort(byName(language));
     return MEMBER_STATUSES.map((status) => {
       const items = found.filter((member) => member.status === status);
       return { key: status, title: t(`staff.statuses.${status}`), note: String(items.length), items };

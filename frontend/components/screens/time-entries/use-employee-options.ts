@@ -1,4 +1,4 @@
-import { createCollator } from '@shift/domain/i18n/search';
+import { byName } from '@shift/domain/i18n/search';
 import { useMemo } from 'react';
 import { optionOf, type Option } from '@/components/ui/Chip';
 import { useLanguage } from '@/hooks/i18n';
@@ -9,10 +9,9 @@ export function useEmployeeOptions(): Option<string>[] {
   const { data } = useMembers();
   const language = useLanguage();
   return useMemo(() => {
-    const compare = createCollator(language);
-    const byName = [...(data ?? [])].sort((a, b) => compare(a.name, b.name));
+    const sorted = [...(data ?? [])].sort(byName(language));
     return ['active', 'inactive']
-      .flatMap((status) => byName.filter((member) => member.status === status))
+      .flatMap((status) => sorted.filter((member) => member.status === status))
       .map(optionOf);
   }, [data, language]);
 }
