@@ -216,7 +216,13 @@ describe('the device', () => {
     expect((await kiosk.attempt('GET /kiosk')).status).toBe(401);
     expect((await replaced.attempt('GET /kiosk')).status).toBe(401);
     expect(await owner.call('GET /kiosks')).toEqual([
-      { id: current.id, deviceId: 'the tablet', label: 'Back door', enabledAt: START },
+      {
+        id: current.id,
+        businessId: owner.business.id,
+        deviceId: 'the tablet',
+        label: 'Back door',
+        enabledAt: START,
+      },
     ]);
   });
 

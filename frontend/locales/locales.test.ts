@@ -71,6 +71,7 @@ test('every key is used by the source', () => {
   // The server and the forms name a refusal by its code alone.
   const isUsed = (key) =>
     source.includes(`'${key}'`) ||
+    source.includes(`texts.${key}`) ||
     (/^(errors|problems)\./.test(key)
       ? source.includes(`'${key.split('.')[1]}'`)
       : templates.some((template) => template.test(key)));
