@@ -27,7 +27,6 @@ export interface ListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactElement;
-  onEndReached?: () => void;
   /** The search or filter. When it changes, the list starts from the top again. */
   resetKey?: string;
 }
@@ -61,7 +60,6 @@ export function List<Item>({
   header,
   footer,
   empty,
-  onEndReached,
   resetKey,
 }: ListProps<Item>) {
   const { colors } = useTheme();
@@ -98,7 +96,6 @@ export function List<Item>({
       ListHeaderComponent={header ? <View style={[styles.block, styles.header]}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={empty}
-      onEndReached={onEndReached}
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
