@@ -1,4 +1,4 @@
-import type { Input } from '@shift/domain/api/catalogue';
+import type { Input, SentBody } from '@shift/domain/api/catalogue';
 import type { Member, MemberChanges, StaffFile } from '@shift/domain/api/members';
 import { remembered } from '@shift/domain/remembered';
 import { useCallback } from 'react';
@@ -63,7 +63,7 @@ export function countReopenedEntries(query: Input<'GET /wages/effect'>['query'])
 }
 
 /** Not queued, because the queue would keep the PIN on the device. */
-export function addMember(body: Input<'POST /members'>['body']): Promise<Member> {
+export function addMember(body: SentBody<'POST /members'>): Promise<Member> {
   return api('POST /members', { body });
 }
 
