@@ -55,6 +55,11 @@ export default defineConfig(
       'expo/no-dynamic-env-var': 'off',
     },
   },
+  {
+    // Its files exist only after a build, and `tsc` would miss them if they were imported.
+    files: ['frontend/constants/font-subsets.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   below(
     ['domain/src/**'],
     ['backend', 'frontend'],
