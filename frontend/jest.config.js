@@ -5,7 +5,6 @@ const NEEDS_BABEL = /node_modules.(@?react-native|jest-expo)[^\w-]|frontend.test
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
-  rootDir: __dirname,
   // Files that end in .test.ts are vitest's.
   testMatch: ['**/*.test.tsx'],
   globalSetup: `${SUPPORT}/start-backend.ts`,
