@@ -1,7 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import { join } from 'node:path';
 import { format } from 'node:util';
-import { afterEach, expect, jest } from '@jest/globals';
+import { afterAll, afterEach, expect, jest } from '@jest/globals';
 import { cleanupAsync, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
@@ -19,6 +19,15 @@ export const ROUTE_FILES = routes().keys();
 // Answers and socket events come when they come, as on a phone, and not within `act`.
 globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 configure({ asyncUtilTimeout: 120_000 });
+
+// The chart library leaves timers behind, which would fire after Jest has taken the modules away.
+const timers = [];
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (...parts) => {
+  timers.push(startTimer(...parts));
+  return timers.at(-1);
+};
+afterAll(() => timers.forEach(clearTimeout));
 
 const FROM_THE_DRAWER = /^InteractionManager has been deprecated/;
 const complaints = [];
