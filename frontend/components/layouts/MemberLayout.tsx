@@ -1,4 +1,5 @@
 import { Drawer } from 'expo-router/drawer';
+import { useDeferredValue } from 'react';
 import { DrawerMenu } from '@/components/navigation/DrawerMenu';
 import { DRAWER_WIDTH } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
@@ -11,12 +12,14 @@ export function MemberLayout() {
   const t = useT();
   const { colors } = useTheme();
   const isWide = useIsWide();
+  // What cannot be seen yet waits for the first page.
+  const hasStarted = useDeferredValue(true, false);
   useLocalPush();
   return (
     <>
-      <CellarKit />
+      {hasStarted && <CellarKit />}
       <Drawer
-        drawerContent={(props) => <DrawerMenu {...props} />}
+        drawerContent={(props) => (isWide || hasStarted) && <DrawerMenu {...props} />}
         screenOptions={{
           headerShown: false,
           drawerType: isWide ? 'permanent' : 'front',
