@@ -95,7 +95,7 @@ test('acceptance check 11: the CSV has one row per day, with the hours and earni
   await expect(sheet.locator('tbody tr')).toHaveText([
     /1 Jul\s*00:30–02:30.*€24\.50/s,
     /€63\.00/,
-    /6 h 15.*€87\.50/s,
+    /6\sh\s15.*€87\.50/s,
   ]);
   await expect(sheet.locator('section')).toContainText('signature of the employee');
 });
