@@ -25,8 +25,7 @@ async function buildWeb(): Promise<void> {
   await subsetFonts();
   exportApp();
   await buildServiceWorker();
-  if (process.env.QUICK_BUILD !== '1')
-    await Promise.all(filesIn(DIST_DIR, /\.(js|css|html|svg)$/).map(precompress));
+  await Promise.all(filesIn(DIST_DIR, /\.(js|css|html|svg)$/).map(precompress));
 }
 
 void buildWeb();
