@@ -17,7 +17,9 @@ async function roomAfter(event, screenY) {
 
 test('the page gives way to the keyboard, and takes all its room back', async () => {
   render(<AboveKeyboard />);
-  await screen.root.props.onLayout({ persist() {}, nativeEvent: { layout: { y: 0, height: HEIGHT } } });
+  await act(() =>
+    screen.root.props.onLayout({ persist() {}, nativeEvent: { layout: { y: 0, height: HEIGHT } } }),
+  );
 
   expect(await roomAfter(OPENS, HEIGHT - 300)).toBe(300);
   expect(await roomAfter(CLOSES, HEIGHT - SYSTEM_BARS)).toBe(0);
