@@ -46,7 +46,7 @@ test('a run of taps is one movement, its row stays under the thumb, and it can b
   await less.hover();
   const place = await less.boundingBox();
 
-  // A clock that stands still makes the taps one run, however slow this machine is.
+  // A clock that stands still makes the taps one run, however slowly they arrive.
   await page.clock.setFixedTime(Date.now());
   await less.click({ clickCount: 4 });
   await press(page, 'More: Crème fraîche');

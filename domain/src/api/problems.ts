@@ -30,8 +30,7 @@ export type Checked<Value> = { value: Value } | { problems: Record<string, Field
 export function check<Schema extends z.ZodType>(schema: Schema, input: unknown): Checked<z.output<Schema>> {
   const result = schema.safeParse(input, { reportInput: true });
   if (result.success) return { value: result.data };
-  const lastToFirst = [...result.error.issues].reverse();
-  return {
-    problems: Object.fromEntries(lastToFirst.map((issue) => [issue.path.join('.'), problemOf(issue)])),
-  };
+  const problems: Record<string, FieldProblem> = {};
+  for (const issue of result.error.issues) problems[issue.path.join('.')] ??= problemOf(issue);
+  return { problems };
 }
