@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { addConfirmed, addEntry, linesOf, planShift, work } from '../backend/test/support/hours';
 import { DESKTOP, expect, standAt, test } from './support/fixtures';
-import { button, field, main } from './support/locators';
+import { button, field, fillIn, main } from './support/locators';
 
 /** A Wednesday, 11:00 in Berlin. */
 const MORNING = '2027-01-06T10:00:00.000Z';
@@ -15,10 +15,6 @@ async function cafeAt(world, instant) {
 const dialog = (page) => page.getByRole('dialog').last();
 const choice = (page, name) => page.getByRole('radio', { name });
 const sum = (page, name) => page.getByRole('group', { name });
-
-async function fillIn(scope, values) {
-  for (const [name, value] of Object.entries(values)) await field(scope, name).fill(value);
-}
 
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, name).click()]);

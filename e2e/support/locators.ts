@@ -5,3 +5,7 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 
 export const main = (page) => page.getByRole('main');
+
+export async function fillIn(scope, values) {
+  for (const [name, value] of Object.entries(values)) await field(scope, name).fill(value);
+}
