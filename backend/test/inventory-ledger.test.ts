@@ -3,7 +3,7 @@ import { addMs, HOUR_MS, MINUTE_MS } from '@shift/domain/calendar';
 import { MOVEMENT_KINDS } from '@shift/domain/inventory/ledger';
 import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
 import fc from 'fast-check';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { stockOf } from './support/stock';
 import { START, startWorld } from './support/world';
 
@@ -18,24 +18,24 @@ beforeEach(async () => {
 });
 
 describe('movements', () => {
-  it('leaves exactly 0 of 0.3 kg after three uses of 0.1', async () => {
+  test('leaves exactly 0 of 0.3 kg after three uses of 0.1', async () => {
     const yeast = await owner.add({ quantity: 0.3 });
     for (let uses = 0; uses < 3; uses++) await owner.book(yeast, 'use', 0.1);
     expect(await owner.read(yeast)).toMatchObject({ quantity: 0, needsCount: false });
   });
 
-  it('adds up what two offline phones used', async () => {
+  test('adds up what two offline phones used', async () => {
     await owner.book(butter, 'use', 2, { occurredAt: minute(-5) });
     await (await hire()).book(butter, 'use', 3, { occurredAt: minute(-10) });
     expect(await owner.quantityOf(butter)).toBe(5);
   });
 
-  it('keeps the later of two counts', async () => {
+  test('keeps the later of two counts', async () => {
     await owner.book(butter, 'count', 20);
     expect((await owner.book(butter, 'count', 30)).item.quantity).toBe(30);
   });
 
-  it('takes later use off a count that syncs after it, and corrects what the history expected', async () => {
+  test('takes later use off a count that syncs after it, and corrects what the history expected', async () => {
     await owner.book(butter, 'use', 2, { occurredAt: minute(-5) });
     await owner.book(butter, 'count', 8, { occurredAt: minute(-10) });
     expect(await owner.quantityOf(butter)).toBe(6);
@@ -45,7 +45,7 @@ describe('movements', () => {
     ]);
   });
 
-  it('corrects a phone whose clock is 15 minutes slow', async () => {
+  test('corrects a phone whose clock is 15 minutes slow', async () => {
     await owner.book(butter, 'count', 8);
     world.clock.set(minute(5));
     const { item, movement } = await owner.book(butter, 'use', 2, {
@@ -55,25 +55,25 @@ describe('movements', () => {
     expect([item.quantity, movement.occurredAt]).toEqual([6, minute(5)]);
   });
 
-  it('keeps a correction after the count that it corrects, though that took 12 seconds to arrive', async () => {
+  test('keeps a correction after the count that it corrects, though that took 12 seconds to arrive', async () => {
     world.clock.set(minute(1.2));
     await owner.book(butter, 'count', 200, { occurredAt: minute(0), deviceTime: minute(1) });
     await owner.book(butter, 'count', 20, { occurredAt: minute(0.1), deviceTime: minute(1.2) });
     expect(await owner.quantityOf(butter)).toBe(20);
   });
 
-  it('dates nothing in the future', async () => {
+  test('dates nothing in the future', async () => {
     expect((await owner.book(butter, 'count', 8, { occurredAt: minute(60) })).movement.occurredAt).toBe(
       START,
     );
   });
 
-  it('stops at zero and asks for a count', async () => {
+  test('stops at zero and asks for a count', async () => {
     expect((await owner.book(butter, 'use', 12)).item).toMatchObject({ quantity: 0, needsCount: true });
     expect((await owner.book(butter, 'count', 1)).item).toMatchObject({ quantity: 1, needsCount: false });
   });
 
-  it('leaves 30 of 10, 20 and 5 received when the last is undone twice', async () => {
+  test('leaves 30 of 10, 20 and 5 received when the last is undone twice', async () => {
     const flour = await owner.add();
     await owner.book(flour, 'receive', 10);
     await owner.book(flour, 'receive', 20);
@@ -82,13 +82,13 @@ describe('movements', () => {
     expect(await owner.quantityOf(flour)).toBe(30);
   });
 
-  it('replays what came after an undone count', async () => {
+  test('replays what came after an undone count', async () => {
     const { movement } = await owner.book(butter, 'count', 100);
     await owner.book(butter, 'use', 3);
     expect((await owner.undo(movement)).item).toMatchObject({ quantity: 7, countedAt: null });
   });
 
-  it('lets an employee book use and waste and undo their own, and nothing more', async () => {
+  test('lets an employee book use and waste and undo their own, and nothing more', async () => {
     const employee = await hire();
     const owners = await owner.book(butter, 'use', 1);
     const own = await employee.book(butter, 'waste', 2, { reason: 'expired' });
@@ -100,7 +100,7 @@ describe('movements', () => {
     await expect(employee.countPart(butter, null, 1)).rejects.toThrow('403');
   });
 
-  it('pages through a history whose movements share one moment', async () => {
+  test('pages through a history whose movements share one moment', async () => {
     const length = STOCK_LIMITS.historyPage + 2;
     await Promise.all(Array.from({ length }, () => owner.book(butter, 'receive', 1, { occurredAt: START })));
     const first = await owner.historyOf(butter);
@@ -108,7 +108,7 @@ describe('movements', () => {
     expect([first[0].quantity, ...second.map(({ quantity }) => quantity)]).toEqual([10 + length, 12, 11]);
   });
 
-  it('comes to the same balances in any order of arrival, with repeats, ties and undoing', async () => {
+  test('comes to the same balances in any order of arrival, with repeats, ties and undoing', async () => {
     const movement = fc.record({
       minutesAgo: fc.nat(5),
       kind: fc.constantFrom(...MOVEMENT_KINDS),
@@ -149,7 +149,7 @@ describe('a stocktake', () => {
     pils = await owner.add({ name: 'Pils', quantity: 130, areaIds: [bar.id, cellar.id] });
   });
 
-  it('books 100 in the cellar and 24 at the bar as one count of 124, though both people finish', async () => {
+  test('books 100 in the cellar and 24 at the bar as one count of 124, though both people finish', async () => {
     const manager = await hire({ role: 'manager' });
     await Promise.all([owner.countPart(pils, cellar, 100), manager.countPart(pils, bar, 24)]);
     const [result, same] = await Promise.all([owner.finishCount(), manager.finishCount()]);
@@ -158,7 +158,7 @@ describe('a stocktake', () => {
     expect(await owner.historyOf(pils)).toMatchObject([{ kind: 'count', quantity: 124 }]);
   });
 
-  it('books nothing for what was skipped, taken back or counted in one of two areas', async () => {
+  test('books nothing for what was skipped, taken back or counted in one of two areas', async () => {
     await owner.countPart(pils, cellar, 100);
     await owner.countPart(butter, null, 3);
     await owner.countPart(butter, null, null);
@@ -170,7 +170,7 @@ describe('a stocktake', () => {
     expect(await owner.quantityOf(pils)).toBe(100);
   });
 
-  it('takes off what was used between counting offline and finishing', async () => {
+  test('takes off what was used between counting offline and finishing', async () => {
     await owner.book(butter, 'use', 2, { occurredAt: minute(-5) });
     await owner.countPart(butter, null, 8, { occurredAt: minute(-10), deviceTime: START });
     expect(await parts()).toMatchObject([{ amount: 8, expected: 10 }]);
@@ -178,7 +178,7 @@ describe('a stocktake', () => {
     expect(await owner.quantityOf(butter)).toBe(6);
   });
 
-  it("lets neither a colleague's older count nor their older discard replace a newer count", async () => {
+  test("lets neither a colleague's older count nor their older discard replace a newer count", async () => {
     const manager = await hire({ role: 'manager' });
     await owner.countPart(butter, null, 8);
     await manager.countPart(butter, null, 9, { occurredAt: minute(-10) });
@@ -188,7 +188,7 @@ describe('a stocktake', () => {
     expect(await parts()).toEqual([]);
   });
 
-  it('is finished for whoever leaves it open, so that it does not mix with the next', async () => {
+  test('is finished for whoever leaves it open, so that it does not mix with the next', async () => {
     await owner.countPart(butter, null, 8);
     await owner.countPart(pils, cellar, 100);
     world.clock.advance(37 * HOUR_MS);

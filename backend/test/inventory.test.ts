@@ -3,7 +3,7 @@ import { addMs, DAY_MS, MINUTE_MS } from '@shift/domain/calendar';
 import { outlooksAt } from '@shift/domain/inventory/forecast';
 import { STOCK_LIMITS } from '@shift/domain/inventory/limits';
 import { shelfOf } from '@shift/domain/inventory/shelves';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { lockItem, saveItems } from '../src/services/inventory/item-store';
 import { tenantTransaction } from '../src/services/transactions';
 import { POSTGRES_URL } from './support/database';
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 describe('items', () => {
-  it('needs nothing but a name', async () => {
+  test('needs nothing but a name', async () => {
     expect(await owner.add({ name: ' Salt ' })).toMatchObject({
       name: 'Salt',
       quantity: 0,
@@ -30,7 +30,7 @@ describe('items', () => {
     });
   });
 
-  it('leaves alone what a change does not name, and books a new quantity as a count', async () => {
+  test('leaves alone what a change does not name, and books a new quantity as a count', async () => {
     const fields = { unit: 'g', packSize: 250, packPriceCents: 189, barcode: '0049000028911' };
     const butter = await owner.add({ ...fields, quantity: 500 });
     expect(await owner.change(butter, { name: 'Ghee', quantity: 750 })).toMatchObject({
@@ -41,7 +41,7 @@ describe('items', () => {
     expect(await owner.historyOf(butter)).toMatchObject([{ kind: 'count', amount: 750, expected: 500 }]);
   });
 
-  it.each([
+  test.each([
     { name: ' ' },
     { quantity: -1 },
     { quantity: 1e12 },
@@ -55,7 +55,7 @@ describe('items', () => {
     expect([status, Object.keys(error.fields)]).toEqual([400, Object.keys(fields)]);
   });
 
-  it('keeps the later of two edits, whichever arrives first', async () => {
+  test('keeps the later of two edits, whichever arrives first', async () => {
     const manager = await hire({ role: 'manager' });
     const butter = await owner.add();
     world.clock.advance(10 * MINUTE_MS);
@@ -64,14 +64,14 @@ describe('items', () => {
     expect((await manager.change(butter, { minQuantity: 9 }, earlier)).minQuantity).toBe(5);
   });
 
-  it('takes later use off a quantity that was edited offline', async () => {
+  test('takes later use off a quantity that was edited offline', async () => {
     const butter = await owner.add({ quantity: 10 });
     await owner.book(butter, 'use', 2);
     const edited = await owner.change(butter, { quantity: 8 }, { 'x-edited-at': addMs(START, -MINUTE_MS) });
     expect(edited.quantity).toBe(6);
   });
 
-  it('shows an employee the stock without prices, and lets them change no item', async () => {
+  test('shows an employee the stock without prices, and lets them change no item', async () => {
     const employee = await hire();
     const butter = await owner.add({ quantity: 5, packPriceCents: 189 });
     const seen = [
@@ -84,7 +84,7 @@ describe('items', () => {
     await expect(employee.change(butter, { quantity: 9 })).rejects.toThrow('403');
   });
 
-  it("cannot reach another business's items, areas or movements", async () => {
+  test("cannot reach another business's items, areas or movements", async () => {
     const other = stockOf(await world.business());
     const [butter, cellar] = [await owner.add({ quantity: 5 }), await owner.addArea('Cellar')];
     const { movement } = await owner.book(butter, 'use', 1);
@@ -100,7 +100,7 @@ describe('areas', () => {
   const namesIn = async (area) =>
     shelfOf(area?.id ?? null, await owner.call('GET /inventory/items')).map(({ name }) => name);
 
-  it('keeps a shelf order for each area, with new items at the end', async () => {
+  test('keeps a shelf order for each area, with new items at the end', async () => {
     const [bar, cellar] = [await owner.addArea('Bar'), await owner.addArea('Cellar')];
     const pils = await owner.add({ name: 'Pils', areaIds: [bar.id, cellar.id] });
     const cola = await owner.add({ name: 'Cola', areaIds: [bar.id, cellar.id] });
@@ -115,7 +115,7 @@ describe('areas', () => {
     expect(await namesIn(cellar)).toEqual(['Pils', 'Cola']);
   });
 
-  it('keeps the items of an area that is renamed and then removed', async () => {
+  test('keeps the items of an area that is renamed and then removed', async () => {
     const bar = await owner.addArea('Bar');
     await owner.add({ name: 'Gin', areaIds: [bar.id] });
     await owner.call('PATCH /inventory/areas/:id', { params: bar, body: { name: 'Counter' } });
@@ -124,7 +124,7 @@ describe('areas', () => {
     expect(await namesIn(null)).toEqual(['Gin']);
   });
 
-  it('holds the limit when many are added at once', async () => {
+  test('holds the limit when many are added at once', async () => {
     const tries = Array.from({ length: STOCK_LIMITS.areas + 3 }, (_, index) =>
       owner.attempt('POST /inventory/areas', { body: { name: `Shelf ${index}` } }),
     );
@@ -134,7 +134,7 @@ describe('areas', () => {
 });
 
 describe('low stock', () => {
-  it('warns once of an item that is created low, and once of a raised minimum', async () => {
+  test('warns once of an item that is created low, and once of a raised minimum', async () => {
     const created = await owner.add({ quantity: 0, minQuantity: 3 });
     const raised = await owner.change(await owner.add({ quantity: 5, minQuantity: 4 }), { minQuantity: 6 });
     await owner.change(raised, { minQuantity: 7 });
@@ -144,13 +144,13 @@ describe('low stock', () => {
     );
   });
 
-  it('warns twice when the quantity goes 5, 3, 2, 6, 3 around a minimum of 4', async () => {
+  test('warns twice when the quantity goes 5, 3, 2, 6, 3 around a minimum of 4', async () => {
     const butter = await owner.add({ quantity: 5, minQuantity: 4 });
     for (const amount of [3, 2, 6, 3]) await owner.book(butter, 'count', amount);
     expect(await owner.told('low_stock')).toHaveLength(2);
   });
 
-  it('tells each manager once, and no employee, when twenty uses cross the minimum together', async () => {
+  test('tells each manager once, and no employee, when twenty uses cross the minimum together', async () => {
     const [manager, employee] = [await hire({ role: 'manager' }), await hire()];
     const butter = await owner.add({ quantity: 25, minQuantity: 15 });
     await Promise.all(Array.from({ length: 20 }, () => employee.book(butter, 'use', 1)));
@@ -159,19 +159,19 @@ describe('low stock', () => {
     expect(told.map(({ length }) => length)).toEqual([1, 1, 0]);
   });
 
-  it('does not warn of a dip that lies in the past', async () => {
+  test('does not warn of a dip that lies in the past', async () => {
     const butter = await owner.add({ quantity: 5, minQuantity: 4 });
     await owner.book(butter, 'receive', 10);
     await owner.book(butter, 'use', 3, { occurredAt: addMs(START, -MINUTE_MS) });
     expect(await owner.told('low_stock')).toEqual([]);
   });
 
-  it('judges a new minimum together with the count that comes with it', async () => {
+  test('judges a new minimum together with the count that comes with it', async () => {
     await owner.change(await owner.add({ quantity: 5, minQuantity: 4 }), { quantity: 20, minQuantity: 10 });
     expect(await owner.told('low_stock')).toEqual([]);
   });
 
-  it('never warns of an archived item, until it is restored', async () => {
+  test('never warns of an archived item, until it is restored', async () => {
     const butter = await owner.change(await owner.add({ quantity: 5, minQuantity: 4 }), { archived: true });
     expect((await owner.book(butter, 'use', 3)).item.low).toBe(false);
     expect(await owner.call('GET /inventory/items')).toEqual([]);
@@ -179,7 +179,7 @@ describe('low stock', () => {
     expect(await owner.told('low_stock')).toHaveLength(1);
   });
 
-  it("takes an employee's word that an item is running out, lists it and tells the managers, once", async () => {
+  test("takes an employee's word that an item is running out, lists it and tells the managers, once", async () => {
     const employee = await hire();
     const milk = await owner.add({ quantity: 20, minQuantity: 6, targetQuantity: 24, packSize: 12 });
     const report = { params: milk, body: { id: randomUUID(), left: 2 } };
@@ -203,14 +203,14 @@ describe('warnings ahead of time', () => {
     return { beans, lastCount: movement };
   }
 
-  it('learns daily use from counts and a delivery that is booked late, and forgets it with an undone count', async () => {
+  test('learns daily use from counts and a delivery that is booked late, and forgets it with an undone count', async () => {
     const { beans, lastCount } = await usingTwoADay([]);
     expect(await owner.read(beans)).toMatchObject({ dailyUse: 2, runsOutAt: addMs(START, 2 * DAY_MS) });
     expect((await owner.book(beans, 'receive', 6)).item.runsOutAt).toBe(addMs(START, 5 * DAY_MS));
     expect((await owner.undo(lastCount)).item).toMatchObject({ dailyUse: null, runsOutAt: null });
   });
 
-  it('warns once on Wednesday of what ends on Friday and comes on Monday, but not if it comes on Thursday', async () => {
+  test('warns once on Wednesday of what ends on Friday and comes on Monday, but not if it comes on Thursday', async () => {
     const { beans } = await usingTwoADay([1]);
     await usingTwoADay([4]);
     await world.runJobs();
@@ -221,7 +221,7 @@ describe('warnings ahead of time', () => {
 });
 
 describe('other devices', () => {
-  it('hear of a change, and fetch that item alone', async () => {
+  test('hear of a change, and fetch that item alone', async () => {
     const [butter] = [await owner.add({ quantity: 5 }), await owner.add({ name: 'Salt' })];
     const { events, socket } = await (await hire()).listen();
     const first = await changes();
@@ -234,12 +234,12 @@ describe('other devices', () => {
     expect((await changes(second.cursor)).items).toEqual([]);
   });
 
-  it.each(['nonsense', 'restored_1', '_'])('get the whole list for the cursor "%s"', async (cursor) => {
+  test.each(['nonsense', 'restored_1', '_'])('get the whole list for the cursor "%s"', async (cursor) => {
     await owner.add();
     expect(await changes(cursor)).toMatchObject({ complete: true, items: [{ name: 'Butter' }] });
   });
 
-  it.runIf(POSTGRES_URL)('miss no write that commits after a later one', async () => {
+  test.runIf(POSTGRES_URL)('miss no write that commits after a later one', async () => {
     const [butter, salt] = [await owner.add(), await owner.add({ name: 'Salt' })];
     const { cursor } = await tenantTransaction(world.server, owner.business.id, async (tenant) => {
       await saveItems(tenant, [{ ...(await lockItem(tenant, butter.id)), name: 'Ghee' }]);
@@ -250,7 +250,7 @@ describe('other devices', () => {
   });
 });
 
-it.each([0, 4, 5])(
+test.each([0, 4, 5])(
   'fills a demo that opens %d days after a Wednesday with six weeks of believable stock',
   async (days) => {
     world.clock.advance(days * DAY_MS);

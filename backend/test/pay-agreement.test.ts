@@ -3,7 +3,7 @@ import { createFormat } from '@shift/domain/i18n/format';
 import { earningsOf } from '@shift/domain/time/earnings';
 import { barsOf } from '@shift/domain/time/report';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { timesheetsHtml } from '../../frontend/services/timesheets';
 import { textsIn } from '../src/services/texts';
 import { linesOf } from './support/hours';
@@ -96,7 +96,7 @@ function pairsInPrint({ markup }) {
     });
 }
 
-it('the screen, both files, the printed sheet and My Earnings agree to the cent', async () => {
+test('the screen, both files, the printed sheet and My Earnings agree to the cent', async () => {
   const agree = async (told) => {
     const { language, timezone } = told;
     const t = textsIn(language);

@@ -4,7 +4,7 @@ import { DAY_MS } from '@shift/domain/calendar';
 import { LIMITS } from '@shift/domain/limits';
 import { PERMISSIONS } from '@shift/domain/permissions';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { sickNotes } from '../src/data/tables/requests';
 import { PASSWORD } from './support/people';
 import { startWorld } from './support/world';
@@ -28,7 +28,7 @@ const fetchNote = (person, { id }) => person.attempt('GET /requests/:id/attachme
 const countNotes = ({ id }) => world.asSystem(async ({ db }) => db.$count(sickNotes, eq(sickNotes.id, id)));
 
 describe('a request', () => {
-  it('goes to those who decide, and their reply comes back', async () => {
+  test('goes to those who decide, and their reply comes back', async () => {
     const { owner, mira } = await cafe();
     const { events } = await mira.listen();
     const request = await ask(mira, 'leave', { comment: 'A wedding' });
@@ -46,7 +46,7 @@ describe('a request', () => {
     await expect.poll(() => events.filter(({ type }) => type === 'request.changed')).toHaveLength(2);
   });
 
-  it('runs forwards, for at most a year, and has a half day only on a single date', async () => {
+  test('runs forwards, for at most a year, and has a half day only on a single date', async () => {
     const { mira } = await cafe();
     const refusal = async (fields) =>
       (await mira.attempt('POST /requests', { body: { type: 'leave', ...DAYS, ...fields } })).error?.fields;
@@ -57,7 +57,7 @@ describe('a request', () => {
     expect(await refusal({ halfDay: true, to: DAYS.from })).toBeUndefined();
   });
 
-  it('makes its days unavailable only while it is approved leave or sickness', async () => {
+  test('makes its days unavailable only while it is approved leave or sickness', async () => {
     const { owner, mira } = await cafe();
     await mark(owner, await ask(mira, 'preferredDay'), 'approved');
     const leave = await ask(mira, 'leave');
@@ -72,7 +72,7 @@ describe('a request', () => {
     expect(await mira.call('GET /absences')).toEqual([]);
   });
 
-  it('can be withdrawn by its member alone, only while it is pending, and for good', async () => {
+  test('can be withdrawn by its member alone, only while it is pending, and for good', async () => {
     const { owner, mira } = await cafe();
     const [pending, approved] = [await ask(mira, 'leave'), await ask(mira, 'leave')];
     await mark(owner, approved, 'approved');
@@ -86,7 +86,7 @@ describe('a request', () => {
     expect((await mark(owner, pending, 'approved')).error.code).toBe('request_withdrawn');
   });
 
-  it('is decided by its own member only if that is the owner', async () => {
+  test('is decided by its own member only if that is the owner', async () => {
     const { owner, mira } = await cafe();
     const manager = await world.hire(owner, { permissions: ['requests'] });
     const approveOwn = async (person) =>
@@ -96,7 +96,7 @@ describe('a request', () => {
     ]);
   });
 
-  it('loses its answer, and the notification of it, when the decision is undone', async () => {
+  test('loses its answer, and the notification of it, when the decision is undone', async () => {
     const { owner, mira } = await cafe();
     const request = await ask(mira, 'leave');
     await mark(owner, request, 'approved', 'Enjoy!');
@@ -109,7 +109,7 @@ describe('a request', () => {
     expect(await mira.call('GET /notifications')).toEqual([]);
   });
 
-  it('is approved at once when someone who decides enters it for a member who phoned in', async () => {
+  test('is approved at once when someone who decides enters it for a member who phoned in', async () => {
     const { owner, mira } = await cafe();
     expect(await ask(owner, 'sick', { memberId: mira.id })).toMatchObject({
       memberId: mira.id,
@@ -119,7 +119,7 @@ describe('a request', () => {
     await expect(ask(mira, 'sick', { memberId: owner.id })).rejects.toThrow('403');
   });
 
-  it('stays listed while it is pending, and can be found by its dates ever after', async () => {
+  test('stays listed while it is pending, and can be found by its dates ever after', async () => {
     const { owner, mira } = await cafe();
     const [waiting, answered] = [await ask(mira, 'preferredDay'), await ask(mira, 'preferredDay')];
     await mark(owner, answered, 'approved');
@@ -131,7 +131,7 @@ describe('a request', () => {
     expect(await mira.call('GET /requests', { query: DAYS })).toHaveLength(2);
   });
 
-  it('is shown to those who plan the roster only if it is a preferred day', async () => {
+  test('is shown to those who plan the roster only if it is a preferred day', async () => {
     const { owner, mira } = await cafe();
     const planner = await world.hire(owner, { permissions: ['roster'] });
     const [wish] = [await ask(mira, 'preferredDay'), await ask(mira, 'leave')];
@@ -141,7 +141,7 @@ describe('a request', () => {
 });
 
 describe('a sick note', () => {
-  it('opens for its author and for those who decide, and does not exist for anyone else', async () => {
+  test('opens for its author and for those who decide, and does not exist for anyone else', async () => {
     const { owner, mira } = await cafe();
     const request = await ask(mira, 'sick');
     expect((await attach(mira, request)).body.attachmentPath).toBe(`/api/requests/${request.id}/attachment`);
@@ -166,7 +166,7 @@ describe('a sick note', () => {
     }
   });
 
-  it('is a photo or a PDF by its content, of at most 10 MB, and belongs to a sickness', async () => {
+  test('is a photo or a PDF by its content, of at most 10 MB, and belongs to a sickness', async () => {
     const { mira } = await cafe();
     const request = await ask(mira, 'sick');
     for (const content of ['<html>a page</html>', '', 'PK\x03\x04', 'ID3']) {
@@ -179,7 +179,7 @@ describe('a sick note', () => {
     expect(await countNotes(request)).toBe(0);
   });
 
-  it('can follow the approval, and be replaced', async () => {
+  test('can follow the approval, and be replaced', async () => {
     const { owner, mira } = await cafe();
     const request = await ask(owner, 'sick', { memberId: mira.id });
     const photo = Buffer.from('ffd8ffe000104a464946', 'hex');
@@ -191,7 +191,7 @@ describe('a sick note', () => {
     expect(headers.get('content-disposition')).toContain('sick-note-2027-01-06.jpg');
   });
 
-  it('is erased when its report is withdrawn', async () => {
+  test('is erased when its report is withdrawn', async () => {
     const { mira } = await cafe();
     const request = await ask(mira, 'sick');
     await attach(mira, request);
@@ -214,7 +214,7 @@ describe('a colleague with every permission but `requests`', () => {
     return answers;
   }
 
-  it('gets the same answers and events for a sickness as for leave', async () => {
+  test('gets the same answers and events for a sickness as for leave', async () => {
     const { owner, mira } = await cafe();
     const colleague = await world.hire(owner, {
       role: 'manager',
@@ -252,7 +252,7 @@ describe('a colleague with every permission but `requests`', () => {
 });
 
 describe('deleting an account', () => {
-  it('erases its requests, sick notes, coming shifts and shift notes', async () => {
+  test('erases its requests, sick notes, coming shifts and shift notes', async () => {
     const { owner, mira } = await cafe();
     const request = await ask(owner, 'sick', { memberId: mira.id });
     await attach(mira, request);

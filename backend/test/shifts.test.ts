@@ -3,7 +3,7 @@ import { addDays, addMs, HOUR_MS, localDate, MINUTE_MS } from '@shift/domain/cal
 import { HEADERS } from '@shift/domain/headers';
 import { REQUEST_STATUSES } from '@shift/domain/roster/request';
 import { spanAt } from '@shift/domain/roster/shift';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { START, startWorld } from './support/world';
 
 const world = await startWorld();
@@ -18,7 +18,7 @@ async function cafe() {
 }
 
 describe('planning a shift', () => {
-  it('files an overnight shift under the business date of its start', async () => {
+  test('files an overnight shift under the business date of its start', async () => {
     const { mira, plan } = await cafe();
     const { status, body } = await plan({ ...hours('2027-01-09', '00:30', '06:00'), roleLabel: ' Bar ' });
     await plan(hours('2027-01-08', '18:00', '00:30'));
@@ -36,7 +36,7 @@ describe('planning a shift', () => {
     ]);
   });
 
-  it('needs an end after the start, at most 16 hours, and a shorter break', async () => {
+  test('needs an end after the start, at most 16 hours, and a shorter break', async () => {
     const { owner, plan } = await cafe();
     const start = '2027-01-08T05:00:00.000Z';
     const lasting = (ms) => ({ start, end: addMs(start, ms) });
@@ -57,7 +57,7 @@ describe('planning a shift', () => {
     expect(stretched.error.code).toBe('shift_too_long');
   });
 
-  it("blocks an overlap with the same member's shift, but not a touch or a colleague's", async () => {
+  test("blocks an overlap with the same member's shift, but not a touch or a colleague's", async () => {
     const { owner, mira, plan } = await cafe();
     await plan();
 
@@ -74,19 +74,19 @@ describe('planning a shift', () => {
     expect(handedOver.error.code).toBe('shift_overlap');
   });
 
-  it('lets one of several overlapping shifts through when they are sent at once', async () => {
+  test('lets one of several overlapping shifts through when they are sent at once', async () => {
     const { plan } = await cafe();
     const answers = await Promise.all([plan(), plan(), plan(), plan()]);
     expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
   });
 
-  it('is only for active members of the same business', async () => {
+  test('is only for active members of the same business', async () => {
     const { owner, plan } = await cafe();
     expect((await plan({ memberId: (await world.applicant(owner)).id })).error.code).toBe('not_on_team');
     expect((await plan({ memberId: (await world.business()).id })).status).toBe(404);
   });
 
-  it('needs the roster permission, and does not reach into another business', async () => {
+  test('needs the roster permission, and does not reach into another business', async () => {
     const { owner, mira, fields, plan } = await cafe();
     const { body: shift } = await plan();
     const rival = await world.business();
@@ -109,7 +109,7 @@ describe('planning a shift', () => {
 });
 
 describe('changing a shift', () => {
-  it('leaves alone what the change does not name', async () => {
+  test('leaves alone what the change does not name', async () => {
     const { owner, plan } = await cafe();
     const details = { breakMin: 30, roleLabel: 'Bar', templateIds: [randomUUID()] };
     const { body: shift } = await plan(details);
@@ -117,7 +117,7 @@ describe('changing a shift', () => {
     expect(await owner.call('GET /shifts')).toMatchObject([{ ...details, note: 'Terrace' }]);
   });
 
-  it('keeps the later of two edits, whichever arrives last, and says so', async () => {
+  test('keeps the later of two edits, whichever arrives last, and says so', async () => {
     const { owner, plan } = await cafe();
     const manager = await world.hire(owner, { permissions: ['roster'] });
     const { body: shift } = await plan();
@@ -133,7 +133,7 @@ describe('changing a shift', () => {
     expect(await owner.call('GET /shifts')).toMatchObject([{ note: 'later' }]);
   });
 
-  it('does not bring back one that was deleted, and nor does a resend', async () => {
+  test('does not bring back one that was deleted, and nor does a resend', async () => {
     const { owner, plan } = await cafe();
     const id = randomUUID();
     await plan({ id });
@@ -146,7 +146,7 @@ describe('changing a shift', () => {
     expect(await owner.call('GET /shifts')).toEqual([]);
   });
 
-  it('reaches every open app, and notifies both members of a swap', async () => {
+  test('reaches every open app, and notifies both members of a swap', async () => {
     const { owner, mira, plan } = await cafe();
     const rui = await world.hire(owner);
     const { events } = await rui.listen();
@@ -165,7 +165,7 @@ describe('planning many shifts', () => {
   const week = (fields) =>
     [13, 11, 12].map((day) => fields({ id: randomUUID(), ...hours(`2027-01-${day}`, '09:00', '17:00') }));
 
-  it('notifies each member once, and can be undone', async () => {
+  test('notifies each member once, and can be undone', async () => {
     const { owner, mira, fields } = await cafe();
     const shifts = week(fields);
     await owner.call('POST /shifts/add-many', { body: { shifts } });
@@ -176,7 +176,7 @@ describe('planning many shifts', () => {
     expect(await mira.call('GET /shifts')).toEqual([]);
   });
 
-  it('plans none if one of them overlaps', async () => {
+  test('plans none if one of them overlaps', async () => {
     const { owner, fields, plan } = await cafe();
     const { body: shift } = await plan(hours('2027-01-12', '16:00', '20:00'));
     expect((await owner.attempt('POST /shifts/add-many', { body: { shifts: week(fields) } })).status).toBe(
@@ -187,7 +187,7 @@ describe('planning many shifts', () => {
 });
 
 describe("the demo's roster", () => {
-  it.each([
+  test.each([
     '2027-01-06T10:00:00.000Z',
     '2027-01-10T22:30:00.000Z',
     '2027-01-10T23:10:00.000Z',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMs, DAY_MS, HOUR_MS, MINUTE_MS } from '@shift/domain/calendar';
 import { addedByHand, afterEdit, afterVoiding } from '@shift/domain/time/entry-edits';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { notificationsOf, on, refusal } from './support/calls';
 import { addConfirmed, addEntry, confirmation, detailOf, punchAt, times, work } from './support/hours';
 import { DOOR, PASSWORD } from './support/people';
@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 describe('an entry by hand', () => {
-  it('is manual and pending, and needs a note', async () => {
+  test('is manual and pending, and needs a note', async () => {
     expect(await addEntry(owner, emil, '2027-01-05 09:00-11:00 15')).toMatchObject({
       source: 'manual',
       status: 'edited',
@@ -30,7 +30,7 @@ describe('an entry by hand', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['2027-01-06 09:00-11:01', 'clockOut', 'time_in_future'],
     ['2027-01-05 09:00-09:00', 'clockOut', 'end_before_start'],
     ['2027-01-05 09:00-10:00 61', 'breakMin', 'break_too_long'],
@@ -41,14 +41,14 @@ describe('an entry by hand', () => {
     expect(answer).toMatchObject({ status: 422, error: { fields: { [field]: { code } } } });
   });
 
-  it('is added once, however often it is sent', async () => {
+  test('is added once, however often it is sent', async () => {
     const body = { id: randomUUID(), memberId: emil.id, ...times('2027-01-05 09:00-11:00'), editNote: 'x' };
     const answers = await Promise.all([1, 2, 3].map(() => owner.attempt('POST /timeentries', { body })));
     expect(answers.map(({ status }) => status)).toEqual([201, 201, 201]);
     expect(await emil.call('GET /timeentries')).toHaveLength(1);
   });
 
-  it('may start in the minute of a clock-out, but not before it', async () => {
+  test('may start in the minute of a clock-out, but not before it', async () => {
     await punchAt(world, emil, 'in', '2027-01-06T10:00:00.000Z');
     await punchAt(world, emil, 'out', '2027-01-06T13:00:40.000Z');
     world.clock.advance(5 * HOUR_MS);
@@ -56,7 +56,7 @@ describe('an entry by hand', () => {
     expect((await addEntry(owner, emil, '2027-01-06 14:00-16:00')).workedMin).toBe(120);
   });
 
-  it('loses to another that overlaps it, even if both arrive at once', async () => {
+  test('loses to another that overlaps it, even if both arrive at once', async () => {
     const outcomes = await Promise.allSettled(
       ['09:00-12:00', '11:00-14:00'].map((span) => addEntry(owner, emil, `2027-01-05 ${span}`)),
     );
@@ -65,7 +65,7 @@ describe('an entry by hand', () => {
 });
 
 describe('an edit', () => {
-  it('reopens a confirmed entry, and keeps the original where the employee can see it', async () => {
+  test('reopens a confirmed entry, and keeps the original where the employee can see it', async () => {
     const entry = await work(world, emil, '2027-01-05 09:00-12:00');
     await owner.call('POST /timeentries/confirm', confirmation(entry));
     await owner.call('PATCH /timeentries/:id', on(entry, { breakMin: 20, editNote: 'Took a break' }));
@@ -89,7 +89,7 @@ describe('an edit', () => {
     expect((await owner.call('GET /reports/time')).rows).toEqual([]);
   });
 
-  it('moves the entry to the day of its new start', async () => {
+  test('moves the entry to the day of its new start', async () => {
     const entry = await addEntry(owner, emil, '2027-01-05 00:10-04:00');
     const body = { ...times('2027-01-04 23:50-04:00'), editNote: 'Came earlier' };
     expect(await owner.call('PATCH /timeentries/:id', on(entry, body))).toMatchObject({
@@ -98,7 +98,7 @@ describe('an edit', () => {
     });
   });
 
-  it('of only the end leaves a start at the first 02:30 of the autumn night where it is', async () => {
+  test('of only the end leaves a start at the first 02:30 of the autumn night where it is', async () => {
     world.clock.set('2027-11-01T10:00:00.000Z');
     const boss = await world.business();
     const entry = await addEntry(boss, boss, '2027-10-31 02:30-04:00');
@@ -109,7 +109,7 @@ describe('an edit', () => {
     });
   });
 
-  it('leaves a running entry running, until it gives an end', async () => {
+  test('leaves a running entry running, until it gives an end', async () => {
     const entry = await punchAt(world, emil, 'in', START);
     await emil.call('POST /timeentries/break', { body: { action: 'startBreak' } });
     const edit = (fields) => owner.call('PATCH /timeentries/:id', on(entry, { ...fields, editNote: 'x' }));
@@ -124,7 +124,7 @@ describe('an edit', () => {
     });
   });
 
-  it('that was made offline loses to a later one by someone else', async () => {
+  test('that was made offline loses to a later one by someone else', async () => {
     const manager = await world.hire(owner, { role: 'manager' });
     const entry = await work(world, emil, '2027-01-05 09:00-12:00');
     await owner.call('PATCH /timeentries/:id', on(entry, { breakMin: 30, editNote: 'Later' }));
@@ -140,7 +140,7 @@ describe('an edit', () => {
     expect([answer.headers.get('x-edit-conflict'), answer.body.breakMin]).toEqual(['lost', 30]);
   });
 
-  it.each([
+  test.each([
     ['PATCH /timeentries/:id', { clockOut: addMs(START, -3 * HOUR_MS) }, 'lost', 300],
     ['POST /timeentries/:id/void', {}, 'lost', 300],
     ['PATCH /timeentries/:id', { clockIn: addMs(START, -7 * HOUR_MS) }, null, 360],
@@ -163,7 +163,7 @@ describe('an edit', () => {
   );
 });
 
-it('a voided entry stays on record, earns nothing and frees its time', async () => {
+test('a voided entry stays on record, earns nothing and frees its time', async () => {
   const entry = await addConfirmed(owner, emil, '2027-01-05 09:00-12:00');
   await owner.call('POST /timeentries/:id/void', on(entry, { editNote: 'Wrong person' }));
 
@@ -178,7 +178,7 @@ it('a voided entry stays on record, earns nothing and frees its time', async () 
   expect((await addEntry(owner, emil, '2027-01-05 10:00-11:00')).workedMin).toBe(60);
 });
 
-it('the app foresees offline what the server makes of adding, editing and voiding', async () => {
+test('the app foresees offline what the server makes of adding, editing and voiding', async () => {
   const added = {
     id: randomUUID(),
     memberId: owner.id,
@@ -198,7 +198,7 @@ it('the app foresees offline what the server makes of adding, editing and voidin
 });
 
 describe('with time', () => {
-  it('an entry that is open past 16 hours is flagged, and managers are told once', async () => {
+  test('an entry that is open past 16 hours is flagged, and managers are told once', async () => {
     const entry = await punchAt(world, emil, 'in', START);
     for (const [ms, count] of [
       [16 * HOUR_MS, 0],
@@ -217,7 +217,7 @@ describe('with time', () => {
     });
   });
 
-  it('coordinates are erased after 90 days, and the distance stays', async () => {
+  test('coordinates are erased after 90 days, and the distance stays', async () => {
     const entry = await work(world, emil, '2027-01-05 11:00-12:00');
     for (const [days, lat] of [
       [28, DOOR.lat],
@@ -237,7 +237,7 @@ describe('with time', () => {
   });
 });
 
-it('a deleted account leaves hours and pay, but no position and no note', async () => {
+test('a deleted account leaves hours and pay, but no position and no note', async () => {
   const entry = await work(world, emil, '2027-01-05 09:00-12:00');
   await owner.call(
     'PATCH /timeentries/:id',

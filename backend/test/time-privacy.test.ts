@@ -1,5 +1,5 @@
 import { endpoints } from '@shift/domain/api/catalogue';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { on } from './support/calls';
 import { addEntry, confirmation, times, work } from './support/hours';
 import { DOOR } from './support/people';
@@ -37,13 +37,13 @@ describe('someone else’s hours', () => {
     );
   }
 
-  it('do not exist for another business', async () => {
+  test('do not exist for another business', async () => {
     const rival = await world.business();
     expect(await attemptsOnEmil(rival)).toEqual(new Set([404]));
     expect(await rival.call('GET /timeentries', { query: { memberId: emil.id } })).toEqual([]);
   });
 
-  it('are closed to a colleague on every route', async () => {
+  test('are closed to a colleague on every route', async () => {
     const colleague = await world.hire(owner);
     expect(await attemptsOnEmil(colleague)).toEqual(new Set([403, 404]));
     const query = { memberId: emil.id, hourlyWageCents: 1400 };
@@ -60,7 +60,7 @@ describe('someone else’s hours', () => {
     expect(await colleague.call('GET /corrections')).toEqual([]);
   });
 
-  it('leave no trace in anything that a colleague may read', async () => {
+  test('leave no trace in anything that a colleague may read', async () => {
     const colleague = await world.hire(owner);
     await owner.call('PATCH /members/:id', on(emil, { hourlyWageCents: 1777 }));
     const body = { direction: 'in', lat: 48.137777, lng: DOOR.lng, accuracy: 10, fixTime: START };
@@ -76,7 +76,7 @@ describe('someone else’s hours', () => {
     }
   });
 
-  it('are announced to their member and to managers, but not to a colleague', async () => {
+  test('are announced to their member and to managers, but not to a colleague', async () => {
     const colleague = await world.hire(owner);
     const sockets = await Promise.all([emil, owner, colleague].map((person) => person.listen()));
     const entries = [
@@ -105,7 +105,7 @@ describe('someone else’s hours', () => {
 });
 
 describe('an open report', () => {
-  it('is told of confirmed hours and wages, but not of punches', async () => {
+  test('is told of confirmed hours and wages, but not of punches', async () => {
     const { events } = await owner.listen();
     async function isToldOf(action) {
       await action();

@@ -1,5 +1,5 @@
 import { addMs, HOUR_MS } from '@shift/domain/calendar';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { addConfirmed, addEntry, confirmation, linesOf } from './support/hours';
 import { startWorld } from './support/world';
 
@@ -22,7 +22,7 @@ async function startOverAt(instant) {
   owner = await world.business();
 }
 
-it('holds only confirmed entries, one row per member and day, and counts what it leaves out', async () => {
+test('holds only confirmed entries, one row per member and day, and counts what it leaves out', async () => {
   const [zoe, anne] = [await employ('Zoe', 1500), await employ('Änne', 1400)];
   await changeFile(anne, { personnelNumber: '0042' });
   await addConfirmed(owner, zoe, '2027-01-04 10:00-11:00');
@@ -54,7 +54,7 @@ it('holds only confirmed entries, one row per member and day, and counts what it
   ]);
 });
 
-it.each([
+test.each([
   [['2027-01-31 22:30-01:15'], 1460, [['2027-01-31', '165', '40.15']], '40.15'],
   [
     ['2027-03-27 22:00-06:00', '2027-10-30 22:00-06:00'],
@@ -91,7 +91,7 @@ it.each([
 describe('a wage', () => {
   const earnings = async () => (await report()).rows.map((row) => row.earningsCents);
 
-  it('is that of the entry’s date, whenever the entry is confirmed', async () => {
+  test('is that of the entry’s date, whenever the entry is confirmed', async () => {
     const member = await employ('Emil', 1390);
     const entries = [
       await addEntry(owner, member, '2026-12-30 09:00-17:00'),
@@ -103,7 +103,7 @@ describe('a wage', () => {
     expect(await earnings()).toEqual([11_120, 11_680]);
   });
 
-  it('that is dated back says which confirmed entries it reprices, and reopens just those', async () => {
+  test('that is dated back says which confirmed entries it reprices, and reopens just those', async () => {
     const member = await employ('Emil', 1400);
     await changeFile(member, { hourlyWageCents: 1600, wageValidFrom: '2027-01-05' });
     for (const day of ['02', '03', '04', '05'])
@@ -119,7 +119,7 @@ describe('a wage', () => {
     );
   });
 
-  it('that is unset shows as missing, and is filled in once it is set', async () => {
+  test('that is unset shows as missing, and is filled in once it is set', async () => {
     const member = await employ('Emil');
     await addConfirmed(owner, member, '2027-01-04 09:00-11:00');
     expect(await report()).toMatchObject({
@@ -134,7 +134,7 @@ describe('a wage', () => {
     expect(await earnings()).toEqual([2800]);
   });
 
-  it('of others is hidden from a manager without the wages permission, in lists, reports and files', async () => {
+  test('of others is hidden from a manager without the wages permission, in lists, reports and files', async () => {
     const manager = await world.hire(owner, {
       name: 'Max',
       role: 'manager',
@@ -162,7 +162,7 @@ describe('a wage', () => {
 });
 
 describe('the file', () => {
-  it('opens in a German Excel, whatever the language of the app', async () => {
+  test('opens in a German Excel, whatever the language of the app', async () => {
     await addConfirmed(owner, await employ('Şükrü', 1400), '2027-01-05 09:00-11:00 15', 'Zettel');
     const { bytes, headers } = await owner.attempt('GET /reports/time.csv', {
       query: { from: '2027-01-01', to: '2027-01-31', language: 'de' },
@@ -176,7 +176,7 @@ describe('the file', () => {
     ]);
   });
 
-  it.each(['de', 'en'])('keeps a formula and a note with separators as text in %s', async (language) => {
+  test.each(['de', 'en'])('keeps a formula and a note with separators as text in %s', async (language) => {
     const note = '@home; "late", then\nleft';
     await addConfirmed(owner, await employ('=1+1', 1400), '2027-01-05 09:00-11:00', note);
     const [cells, ...more] = (await dayLines({ language })).map(Object.values);
@@ -184,7 +184,7 @@ describe('the file', () => {
   });
 });
 
-it('counts approved days of leave and sickness, for those who decide requests', async () => {
+test('counts approved days of leave and sickness, for those who decide requests', async () => {
   const emil = await world.hire(owner);
   const absences = [
     { type: 'leave', from: '2026-12-30', to: '2027-01-03' },
@@ -206,7 +206,7 @@ it('counts approved days of leave and sickness, for those who decide requests', 
   expect((await report(january, timekeeper)).members).toMatchObject([{ leaveDays: null, sickDays: null }]);
 });
 
-it.each([0, 6, 12, 18])(
+test.each([0, 6, 12, 18])(
   'the demo has six weeks of hours, a few remarks and someone at work, at %i:00 UTC',
   async (hour) => {
     world.clock.set(addMs('2027-03-29T00:00:00.000Z', hour * HOUR_MS));

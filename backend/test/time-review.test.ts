@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { notificationsOf, on, refusal } from './support/calls';
 import {
   addConfirmed,
@@ -23,7 +23,7 @@ beforeEach(async () => {
 const review = (query) => owner.call('GET /timeentries/review', { query });
 
 describe('confirming', () => {
-  it('takes none of the entries if one changed since it was seen', async () => {
+  test('takes none of the entries if one changed since it was seen', async () => {
     const entries = [
       await addEntry(owner, emil, '2027-01-04 09:00-12:00'),
       await work(world, emil, '2027-01-05 09:00-12:00'),
@@ -36,7 +36,7 @@ describe('confirming', () => {
     expect((await review()).entries).toHaveLength(2);
   });
 
-  it('counts once when it is repeated, and can be taken back', async () => {
+  test('counts once when it is repeated, and can be taken back', async () => {
     const entries = [
       await addEntry(owner, emil, '2027-01-04 09:00-12:00'),
       await work(world, emil, '2027-01-05 09:00-12:00'),
@@ -54,14 +54,14 @@ describe('confirming', () => {
     ]);
   });
 
-  it('refuses an entry that is still open', async () => {
+  test('refuses an entry that is still open', async () => {
     const entry = await punchAt(world, emil, 'in', START);
     expect(await owner.attempt('POST /timeentries/confirm', confirmation(entry))).toMatchObject(
       refusal(409, 'entry_not_finished'),
     );
   });
 
-  it('of one’s own hours is for the owner only', async () => {
+  test('of one’s own hours is for the owner only', async () => {
     const manager = await world.hire(owner, { role: 'manager' });
     await expect(addConfirmed(manager, manager, '2027-01-05 09:00-12:00')).rejects.toThrow(/403.*own_hours/);
     await addConfirmed(owner, owner, '2027-01-05 09:00-12:00');
@@ -70,7 +70,7 @@ describe('confirming', () => {
 });
 
 describe('the queue', () => {
-  it('shows planned beside clocked times, with remarks that look past its range', async () => {
+  test('shows planned beside clocked times, with remarks that look past its range', async () => {
     await addConfirmed(owner, emil, '2027-01-03 18:00-23:30');
     await work(world, emil, '2027-01-04 08:00-12:00');
     await work(world, emil, '2027-01-05 09:00-16:00');
@@ -87,7 +87,7 @@ describe('the queue', () => {
     ]);
   });
 
-  it('names shifts that were never clocked, unless their member was away', async () => {
+  test('names shifts that were never clocked, unless their member was away', async () => {
     await planShift(owner, emil, '2027-01-04 09:00-14:00');
     const missed = await planShift(owner, emil, '2027-01-05 09:00-14:00');
     await planShift(owner, emil, '2027-01-06 09:00-14:00');
@@ -101,7 +101,7 @@ describe('the queue', () => {
     expect((await review()).missedShifts).toEqual([]);
   });
 
-  it('says what still waits before its range', async () => {
+  test('says what still waits before its range', async () => {
     await addEntry(owner, emil, '2026-12-28 09:00-12:00');
     await addEntry(owner, emil, '2026-12-30 09:00-12:00');
     expect(await review({ from: '2027-01-01' })).toMatchObject({
@@ -119,7 +119,7 @@ describe('a correction', () => {
   const decide = (correction, status) =>
     owner.attempt('POST /corrections/:id/decide', on(correction, { status, reply: 'I checked' }));
 
-  it('changes the entry once it is approved, and both sides are told', async () => {
+  test('changes the entry once it is approved, and both sides are told', async () => {
     const entry = await work(world, emil, '2027-01-05 09:00-12:00');
     const correction = await ask('2027-01-05 08:30-12:00', entry);
     expect((await review()).entries).toMatchObject([{ workedMin: 180, remarks: ['correction_asked'] }]);
@@ -137,14 +137,14 @@ describe('a correction', () => {
     expect(await notificationsOf(emil, 'correction_decided')).toMatchObject([{ approved: true }]);
   });
 
-  it('adds a missing entry once, even if it is approved twice at once', async () => {
+  test('adds a missing entry once, even if it is approved twice at once', async () => {
     const correction = await ask('2027-01-05 09:00-12:00 15');
     const answers = await Promise.all([decide(correction, 'approved'), decide(correction, 'approved')]);
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
     expect(await emil.call('GET /timeentries')).toMatchObject([{ source: 'manual', workedMin: 165 }]);
   });
 
-  it('changes nothing when it is declined or withdrawn, and only one waits per entry', async () => {
+  test('changes nothing when it is declined or withdrawn, and only one waits per entry', async () => {
     const entry = await work(world, emil, '2027-01-05 09:00-12:00');
     const first = await ask('2027-01-05 08:00-12:00', entry);
     await expect(ask('2027-01-05 07:00-12:00', entry)).rejects.toThrow('correction_pending');
@@ -154,14 +154,14 @@ describe('a correction', () => {
     expect(await detailOf(entry, owner)).toMatchObject({ workedMin: 180, history: [] });
   });
 
-  it('shows the manager the times that it would replace now', async () => {
+  test('shows the manager the times that it would replace now', async () => {
     const entry = await work(world, emil, '2027-01-05 09:00-12:00');
     await ask('2027-01-05 08:00-12:00', entry);
     await owner.call('PATCH /timeentries/:id', on(entry, { breakMin: 30, editNote: 'x' }));
     expect(await owner.call('GET /corrections')).toMatchObject([{ before: { breakMin: 30 }, breakMin: 0 }]);
   });
 
-  it('keeps waiting when approving it would pay a minute twice', async () => {
+  test('keeps waiting when approving it would pay a minute twice', async () => {
     await work(world, emil, '2027-01-05 09:00-12:00');
     expect(await decide(await ask('2027-01-05 11:00-14:00'), 'approved')).toMatchObject(
       refusal(409, 'entry_overlap'),
@@ -170,7 +170,7 @@ describe('a correction', () => {
   });
 });
 
-it('hours that their own member changed are not among those that one tap confirms', async () => {
+test('hours that their own member changed are not among those that one tap confirms', async () => {
   const manager = await world.hire(owner, { role: 'manager', hourlyWageCents: 1800 });
   await addEntry(manager, manager, '2027-01-05 09:00-12:00');
   const withBreak = await addEntry(manager, emil, '2027-01-04 09:00-12:00 30');
@@ -184,7 +184,7 @@ it('hours that their own member changed are not among those that one tap confirm
   ]);
 });
 
-it('the report counts the corrections that would still change it', async () => {
+test('the report counts the corrections that would still change it', async () => {
   const paid = await addConfirmed(owner, emil, '2027-01-01 00:10-03:00');
   const ask = (text, entryId) =>
     emil.call('POST /corrections', { body: { ...times(text), entryId, reason: 'My phone was flat' } });

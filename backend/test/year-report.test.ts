@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@shift/domain/calendar';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { insertMany } from '../src/data/queries';
 import { members } from '../src/data/tables/members';
 import { timeEntries } from '../src/data/tables/time-entries';
@@ -46,7 +46,7 @@ beforeAll(() => {
   });
 }, 180_000);
 
-it('a year’s file for 400 employees holds every day once, and lets punches through while it is built', async () => {
+test('a year’s file for 400 employees holds every day once, and lets punches through while it is built', async () => {
   let csv;
   const building = owner.attempt('GET /reports/time.csv', { query }).then(({ body }) => (csv = body));
   let punches = 0;
@@ -59,7 +59,7 @@ it('a year’s file for 400 employees holds every day once, and lets punches thr
   expect(punches).toBeGreaterThan(10);
 });
 
-it('its total is the sum of its rounded rows', async () => {
+test('its total is the sum of its rounded rows', async () => {
   const { totals } = await owner.call('GET /reports/time', { query });
   expect(totals).toEqual({
     workedMin: 69 * EMPLOYEES * DAYS_EACH,
@@ -68,7 +68,7 @@ it('its total is the sum of its rounded rows', async () => {
   });
 });
 
-it('a list of all those entries is refused, and one person’s is not', async () => {
+test('a list of all those entries is refused, and one person’s is not', async () => {
   expect(await owner.attempt('GET /timeentries', { query })).toMatchObject({
     status: 422,
     error: { code: 'too_many_entries', limit: 20_000 },

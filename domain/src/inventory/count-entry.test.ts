@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { DIGIT_KEYS, EMPTY_ENTRY, entryTotal, fieldFrom, press } from './count-entry';
 import { MAX_QUANTITY } from './quantity';
 
-it.each([
+test.each([
   ['2', '7', 47],
   ['', '12+24', 36],
   ['1+1', '0.5', 40.5],
@@ -17,15 +17,15 @@ it.each([
   expect(entryTotal({ packs: fieldFrom(packs), loose: fieldFrom(loose) }, 20)).toBe(total);
 });
 
-it('does not take an empty entry for zero', () => {
+test('does not take an empty entry for zero', () => {
   expect(entryTotal(EMPTY_ENTRY, 20)).toBeNull();
 });
 
-it('ignores keys that would make no number', () => {
+test('ignores keys that would make no number', () => {
   expect(fieldFrom('+007..12345++3')).toBe('7.123+3');
 });
 
-it('always holds a valid quantity, whatever is pressed', () => {
+test('always holds a valid quantity, whatever is pressed', () => {
   fc.assert(
     fc.property(
       fc.array(fc.constantFrom(...DIGIT_KEYS, '.', '+', 'backspace'), { maxLength: 60, size: 'max' }),

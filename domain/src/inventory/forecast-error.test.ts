@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { addMs, DAY_MS } from '../calendar';
 import { daysLeft, forecastFrom } from './forecast';
 
@@ -67,7 +67,7 @@ function errorsOf(weekdayShares) {
   };
 }
 
-it('has the documented median and 90th-percentile error in even weeks', () => {
+test('has the documented median and 90th-percentile error in even weeks', () => {
   expect(errorsOf(FLAT_WEEK)).toMatchInlineSnapshot(`
     {
       "days": [
@@ -83,7 +83,7 @@ it('has the documented median and 90th-percentile error in even weeks', () => {
   `);
 });
 
-it('has the documented error when Saturday is three times as busy as Monday', () => {
+test('has the documented error when Saturday is three times as busy as Monday', () => {
   expect(errorsOf(BUSY_WEEKEND)).toMatchInlineSnapshot(`
     {
       "days": [

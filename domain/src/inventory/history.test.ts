@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { addMs, DAY_MS } from '../calendar';
 import { stockCurve, undoEffect, withEntry, withUndone } from './history';
 
@@ -7,11 +7,11 @@ const on = (days, kind, amount) => ({ id: `${days}`, kind, amount, occurredAt: a
 const entries = [on(-40, 'use', 1), on(-3, 'count', 8), on(-2, 'receive', 12), on(-1, 'use', 5)];
 const history = entries.reduce(withEntry, { opening: 10, movements: [] });
 
-it('knows what undoing each movement would do to the quantity', () => {
+test('knows what undoing each movement would do to the quantity', () => {
   expect(entries.map((entry) => undoEffect(history, entry))).toEqual([0, 1, -12, 5]);
 });
 
-it('draws four weeks without what is undone, and a delivery as a step', () => {
+test('draws four weeks without what is undone, and a delivery as a step', () => {
   const curve = stockCurve(withUndone(history, '-1', NOW), NOW);
   expect(curve.map(({ days, quantity }) => `${days}: ${quantity}`)).toEqual([
     '-3: 8',

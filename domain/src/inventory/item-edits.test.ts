@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { addMs, MINUTE_MS } from '../calendar';
 import { createdItem, withFields, withMovement, withShelfChange } from './item-edits';
 import { combined, shelfOf } from './shelves';
@@ -7,7 +7,7 @@ import { combined, shelfOf } from './shelves';
 const NOW = '2027-01-06T10:00:00.000Z';
 const butter = createdItem({ id: 'butter', name: 'Butter', quantity: 5, minQuantity: 4 }, NOW);
 
-it('flags an item as soon as a use or a new minimum makes it low', () => {
+test('flags an item as soon as a use or a new minimum makes it low', () => {
   expect(butter.low).toBe(false);
   expect(withMovement(butter, { kind: 'use', amount: 2, occurredAt: NOW }).low).toBe(true);
   expect(withFields(butter, { minQuantity: 6, name: undefined })).toMatchObject({
@@ -16,14 +16,14 @@ it('flags an item as soon as a use or a new minimum makes it low', () => {
   });
 });
 
-it('shows a use that seems seconds older than the last count, but not one from well before it', () => {
+test('shows a use that seems seconds older than the last count, but not one from well before it', () => {
   const counted = withMovement(butter, { kind: 'count', amount: 8, occurredAt: NOW });
   const afterUse = (ms) =>
     withMovement(counted, { kind: 'use', amount: 2, occurredAt: addMs(NOW, ms) }).quantity;
   expect([afterUse(-2000), afterUse(-10 * MINUTE_MS)]).toEqual([6, 8]);
 });
 
-it('comes to the same shelf whether two changes are sent in turn or as one', () => {
+test('comes to the same shelf whether two changes are sent in turn or as one', () => {
   const ids = ['a', 'b', 'c', 'd', 'e'];
   const items = withShelfChange(
     ids.map((id) => createdItem({ id, name: id }, NOW)),

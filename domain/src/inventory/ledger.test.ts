@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { MOVEMENT_KINDS, movementForTaps, openingBalance, replay } from './ledger';
 
 const at = (minute, kind, amount, more = {}) => ({
@@ -11,25 +11,25 @@ const at = (minute, kind, amount, more = {}) => ({
 });
 const after = (opening, ...entries) => replay(openingBalance(opening), entries).balance;
 
-it('adds up uses from two phones', () => {
+test('adds up uses from two phones', () => {
   expect(after(10, at(1, 'use', 2), at(0, 'use', 3)).quantity).toBe(5);
 });
 
-it('lets the later count win, whichever arrives first', () => {
+test('lets the later count win, whichever arrives first', () => {
   expect(after(10, at(5, 'count', 30), at(0, 'count', 20)).quantity).toBe(30);
 });
 
-it('takes later use off a count that arrives after it', () => {
+test('takes later use off a count that arrives after it', () => {
   expect(after(10, at(5, 'use', 2), at(0, 'count', 8)).quantity).toBe(6);
 });
 
-it('stops at zero and asks for a count until there is one', () => {
+test('stops at zero and asks for a count until there is one', () => {
   const overdrawn = [at(0, 'use', 5), at(1, 'receive', 4)];
   expect(after(2, ...overdrawn)).toMatchObject({ quantity: 4, needsCount: true });
   expect(after(2, ...overdrawn, at(2, 'count', 3))).toMatchObject({ quantity: 3, needsCount: false });
 });
 
-it('passes over what is undone', () => {
+test('passes over what is undone', () => {
   const undone = at(1, 'count', 99, { undoneAt: '2027-01-04T00:00:00.000Z' });
   expect(after(0, at(0, 'receive', 10), undone)).toEqual({
     quantity: 10,
@@ -38,7 +38,7 @@ it('passes over what is undone', () => {
   });
 });
 
-it('nets a run of taps into one movement', () => {
+test('nets a run of taps into one movement', () => {
   expect([-3, 0, 2].map(movementForTaps)).toEqual([
     { kind: 'use', amount: 3 },
     null,
@@ -52,7 +52,7 @@ const history = fc
     rows.map(([minute, kind, amount], index) => at(minute, kind, amount / 1000, { id: `${index}` })),
   );
 
-it('comes to the same balance in any order of arrival, with repeats and ties', () => {
+test('comes to the same balance in any order of arrival, with repeats and ties', () => {
   const withArrivals = history.chain((entries) =>
     fc.tuple(
       fc.constant(entries),
@@ -67,7 +67,7 @@ it('comes to the same balance in any order of arrival, with repeats and ties', (
   );
 });
 
-it('can go on from the balance stored with any movement', () => {
+test('can go on from the balance stored with any movement', () => {
   fc.assert(
     fc.property(history, (entries) => {
       const whole = replay(openingBalance(7), entries);

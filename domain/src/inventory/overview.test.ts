@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { createdItem } from './item-edits';
 import { groupForOverview, statusOf } from './overview';
 
-it('shows low items first, and an item that stands in two areas under the first of them', () => {
+test('shows low items first, and an item that stands in two areas under the first of them', () => {
   const items = [
     { name: 'Cola', areaIds: ['cellar', 'bar'] },
     { name: 'Milk', areaIds: ['cellar'], minQuantity: 1 },

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { searchItems } from './search';
 
 const items = ['Crème fraîche', 'İncir', 'Ispanak', 'Weißbier', 'Masło'].map((name) => ({
@@ -6,7 +6,7 @@ const items = ['Crème fraîche', 'İncir', 'Ispanak', 'Weißbier', 'Masło'].ma
   barcode: null,
 }));
 
-it.each([
+test.each([
   ['cre', 'Crème fraîche'],
   ['inc', 'İncir'],
   ['isp', 'Ispanak'],
@@ -18,7 +18,7 @@ it.each([
   expect(searchItems(items, query).map((item) => item.name)).toEqual([name]);
 });
 
-it('finds a 12-digit barcode with and without a leading 0', () => {
+test('finds a 12-digit barcode with and without a leading 0', () => {
   const cola = { name: 'Cola', barcode: '049000028911' };
   for (const query of ['049000028911', '0049000028911', '49000028911']) {
     expect(searchItems([...items, cola], query)).toEqual([cola]);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addDays } from '../calendar';
 import { absenceTotals, createAbsenceCheck, unavailableDays } from './absence';
 import { spanAt } from './shift';
@@ -23,25 +23,25 @@ const anyAbsences = (halfDays) =>
   );
 
 describe('days of absence', () => {
-  it('count only within the range', () => {
+  test('count only within the range', () => {
     expect(totalsOf(away('leave', '2026-12-28', '2027-01-03'), away('sick', '2027-03-01'))).toEqual({
       leaveDays: 3,
       sickDays: 0,
     });
   });
 
-  it('count as sickness when someone falls ill on leave', () => {
+  test('count as sickness when someone falls ill on leave', () => {
     expect(
       totalsOf(away('sick', '2027-01-06', '2027-01-07'), away('leave', '2027-01-04', '2027-01-08')),
     ).toEqual({ leaveDays: 3, sickDays: 2 });
   });
 
-  it('count a half day as a half, even if it was approved twice', () => {
+  test('count a half day as a half, even if it was approved twice', () => {
     const half = away('leave', '2027-01-06', '2027-01-06', true);
     expect(totalsOf(half, half)).toEqual({ leaveDays: 0.5, sickDays: 0 });
   });
 
-  it('add up to the unavailable days, in whatever order they were approved', () => {
+  test('add up to the unavailable days, in whatever order they were approved', () => {
     fc.assert(
       fc.property(anyAbsences(fc.boolean()), (absences) => {
         const { leaveDays = 0, sickDays = 0 } = totalsOf(...absences) ?? {};
@@ -53,7 +53,7 @@ describe('days of absence', () => {
     );
   });
 
-  it('look the same to colleagues, whatever their reason', () => {
+  test('look the same to colleagues, whatever their reason', () => {
     fc.assert(
       fc.property(anyAbsences(fc.constant(false)), (absences) => {
         const allLeave = absences.map((absence) => ({ ...absence, type: 'leave' })).toReversed();
@@ -70,7 +70,7 @@ describe('the warning for a shift during an absence on 7 January', () => {
     'Europe/Berlin',
   );
 
-  it.each([
+  test.each([
     ['mira', '2027-01-07', '00:30', '06:00', true],
     ['mira', '2027-01-06', '18:00', '01:00', true],
     ['mira', '2027-01-06', '18:00', '00:00', false],

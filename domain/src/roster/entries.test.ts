@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { rosterEntries } from './entries';
 import { spanAt } from './shift';
 
@@ -14,7 +14,7 @@ const entriesWith = (sources) =>
   rosterEntries({ shifts: [sundayNight], unavailable: [], requests: [], ...sources }, WEEK, BERLIN);
 
 describe('a week with a shift on Sunday night', () => {
-  it.each([
+  test.each([
     ['pending', ['2027-01-09', '2027-01-10']],
     ['approved', ['2027-01-09']],
     ['declined', []],
@@ -32,7 +32,7 @@ describe('a week with a shift on Sunday night', () => {
     expect(markers.map(({ date }) => date)).toEqual(dates);
   });
 
-  it('warns of leave that begins on the Monday after it', () => {
+  test('warns of leave that begins on the Monday after it', () => {
     const unavailable = [{ memberId: 'mira', date: '2027-01-11', halfDay: false }];
     expect(entriesWith({ unavailable })).toMatchObject([{ kind: 'shift', meetsAbsence: true }]);
   });

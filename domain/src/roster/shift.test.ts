@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addMs, MINUTE_MS } from '../calendar';
 import { overlaps, plannedMin, shiftProblem, spanAt, wallTimesOf } from './shift';
 
@@ -7,7 +7,7 @@ const BERLIN = 'Europe/Berlin';
 const shift = (date, start, end, breakMin = 0) => ({ ...spanAt({ date, start, end }, BERLIN), breakMin });
 
 describe('a shift', () => {
-  it.each([
+  test.each([
     ['09:00', '09:00', 0, 'shift_reversed'],
     ['06:00', '22:00', 0, undefined],
     ['06:00', '22:01', 0, 'shift_too_long'],
@@ -18,25 +18,25 @@ describe('a shift', () => {
     expect(shiftProblem(shift('2027-01-06', start, end, breakMin))?.code).toBe(code);
   });
 
-  it('ends on the next day when its end is before its start', () => {
+  test('ends on the next day when its end is before its start', () => {
     expect(shift('2027-01-31', '22:30', '01:15')).toMatchObject({
       start: '2027-01-31T21:30:00.000Z',
       end: '2027-02-01T00:15:00.000Z',
     });
   });
 
-  it('has its real length in a night in which the clocks change', () => {
+  test('has its real length in a night in which the clocks change', () => {
     expect(plannedMin([shift('2027-03-27', '22:00', '06:00')])).toBe(420);
     expect(plannedMin([shift('2027-10-30', '22:00', '06:00', 30)])).toBe(510);
   });
 
-  it('does not overlap one that it only touches', () => {
+  test('does not overlap one that it only touches', () => {
     const early = shift('2027-01-06', '07:00', '15:00');
     expect(overlaps(early, shift('2027-01-06', '15:00', '23:00'))).toBe(false);
     expect(overlaps(early, shift('2027-01-06', '14:59', '23:00'))).toBe(true);
   });
 
-  it('does not move when it is opened and saved again, even in the hour that repeats', () => {
+  test('does not move when it is opened and saved again, even in the hour that repeats', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 360 }), fc.integer({ min: 1, max: 180 }), (offset, length) => {
         const start = addMs('2027-10-30T21:00:00.000Z', offset * MINUTE_MS);
@@ -47,7 +47,7 @@ describe('a shift', () => {
     );
   });
 
-  it('keeps a start at the second 02:30 when only its end is edited', () => {
+  test('keeps a start at the second 02:30 when only its end is edited', () => {
     const span = { start: '2027-10-31T01:30:00.000Z', end: '2027-10-31T03:00:00.000Z' };
     expect(spanAt({ date: '2027-10-31', start: '02:30', end: '05:00' }, BERLIN, span).start).toBe(span.start);
   });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { addMs, HOUR_MS } from '../calendar';
 import { overlaps, shiftProblem, spanAt } from './shift';
 import { copyWeek } from './week-copy';
@@ -13,12 +13,12 @@ const shift = (memberId, date, start = '09:00', end = '17:00') => ({
 });
 
 describe('copying a week', () => {
-  it('keeps the times on the wall clock when the clocks change in between', () => {
+  test('keeps the times on the wall clock when the clocks change in between', () => {
     const { copies } = copyWeek([shift('mira', '2027-03-26', '18:00', '01:00')], EMPTY_WEEK);
     expect(copies).toEqual([shift('mira', '2027-04-02', '18:00', '01:00')]);
   });
 
-  it('says why it skipped each shift', () => {
+  test('says why it skipped each shift', () => {
     const lastWeek = [
       shift('gone', '2027-01-04'),
       shift('mira', '2027-01-04'),
@@ -40,7 +40,7 @@ describe('copying a week', () => {
     });
   });
 
-  it("minds last Sunday's night shift, which reaches into the week", () => {
+  test("minds last Sunday's night shift, which reaches into the week", () => {
     const lastWeek = [
       shift('mira', '2027-01-04', '05:00', '09:00'),
       shift('mira', '2027-01-10', '22:00', '06:00'),
@@ -50,13 +50,13 @@ describe('copying a week', () => {
     ]);
   });
 
-  it('skips a shift that the longer night would take past 16 hours', () => {
+  test('skips a shift that the longer night would take past 16 hours', () => {
     expect(copyWeek([shift('mira', '2027-10-23', '14:00', '06:00')], EMPTY_WEEK).skipped).toMatchObject([
       { reason: 'clockChange' },
     ]);
   });
 
-  it('gives only shifts that the server accepts, and nothing the second time', () => {
+  test('gives only shifts that the server accepts, and nothing the second time', () => {
     const weekFrom = (monday) =>
       fc.array(
         fc

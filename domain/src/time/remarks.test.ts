@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { stampsOf } from './entry-times';
 import { judgeEntries } from './remarks';
 
@@ -41,7 +41,7 @@ function judge(entries, shifts = []) {
   };
 }
 
-it.each([
+test.each([
   [['5 09:00-15:00'], ['']],
   [['5 09:00-15:01'], ['short_break']],
   [['5 09:00-17:00 29'], ['short_break']],
@@ -83,7 +83,7 @@ it.each([
   expect(judge(entries).remarks).toEqual(remarks);
 });
 
-it('names what is unusual about an entry itself', () => {
+test('names what is unusual about an entry itself', () => {
   const odd = { ...entry('5 09:00-12:00'), flag: 'deactivated', selfReported: true, mocked: true };
   const { verdicts } = judgeEntries(
     { entries: [odd], shifts: [], hasWage: false, disputedIds: new Set([odd.id]) },
@@ -99,13 +99,13 @@ it('names what is unusual about an entry itself', () => {
 });
 
 describe('beside the plan', () => {
-  it('half an hour off is ordinary, and more is not', () => {
+  test('half an hour off is ordinary, and more is not', () => {
     expect(judge(['5 08:30-13:30'], ['5 09:00-13:00']).remarks).toEqual(['']);
     expect(judge(['5 09:31-13:00'], ['5 09:00-13:00']).remarks).toEqual(['far_from_plan']);
     expect(judge(['5 09:00-12:29'], ['5 09:00-13:00']).remarks).toEqual(['far_from_plan']);
   });
 
-  it('one shift may be worked in two entries, and two that touch in one', () => {
+  test('one shift may be worked in two entries, and two that touch in one', () => {
     expect(judge(['5 09:00-12:00', '5 12:30-17:00'], ['5 09:00-17:00']).remarks).toEqual(['', '']);
     expect(judge(['5 09:00-14:00'], ['5 09:00-12:00', '5 12:00-14:00'])).toMatchObject({
       remarks: [''],
@@ -113,7 +113,7 @@ describe('beside the plan', () => {
     });
   });
 
-  it('a clock-in before midnight finds the shift that starts after it', () => {
+  test('a clock-in before midnight finds the shift that starts after it', () => {
     expect(judge(['5 23:55-04:00'], ['6 00:00-04:00'])).toEqual({
       remarks: [''],
       planned: ['6 00:00-04:00'],
@@ -121,19 +121,19 @@ describe('beside the plan', () => {
     });
   });
 
-  it('a shift worked at another time of its day is far from plan, not missed', () => {
+  test('a shift worked at another time of its day is far from plan, not missed', () => {
     expect(judge(['5 17:00-21:00'], ['5 09:00-13:00'])).toMatchObject({
       remarks: ['far_from_plan'],
       missed: [],
     });
   });
 
-  it('a shift is missed once it is over', () => {
+  test('a shift is missed once it is over', () => {
     const shifts = ['5 09:00-12:00', '5 17:00-21:00', '10 09:00-13:00'];
     expect(judge(['5 09:00-12:00'], shifts).missed).toEqual(['5 17:00-21:00']);
   });
 
-  it('a forgotten clock-out does not pass for the next days’ shifts', () => {
+  test('a forgotten clock-out does not pass for the next days’ shifts', () => {
     expect(judge(['5 17:00-'], ['5 17:00-22:00', '6 16:00-22:00'])).toMatchObject({
       planned: ['5 17:00-22:00'],
       missed: ['6 16:00-22:00'],

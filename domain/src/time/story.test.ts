@@ -1,11 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { storyOf } from './story';
 
 const at = (time) => time && `2027-01-05T${time}:00.000Z`;
 const times = (start, end = null) => ({ clockIn: at(start), clockOut: at(end), breakMin: 0 });
 const told = (entry) => storyOf(entry).map((step) => `${step.at.slice(11, 16)} ${step.action}`);
 
-it('tells the punches as they were stamped, between the edits that moved them', () => {
+test('tells the punches as they were stamped, between the edits that moved them', () => {
   const history = [
     { action: 'edited', at: at('10:00'), before: times('09:10'), after: times('09:00') },
     { action: 'corrected', at: at('18:00'), before: times('09:00', '16:40'), after: times('09:00', '17:00') },
@@ -18,7 +18,7 @@ it('tells the punches as they were stamped, between the edits that moved them', 
   ]);
 });
 
-it('invents no punch for times that were typed', () => {
+test('invents no punch for times that were typed', () => {
   const typed = { ...times('09:00', '17:00'), outSource: null };
   const step = { at: at('20:00'), after: typed };
   expect(told({ ...typed, source: 'manual', history: [{ ...step, action: 'added', before: null }] })).toEqual(

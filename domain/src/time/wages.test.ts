@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { addDays, datesIn } from '../calendar';
 import { planWageChange, wageOn } from './wages';
 
@@ -8,12 +8,12 @@ const apply = (wages, wanted) => {
   return [...wages.filter(({ validFrom }) => validFrom !== wage.validFrom), wage];
 };
 
-it('knows no wage until one is set, and then covers the earlier days', () => {
+test('knows no wage until one is set, and then covers the earlier days', () => {
   expect(wageOn([], '2027-01-06')).toBeNull();
   expect(wageOn(apply([], { validFrom: '2027-01-06', hourlyWageCents: 1390 }), '2026-12-30')).toBe(1390);
 });
 
-it('keeps the first wage for earlier days when a raise is dated before the day it was entered', () => {
+test('keeps the first wage for earlier days when a raise is dated before the day it was entered', () => {
   const first = apply([], { validFrom: '2027-01-06', hourlyWageCents: 1390 });
   const wages = apply(first, { validFrom: '2027-01-01', hourlyWageCents: 1460 });
   expect(['2026-12-31', '2027-01-01', '2027-01-07'].map((date) => wageOn(wages, date))).toEqual([
@@ -21,7 +21,7 @@ it('keeps the first wage for earlier days when a raise is dated before the day i
   ]);
 });
 
-it('names exactly the days whose known wage changes', () => {
+test('names exactly the days whose known wage changes', () => {
   const wage = fc.record({
     validFrom: fc.nat(20).map((days) => addDays('2027-01-01', days)),
     hourlyWageCents: fc.constantFrom(1390, 1460, 1500),
