@@ -5,7 +5,7 @@ import { countUnsavedEdits } from './sync';
 
 /** Asks first if signing out would lose edits. */
 export async function signOutWithCare(): Promise<void> {
-  const count = countUnsavedEdits();
+  const count = await countUnsavedEdits();
   const isWanted =
     count === 0 ||
     (await confirm({

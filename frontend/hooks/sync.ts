@@ -11,6 +11,10 @@ export function useIsOnline(): boolean {
   return useStore(client.connection, isOnline);
 }
 
+export function useIsQueueRead(): boolean {
+  return useStore(client.outbox.state, ({ isRead }) => isRead);
+}
+
 export function useWaitingEdits(): Edits {
   return useStore(
     client.outbox.state,
@@ -27,8 +31,8 @@ export function useRefusedEdits(): Edits {
 }
 
 /** How many edits signing out would lose. */
-export function countUnsavedEdits(): number {
-  return client.outbox.state.getState().edits.filter((edit) => isWaiting(edit) || isRefused(edit)).length;
+export async function countUnsavedEdits(): Promise<number> {
+  return (await client.outbox.latest()).filter((edit) => isWaiting(edit) || isRefused(edit)).length;
 }
 
 export interface SyncTrouble {

@@ -9,6 +9,8 @@ import { createSender, type Outcome, type Sender } from './sender';
 
 export interface OutboxState {
   edits: Edits;
+  /** False just after the start, when no edits does not yet mean that none are stored. */
+  isRead: boolean;
   /** The last attempt to send got no verdict. */
   isStalled: boolean;
 }
@@ -26,7 +28,7 @@ export interface Outbox {
   otherTabWrote(key: string): void;
 }
 
-const EMPTY: OutboxState = { edits: [], isStalled: false };
+const EMPTY: OutboxState = { edits: [], isRead: false, isStalled: false };
 
 export function createOutbox(device: Device, send: Send, hasNetwork: () => boolean): Outbox {
   const state = createStore(() => EMPTY);
@@ -37,7 +39,7 @@ export function createOutbox(device: Device, send: Send, hasNetwork: () => boole
     const show = (part: Partial<OutboxState>): void => {
       if (open?.log === log) state.setState(part);
     };
-    const log: EditLog = createEditLog(device, userId, (edits) => show({ edits }));
+    const log: EditLog = createEditLog(device, userId, (edits) => show({ edits, isRead: true }));
     const onStalledChange = (isStalled: boolean): void => show({ isStalled });
     return {
       userId,

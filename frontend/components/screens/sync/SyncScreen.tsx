@@ -2,9 +2,9 @@ import { Screen } from '@/components/layouts/Screen';
 import { List } from '@/components/lists/List';
 import { Row } from '@/components/lists/Row';
 import { IconButton } from '@/components/ui/IconButton';
-import { EmptyState } from '@/components/ui/States';
+import { EmptyState, LoadingState } from '@/components/ui/States';
 import { useFormat, useT } from '@/hooks/i18n';
-import { useRefusedEdits, useWaitingEdits } from '@/hooks/sync';
+import { useIsQueueRead, useRefusedEdits, useWaitingEdits } from '@/hooks/sync';
 import { ApiError } from '@/services/api/api-error';
 import { client } from '@/services/client';
 import { errorText } from '@/services/error-text';
@@ -50,6 +50,7 @@ function EditRow({ edit: { id, label, madeAt, progress } }: { edit: Edit }) {
 /** The edits that the server does not have: they wait for a signal, were refused, or lost to a later one. */
 export function SyncScreen() {
   const t = useT();
+  const isRead = useIsQueueRead();
   const refused = useRefusedEdits();
   const waiting = useWaitingEdits();
   return (
@@ -67,7 +68,11 @@ export function SyncScreen() {
         keyOf={(edit) => edit.id}
         renderItem={(edit) => <EditRow edit={edit} />}
         empty={
-          <EmptyState icon="cloud-check-outline" title={t('sync.allSaved')} text={t('sync.allSavedText')} />
+          isRead ? (
+            <EmptyState icon="cloud-check-outline" title={t('sync.allSaved')} text={t('sync.allSavedText')} />
+          ) : (
+            <LoadingState />
+          )
         }
       />
     </Screen>
