@@ -1,4 +1,5 @@
 // The web app's second download: all that needs a sign-in. Only `loadLaterPages` imports this.
+export { restoreFirstPage } from '@/hooks/first-page';
 export { MemberLayout } from './layouts/MemberLayout';
 export { PageStack } from './layouts/PageStack';
 export { AreasScreen } from './screens/areas/AreasScreen';

@@ -8,7 +8,7 @@ import type { Stamps } from '@/services/clock/receipt';
 import { viewerOf } from '@/services/session/session-state';
 import { useResource, type ResourceState } from './use-resource';
 
-const recentEntries = defineResource('GET /timeentries/clock', { refreshOn: ['timeentry.changed'] });
+export const recentEntries = defineResource('GET /timeentries/clock', { refreshOn: ['timeentry.changed'] });
 
 /** One's own open entry, and those of today and yesterday, newest first. */
 export function useRecentEntries(): ResourceState<TimeEntry[]> {

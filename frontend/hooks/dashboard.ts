@@ -8,7 +8,7 @@ import { useResource, type ResourceState } from './use-resource';
 
 type BadgeCounts = Record<'lowStock' | 'requests' | 'timeToConfirm' | 'waitingMembers' | 'unread', number>;
 
-const dashboard = defineResource('GET /dashboard', {
+export const dashboard = defineResource('GET /dashboard', {
   refreshOn: [
     'inventory.changed',
     'request.changed',

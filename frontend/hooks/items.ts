@@ -3,7 +3,6 @@ import type { Item, NewItem } from '@shift/domain/api/items';
 import { createNameSorter } from '@shift/domain/inventory/search';
 import { LANGUAGES, type Language } from '@shift/domain/languages';
 import { remembered } from '@shift/domain/remembered';
-import { useDeferredValue } from 'react';
 import type { OverlayContext, Overlays, Resource } from '@/services/cache/resource';
 import { enqueue, newId, submit } from '@/services/client';
 import { currentLanguage, t } from '@/services/i18n';
@@ -68,21 +67,9 @@ export function useAllItems(): ResourceState<Item[]> {
   return { ...state, data: data && sorted(data.items, language) };
 }
 
-/** The same, but a change reaches `data` only after the next paint. Until then, `fresh` has the changed items. */
-export function useDeferredItems(): ResourceState<Item[]> & { fresh: Item[] } {
-  const language = useLanguage();
-  const { data, ...state } = useResource(stock);
-  const settled = useDeferredValue(data?.items);
-  const fresh =
-    data && settled && data.items !== settled
-      ? data.items.filter((item, index) => item !== settled[index])
-      : NO_ITEMS;
-  return { ...state, fresh, data: settled && sorted(settled, language) };
-}
-
 /** Unlike the server's count, it knows what was booked without a signal. */
 export function useLowItems(): Item[] | undefined {
-  const { data } = useDeferredItems();
+  const { data } = useAllItems();
   return data && low(data);
 }
 

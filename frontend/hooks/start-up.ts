@@ -2,12 +2,13 @@ import { Nunito_400Regular } from '@expo-google-fonts/nunito/400Regular';
 import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect } from 'react';
-import { restoreLanguage, useI18n } from '@/services/i18n';
+import { useEffect, useState } from 'react';
+import { restoreLanguage } from '@/services/i18n';
 import { declareLanguage } from '@/services/web-app/declare-language';
 import { keepInstalled } from '@/services/web-app/keep-installed';
+import { useLanguage } from './i18n';
 import { useSession } from './session';
 import { restoreTheme } from './theme';
 
@@ -15,21 +16,31 @@ const FONT_FILES = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold, ...M
 
 void preventAutoHideAsync();
 
-/** True once the fonts, the language and the stored session are there. None of them needs the server. */
-export function useStartUp(): boolean {
-  const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const { language, isLoaded } = useI18n();
+let look: Promise<unknown> | undefined;
+
+/** The fonts, the language and the theme. Without its fonts the app still works. */
+export function loadLook(): Promise<unknown> {
+  look ??= Promise.all([Promise.allSettled([loadFonts(FONT_FILES), restoreTheme()]), restoreLanguage()]);
+  return look;
+}
+
+/** True once the first page can be drawn in one go. Nothing that it waits for needs the server. */
+export function useStartUp(prepareOwnPages: () => Promise<unknown>): boolean {
+  const language = useLanguage();
   const { status } = useSession();
-  const isReady = (hasFonts || fontError !== null) && isLoaded && status !== 'loading';
+  const [isReady, setReady] = useState(false);
 
   useEffect(() => {
-    void restoreTheme();
-    void restoreLanguage();
-    keepInstalled();
-  }, []);
+    if (isReady || status === 'loading') return;
+    // A page that could not be loaded says so itself.
+    const pages = status === 'signedOut' ? undefined : prepareOwnPages().catch(() => undefined);
+    void Promise.all([loadLook(), pages]).then(() => setReady(true));
+  }, [isReady, status, prepareOwnPages]);
   useEffect(() => declareLanguage(language), [language]);
   useEffect(() => {
-    if (isReady) hideSplash();
+    if (!isReady) return;
+    hideSplash();
+    keepInstalled();
   }, [isReady]);
   return isReady;
 }

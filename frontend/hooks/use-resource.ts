@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useStore } from 'zustand';
 import { toApiError, type ApiError } from '@/services/api/api-error';
 import type { Resource } from '@/services/cache/resource';
 import { viewOf } from '@/services/cache/snapshot';
 import { client } from '@/services/client';
 import { viewerOf } from '@/services/session/session-state';
 import { useSession } from './session';
+import { useStoreInTransition } from './use-store-in-transition';
 
 const GONE_STATUSES = [403, 404];
 
@@ -44,7 +44,7 @@ export function useResource<Key, Data>(
   const failure = query.error && toApiError(query.error);
   const snapshot = failure && GONE_STATUSES.includes(failure.status) ? undefined : query.data;
 
-  const data = useStore(outbox.state, ({ edits }) =>
+  const data = useStoreInTransition(outbox.state, ({ edits }) =>
     snapshot && session.status === 'member'
       ? viewOf(resource, input, snapshot, edits, session.me)
       : snapshot?.data,

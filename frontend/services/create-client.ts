@@ -27,6 +27,8 @@ export interface Client extends TypedCalls, SessionActions, Editing {
   clock: ServerClock;
   /** Tries the server again without waiting for the next scheduled attempt. */
   reconnect(): void;
+  /** Reads who is signed in, without the server. */
+  restoreSession(): Promise<void>;
   /** Restores the session and keeps everything in sync, until the returned function is called. */
   start(): Unsubscribe;
 }
@@ -89,6 +91,11 @@ export function createClient(device: Device): Client {
   });
   outbox.outcomes.on(({ edit }) => cache.refreshAfter(edit));
 
+  async function restoreSession(): Promise<void> {
+    await clock.restore().catch(() => undefined);
+    await credentials.reload();
+  }
+
   function start(): Unsubscribe {
     const comingBack = throttled(catchUp, CATCH_UP_GAP_MS);
     const stops = [
@@ -107,10 +114,7 @@ export function createClient(device: Device): Client {
     // The router can remount the app, which stops and starts this with the session already known.
     const known = credentials.session.getState();
     if (known.status !== 'loading') follow(known, { status: 'loading' });
-    void clock
-      .restore()
-      .catch(() => undefined)
-      .then(credentials.reload);
+    void restoreSession();
     return () => {
       stops.forEach((stop) => stop());
       socket.stop();
@@ -129,6 +133,7 @@ export function createClient(device: Device): Client {
     cache,
     clock,
     reconnect,
+    restoreSession,
     start,
   };
 }

@@ -28,10 +28,9 @@ const LOCALE_FILES: Record<Language, () => Promise<{ default: object }>> = {
   fr: () => import('@/locales/fr.json'),
 };
 
-export const useI18n = create<{ language: Language; t: Translate; isLoaded: boolean }>(() => ({
+export const useI18n = create<{ language: Language; t: Translate }>(() => ({
   language: 'en',
   t: createTranslator('en', {} as Messages),
-  isLoaded: false,
 }));
 
 /** For code outside React. Components take `useT()`, which follows a change of language. */
@@ -49,7 +48,7 @@ export async function loadTranslator(language: Language): Promise<Translate> {
 }
 
 async function load(language: Language): Promise<void> {
-  useI18n.setState({ language, t: await loadTranslator(language), isLoaded: true });
+  useI18n.setState({ language, t: await loadTranslator(language) });
 }
 
 export async function setLanguage(language: Language): Promise<void> {

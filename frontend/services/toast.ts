@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 export const TOAST_MS = 4000;
 
@@ -9,14 +9,14 @@ export interface Toast {
   onUndo?: () => void;
 }
 
-export const useToast = create<{ current: Toast | null }>(() => ({ current: null }));
+export const toastStore = createStore<{ current: Toast | null }>(() => ({ current: null }));
 
 let lastId = 0;
 
 /** A short message at the top. A new one takes the place of the one that is showing. */
 export const toast = {
   show: (text: string, options: { onUndo?: () => void } = {}): void =>
-    useToast.setState({ current: { id: ++lastId, text, isError: false, ...options } }),
-  error: (text: string): void => useToast.setState({ current: { id: ++lastId, text, isError: true } }),
-  hide: (): void => useToast.setState({ current: null }),
+    toastStore.setState({ current: { id: ++lastId, text, isError: false, ...options } }),
+  error: (text: string): void => toastStore.setState({ current: { id: ++lastId, text, isError: true } }),
+  hide: (): void => toastStore.setState({ current: null }),
 };

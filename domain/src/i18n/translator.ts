@@ -35,7 +35,9 @@ export function createTranslator<Messages extends object>(
   language: Language,
   messages: Messages,
 ): Translator<Messages> {
-  const i18n = new I18n({ [language]: messages }, { locale: language });
+  const i18n = new I18n({}, { locale: language });
+  // The constructor would copy every text.
+  i18n.translations = { [language]: messages };
   const numbers = new Intl.NumberFormat(LOCALES[language], { useGrouping: false });
 
   i18n.pluralization.register(language, (_, count) => [PLURAL_RULES[language](count), 'other']);

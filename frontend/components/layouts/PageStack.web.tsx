@@ -1,26 +1,29 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
+import { useTimeout } from '@/hooks/use-timeout';
 import { PageBoundary } from './PageBoundary';
 
-function InvisibleWhenCovered({ children }: { children: ReactNode }) {
-  return (
-    <div style={{ display: 'contents', visibility: useIsFocused() ? 'inherit' : 'hidden' }}>{children}</div>
-  );
+/** Long enough for the page to learn that it is covered, and for the new one to be painted. */
+const FREEZE_AFTER_MS = 250;
+
+/** What `freezeOnBlur` does on a phone: a covered page renders again only when it is uncovered. */
+function FrozenWhenCovered({ children }: { children: ReactNode }) {
+  const isCovered = !useIsFocused();
+  const [wasCovered, setWasCovered] = useState(false);
+  useTimeout(() => setWasCovered(isCovered), isCovered ? FREEZE_AFTER_MS : 0);
+  return <Freeze freeze={isCovered && wasCovered}>{children}</Freeze>;
 }
 
-/**
- * A covered page keeps its layout, as it does on a phone. The stack would set `display: none`, under which
- * a virtualised list measures its rows as 0 px high, and then renders all of them or none.
- */
 export function PageStack() {
   return (
     <Stack
-      screenOptions={{ headerShown: false, presentation: 'transparentModal' }}
+      screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => (
-        <InvisibleWhenCovered>
+        <FrozenWhenCovered>
           <PageBoundary>{children}</PageBoundary>
-        </InvisibleWhenCovered>
+        </FrozenWhenCovered>
       )}
     />
   );

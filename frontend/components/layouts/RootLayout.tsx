@@ -41,14 +41,14 @@ function Pages() {
   );
 }
 
+const prepareOwnPages = async (): Promise<unknown> => (await loadLaterPages()).restoreFirstPage();
+
 export function RootLayout() {
-  const isReady = useStartUp();
-  const { status } = useSession();
+  const isReady = useStartUp(prepareOwnPages);
   // Someone who is signed out gets the line for their first screen first.
-  const fetchesAhead = status === 'signedOut' ? isReady : status !== 'loading';
   useEffect(() => {
-    if (fetchesAhead) loadLaterPages().catch(() => undefined);
-  }, [fetchesAhead]);
+    if (isReady) loadLaterPages().catch(() => undefined);
+  }, [isReady]);
 
   return (
     <DataProvider>

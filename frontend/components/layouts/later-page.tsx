@@ -12,7 +12,7 @@ export async function loadLaterPages(): Promise<LaterPages> {
 }
 
 /** A route whose code follows the first screen's. With `lazy`, React would hold it back for 300 ms even when it is there. */
-export function laterPage(name: keyof LaterPages): ComponentType {
+export function laterPage(name: Exclude<keyof LaterPages, 'restoreFirstPage'>): ComponentType {
   return function LaterPage() {
     const [pages, setPages] = useState(loaded);
     const [failure, setFailure] = useState<Error>();

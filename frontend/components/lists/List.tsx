@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeader, type SectionHeading } from '@/components/ui/Section';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
-import { ListCell } from './ListCell';
+import { VirtualCells } from './VirtualCells';
 
 export interface ListSection<Item> extends Partial<SectionHeading> {
   key: string;
@@ -46,9 +45,7 @@ function cellsOf<Item>(sections: readonly ListSection<Item>[], keyOf: (item: Ite
   });
 }
 
-const STAY_AT_OFFSET = { disabled: true };
-/** As on phones. The web's default draws twice as far, and every keystroke of a search pays for it. */
-const DRAW_DISTANCE = 250;
+const USUAL_HEIGHT = { row: 61, card: 160 };
 
 /** A virtualised list that fills a `Screen` with `scroll={false}`. */
 export function List<Item>({
@@ -69,10 +66,7 @@ export function List<Item>({
   );
   const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
 
-  const list = useRef<FlashListRef<Cell<Item>>>(null);
-  useEffect(() => list.current?.scrollToTop(), [resetKey]);
-
-  function renderCell({ item: cell }: { item: Cell<Item> }): ReactElement {
+  function renderCell(cell: Cell<Item>): ReactElement {
     if (cell.type === 'heading')
       return (
         <View style={styles.heading}>
@@ -86,20 +80,15 @@ export function List<Item>({
   }
 
   return (
-    <FlashList
-      ref={list}
-      data={cells}
-      renderItem={renderCell}
-      CellRendererComponent={ListCell}
-      keyExtractor={(cell) => cell.key}
-      getItemType={(cell) => cell.type}
-      ListHeaderComponent={header ? <View style={[styles.block, styles.header]}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
-      ListEmptyComponent={empty}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+    <VirtualCells
+      cells={cells}
+      renderCell={renderCell}
+      usualHeight={cards ? USUAL_HEIGHT.card : USUAL_HEIGHT.row}
+      header={header ? <View style={[styles.block, styles.header]}>{header}</View> : undefined}
+      footer={footer ? <View style={styles.block}>{footer}</View> : undefined}
+      empty={empty}
+      resetKey={resetKey}
+      contentStyle={styles.content}
     />
   );
 }

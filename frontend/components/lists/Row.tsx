@@ -50,6 +50,16 @@ export function Row(props: Props) {
   const isCheckbox = checked !== undefined;
   const bodyStyle = [styles.body, actions ? styles.beforeActions : null];
 
+  const heading = title ? (
+    <Text
+      variant="strong"
+      numberOfLines={2}
+      color={props.struck ? 'muted' : 'text'}
+      style={[styles.title, props.struck && styles.struck]}
+    >
+      {title}
+    </Text>
+  ) : null;
   const body = (
     <>
       {isCheckbox && (
@@ -62,19 +72,14 @@ export function Row(props: Props) {
       {icon && <Icon name={icon} size={24} color={iconColor} />}
       {left}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          {title ? (
-            <Text
-              variant="strong"
-              numberOfLines={2}
-              color={props.struck ? 'muted' : 'text'}
-              style={[styles.title, props.struck && styles.struck]}
-            >
-              {title}
-            </Text>
-          ) : null}
-          {tag}
-        </View>
+        {tag ? (
+          <View style={styles.titleLine}>
+            {heading}
+            {tag}
+          </View>
+        ) : (
+          heading
+        )}
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         {children}
       </View>

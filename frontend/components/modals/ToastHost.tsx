@@ -7,13 +7,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, RAISED_SHADOW, SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useTheme } from '@/hooks/theme';
-import { toast, TOAST_MS, useToast } from '@/services/toast';
+import { useStoreInTransition } from '@/hooks/use-store-in-transition';
+import { toast, TOAST_MS, toastStore, type Toast } from '@/services/toast';
 
 /** Errors take longer to read. */
 const ERROR_SHOWN_MS = 7000;
 
+const useCurrentToast = (): Toast | null => useStoreInTransition(toastStore, ({ current }) => current);
+
 export function ToastHost() {
-  const current = useToast((state) => state.current);
+  const current = useCurrentToast();
   useEffect(() => {
     if (!current) return;
     AccessibilityInfo.announceForAccessibility(current.text);
@@ -27,7 +30,7 @@ export function CurrentToast() {
   const t = useT();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
-  const current = useToast((state) => state.current);
+  const current = useCurrentToast();
   const ink = current?.isError ? 'onBrand' : 'surface';
 
   function undo(): void {

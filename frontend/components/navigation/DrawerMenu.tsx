@@ -3,7 +3,7 @@ import { usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Badge } from '@/components/ui/Badge';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +15,7 @@ import { useCan, useMe } from '@/hooks/session';
 import { signOutWithCare } from '@/hooks/sign-out';
 import { openSection } from '@/services/navigation';
 import { DrawerLink } from './DrawerLink';
+import { SectionLink } from './SectionLink';
 import { DASHBOARD, HOME, sectionPathOf, SECTIONS, SETTINGS, type Section } from './sections';
 
 export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
@@ -33,20 +34,19 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
     (section) => !managed.includes(section) && (section.needs?.some(can) ?? true),
   );
 
-  function open(path: Section['path']): void {
+  const open = useLatestCallback((path: Section['path']) => {
     navigation.closeDrawer();
     // In one step with the closing, the new page would take the place of the last in the browser's history.
     if (path !== pathname) requestAnimationFrame(() => openSection(path, pathname === '/'));
-  }
+  });
 
-  const linkTo = ({ path, label, icon, badge }: Section): ReactElement => (
-    <DrawerLink
-      key={path}
-      label={t(label)}
-      icon={icon}
-      isActive={path === (path === '/' ? pathname : sectionPathOf(pathname))}
-      right={badge && <Badge count={counts[badge]} />}
-      onPress={() => open(path)}
+  const linkTo = (section: Section): ReactElement => (
+    <SectionLink
+      key={section.path}
+      section={section}
+      isActive={section.path === (section.path === '/' ? pathname : sectionPathOf(pathname))}
+      count={section.badge && counts[section.badge]}
+      onOpen={open}
     />
   );
 

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/i18n';
 import { Text } from './Text';
 
+export const DATE_COLUMN_WIDTH = 40;
+
 /** The day of the month over its weekday, at the left of a row. */
 export function DateColumn({ date }: { date: LocalDate }) {
   const format = useFormat();
@@ -19,6 +21,6 @@ export function DateColumn({ date }: { date: LocalDate }) {
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 40, alignItems: 'center' },
+  column: { minWidth: DATE_COLUMN_WIDTH, alignItems: 'center' },
   day: { lineHeight: 22 },
 });

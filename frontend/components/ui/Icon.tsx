@@ -1,10 +1,13 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo, type ComponentProps } from 'react';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import type { Colors } from '@/constants/theme';
-import { useTheme } from '@/hooks/theme';
+import { usePaints } from '@/hooks/paints';
+
+const GLYPHS = MaterialCommunityIcons.glyphMap;
 
 /** Write names out in full: the web build keeps only the icons whose names it finds in the source. */
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+export type IconName = keyof typeof GLYPHS;
 
 interface Props {
   name: IconName;
@@ -12,7 +15,16 @@ interface Props {
   color?: keyof Colors;
 }
 
+/** The font is there from the start. The library's component would search for it again for every icon. */
 export const Icon = memo(function Icon({ name, size = 22, color = 'muted' }: Props) {
-  const { colors } = useTheme();
-  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />;
+  const ink = usePaints().inks[color];
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[{ fontSize: size }, styles.glyph, ink]}>
+      {String.fromCodePoint(Number(GLYPHS[name]))}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH_SIZE, type Colors } from '@/constants/theme';
-import { useTheme } from '@/hooks/theme';
+import { usePaints } from '@/hooks/paints';
 import { Badge } from './Badge';
 import { NAME_ON_HOVER } from './desktop-manners';
 import { Icon, type IconName } from './Icon';
@@ -31,7 +31,7 @@ export function IconButton({
   disabled,
   badge,
 }: IconButtonProps) {
-  const { colors } = useTheme();
+  const { grounds } = usePaints();
   return (
     <Touchable
       {...NAME_ON_HOVER}
@@ -40,8 +40,8 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        tinted && { backgroundColor: colors.tint, borderRadius: RADIUS.pill },
-        filled && { backgroundColor: colors.brand, borderRadius: RADIUS.pill },
+        tinted && [styles.round, grounds.tint],
+        filled && [styles.round, grounds.brand],
         disabled && styles.disabled,
       ]}
     >
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  round: { borderRadius: RADIUS.pill },
   badge: { position: 'absolute', top: 2, right: 0 },
   disabled: { opacity: 0.4 },
 });

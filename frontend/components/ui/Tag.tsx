@@ -1,18 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE, type StatusTone } from '@/constants/theme';
+import { usePaints } from '@/hooks/paints';
 import { useTheme } from '@/hooks/theme';
 import { Text } from './Text';
 
 /** A status in words, so that it never rests on colour alone. */
 export function Tag({ label, tone = 'neutral' }: { label: string; tone?: StatusTone }) {
-  const { background, text } = useTheme().tones[tone];
+  const { tones } = usePaints();
   return (
     <View style={styles.holder}>
-      <View style={[styles.tag, { backgroundColor: background }]}>
-        <Text variant="small" style={{ color: text }}>
-          {label}
-        </Text>
-      </View>
+      <Text variant="small" style={[styles.tag, tones[tone]]}>
+        {label}
+      </Text>
     </View>
   );
 }

@@ -14,6 +14,8 @@ import { concerns, type Snapshot } from './snapshot';
 
 const RETRY_FAILED_MS = 10_000;
 
+type QueryKey = [viewer: string, name: string, input: unknown];
+
 export interface Cache {
   queries: QueryClient;
   /** Drops all that was cached for anyone else, or with other rights. */
@@ -23,6 +25,10 @@ export interface Cache {
     resource: Resource<Key, Data>,
     input: Key,
   ): QueryObserverOptions<Snapshot<Data>, ApiError>;
+  /** Reads a saved answer before any screen asks for it. */
+  restore<Data>(resource: Resource<void, Data>): Promise<void>;
+  /** The same for all that were used lately, so that their pages open with their content. */
+  restoreRecent(): Promise<void>;
   refreshOn(type: LiveEventType): void;
   refreshAfter(edit: Edit): void;
   refreshAll(): void;
@@ -31,6 +37,8 @@ export interface Cache {
 
 const resourceOf = (query: Query): Resource<unknown, unknown> | undefined =>
   query.meta?.resource as Resource<unknown, unknown> | undefined;
+
+const keyOf = (viewer: string, name: string, input?: unknown): QueryKey => [viewer, name, input ?? null];
 
 export function createCache(device: Device, api: Api, outbox: Outbox): Cache {
   const queries = new QueryClient({
@@ -43,23 +51,29 @@ export function createCache(device: Device, api: Api, outbox: Outbox): Cache {
   const refresher = createRefresher(queries);
   let openViewer: string | undefined;
 
+  const isWanted = ([viewer]: QueryKey): boolean => viewer === openViewer;
+
+  async function restore(queryKey: QueryKey): Promise<void> {
+    if (queries.getQueryData(queryKey)) return;
+    // Without the queue, the answer would show for a moment as if nothing had been edited.
+    const [restored] = await Promise.all([saved.read(hashKey(queryKey)), outbox.latest()]);
+    if (restored && isWanted(queryKey) && !queries.getQueryData(queryKey))
+      queries.setQueryData(queryKey, restored, { updatedAt: 1 });
+  }
+
   async function fetchSnapshot<Key, Data>(
-    queryKey: unknown[],
+    queryKey: QueryKey,
     resource: Resource<Key, Data>,
     input: Key,
-    isWanted: () => boolean,
   ): Promise<Snapshot<Data>> {
     const cached = (): Snapshot<Data> | undefined => queries.getQueryData(queryKey);
-    if (!cached()) {
-      const [restored] = await Promise.all([saved.read(hashKey(queryKey)), outbox.latest()]);
-      if (restored && isWanted() && !cached()) queries.setQueryData(queryKey, restored, { updatedAt: 1 });
-    }
+    await restore(queryKey);
     const snapshot = await readConsistently(
       outbox,
       (edit) => concerns(resource, edit),
       () => resource.read({ api, input, previous: cached()?.data }),
     );
-    if (isWanted()) saved.write(hashKey(queryKey), snapshot);
+    if (isWanted(queryKey)) saved.write(hashKey(queryKey), snapshot);
     return snapshot;
   }
 
@@ -72,14 +86,18 @@ export function createCache(device: Device, api: Api, outbox: Outbox): Cache {
       queries.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== viewer });
     },
     queryOf(viewer, resource, input) {
-      const queryKey = [viewer, resource.name, input ?? null];
+      const queryKey = keyOf(viewer, resource.name, input);
       return {
         queryKey,
-        queryFn: () => fetchSnapshot(queryKey, resource, input, () => viewer === openViewer),
+        queryFn: () => fetchSnapshot(queryKey, resource, input),
         meta: { resource },
         refetchInterval: ({ state }) =>
           resource.refreshEveryMs ?? (state.error?.isPassing ? RETRY_FAILED_MS : false),
       };
+    },
+    restore: ({ name }) => restore(keyOf(openViewer ?? '', name)),
+    async restoreRecent() {
+      for (const key of await saved.recentKeys()) await restore(JSON.parse(key) as QueryKey);
     },
     refreshOn: (type) => refresher.refresh((query) => resourceOf(query)?.refreshOn.includes(type) ?? false),
     refreshAfter: (edit) =>

@@ -4,6 +4,8 @@ import type { Device } from '../device/device';
 /** Raise it when the shape of a cached answer changes, and every device starts afresh. */
 const FORMAT = 1;
 const VIEWER_KEY = 'cache-viewer';
+const RECENT_KEY = 'recent';
+const RECENT_COUNT = 50;
 const WRITE_DELAY_MS = 300;
 const KEEP_MS = 30 * DAY_MS;
 
@@ -12,6 +14,8 @@ export interface SavedAnswers {
   openFor(viewer: string): void;
   read(key: string): Promise<unknown>;
   write(key: string, answer: unknown): void;
+  /** Those that were written last, the latest first. */
+  recentKeys(): Promise<string[]>;
   close(): void;
 }
 
@@ -30,8 +34,18 @@ export function createSavedAnswers({ cacheDisk, storage, now }: Device): SavedAn
     unwritten.clear();
   }
 
+  const readRecentKeys = async (): Promise<string[]> =>
+    ((await cacheDisk.read(RECENT_KEY)) ?? []) as string[];
+
+  async function noteAsRecent(keys: string[]): Promise<void> {
+    const latestFirst = new Set([...keys, ...(await readRecentKeys())]);
+    await cacheDisk.write(RECENT_KEY, [...latestFirst].slice(0, RECENT_COUNT));
+  }
+
   function flush(): void {
+    const keys = [...unwritten.keys()];
     unwritten.forEach((answer, key) => inTurn(() => cacheDisk.write(key, answer)));
+    inTurn(() => noteAsRecent(keys));
     unwritten.clear();
   }
 
@@ -51,6 +65,7 @@ export function createSavedAnswers({ cacheDisk, storage, now }: Device): SavedAn
       if (unwritten.size === 0) timer = setTimeout(flush, WRITE_DELAY_MS);
       unwritten.set(key, answer);
     },
+    recentKeys: () => diskWork.then(readRecentKeys).catch(() => []),
     close,
   };
 }

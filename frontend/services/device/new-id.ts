@@ -1,7 +1,7 @@
 import { getRandomValues } from 'expo-crypto';
 import { v4 } from 'uuid';
 
-// Browsers withhold `randomUUID` from a page that is served over plain HTTP, as on a restaurant's own network.
+// Hermes has no source of randomness that `uuid` could find by itself.
 export function newId(): string {
   return v4({ random: getRandomValues(new Uint8Array(16)) });
 }

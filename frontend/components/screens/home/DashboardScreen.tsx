@@ -1,6 +1,7 @@
 import { Screen } from '@/components/layouts/Screen';
 import { ShiftTasks } from '@/components/screens/checklists/ShiftTasks';
 import { ClockCard } from '@/components/screens/clock/ClockCard';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { useDashboard } from '@/hooks/dashboard';
 import { useOwnShifts } from '@/hooks/home';
 import { useT } from '@/hooks/i18n';
@@ -29,14 +30,18 @@ export function DashboardScreen() {
         <Half>
           {isAtDesk && <OnShiftNow />}
           <ClockCard shift={own.data?.atHand} />
-          <ShiftTasks />
-          {!isAtDesk && <OnShiftNow />}
-          <LaterToday />
+          <AfterFirstFrame>
+            <ShiftTasks />
+            {!isAtDesk && <OnShiftNow />}
+            <LaterToday />
+          </AfterFirstFrame>
         </Half>
         <Half>
-          <Applicants count={dashboard.data?.waitingMemberCount} />
-          <RunningLow />
-          <NextDays showsEmpty />
+          <AfterFirstFrame>
+            <Applicants count={dashboard.data?.waitingMemberCount} />
+            <RunningLow />
+            <NextDays showsEmpty />
+          </AfterFirstFrame>
         </Half>
       </Halves>
     </Screen>

@@ -3,6 +3,7 @@ import { Screen } from '@/components/layouts/Screen';
 import { Row, Rows } from '@/components/lists/Row';
 import { ShiftTasks } from '@/components/screens/checklists/ShiftTasks';
 import { ClockCard } from '@/components/screens/clock/ClockCard';
+import { AfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { Banner } from '@/components/ui/Banner';
 import { Loaded } from '@/components/ui/States';
 import { useOwnShifts } from '@/hooks/home';
@@ -35,11 +36,15 @@ export function HomeScreen() {
               onPress={() => router.push('/inventory/running-out')}
             />
           </Rows>
-          <Colleagues shift={shift} />
+          <AfterFirstFrame>
+            <Colleagues shift={shift} />
+          </AfterFirstFrame>
         </Half>
         <Half>
-          <Loaded query={own}>{({ next }) => <NextShifts shifts={next} />}</Loaded>
-          <NextDays />
+          <AfterFirstFrame>
+            <Loaded query={own}>{({ next }) => <NextShifts shifts={next} />}</Loaded>
+            <NextDays />
+          </AfterFirstFrame>
         </Half>
       </Halves>
     </Screen>

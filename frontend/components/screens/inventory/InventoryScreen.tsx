@@ -4,12 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, Loaded } from '@/components/ui/States';
 import { useAreas } from '@/hooks/areas';
 import { useT } from '@/hooks/i18n';
-import { useDeferredItems } from '@/hooks/items';
+import { useAllItems } from '@/hooks/items';
 import { useIsWide } from '@/hooks/layout';
 import { useCan } from '@/hooks/session';
 import { together } from '@/hooks/together';
 import { ItemBrowser } from './ItemBrowser';
-import { FreshItems } from './Stepper';
 
 const addItem = (): void => router.push('/inventory/new');
 const importItems = (): void => router.push('/inventory/import');
@@ -31,20 +30,17 @@ function NoItemsYet({ canManage }: { canManage: boolean }) {
 }
 
 function Stock({ canManage }: { canManage: boolean }) {
-  const { fresh, ...items } = useDeferredItems();
-  const stock = together({ items, areas: useAreas() });
+  const stock = together({ items: useAllItems(), areas: useAreas() });
   return (
-    <FreshItems value={fresh}>
-      <Loaded query={stock}>
-        {(data) =>
-          data.items.length > 0 ? (
-            <ItemBrowser {...data} onAdd={addItem} />
-          ) : (
-            <NoItemsYet canManage={canManage} />
-          )
-        }
-      </Loaded>
-    </FreshItems>
+    <Loaded query={stock}>
+      {(data) =>
+        data.items.length > 0 ? (
+          <ItemBrowser {...data} onAdd={addItem} />
+        ) : (
+          <NoItemsYet canManage={canManage} />
+        )
+      }
+    </Loaded>
   );
 }
 

@@ -64,7 +64,7 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
       onNumber: setTypingFor,
       onStep(item, step) {
         haptics.tap();
-        startTransition(() => hold(item));
+        hold(item);
         tap(item, step);
       },
     }),

@@ -1,6 +1,7 @@
 import type { Item } from '@shift/domain/api/items';
+import { add } from '@shift/domain/inventory/quantity';
 import { tapStepOf } from '@shift/domain/inventory/units';
-import { createContext, memo, use } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -8,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { FONTS, RADIUS, SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useFormat, useT } from '@/hooks/i18n';
 import { useStockWording } from '@/hooks/stock-wording';
+import { useInstantRow } from '@/hooks/use-instant-row';
 
 const SMALL_PRINT_FROM = 6;
 
@@ -23,19 +25,15 @@ interface Props {
   actions: StepperActions;
 }
 
-/** A tap changes the number at once, while the list around it, which has thousands of rows to regroup, follows. */
-export const FreshItems = createContext<readonly Item[]>([]);
-
-export function Stepper({ item, actions }: Props) {
-  return <Buttons item={use(FreshItems).find(({ id }) => id === item.id) ?? item} actions={actions} />;
-}
-
-const Buttons = memo(function Buttons({ item, actions }: Props) {
+export const Stepper = memo(function Stepper({ item: known, actions }: Props) {
+  const [item, change] = useInstantRow(known);
   const t = useT();
   const wording = useStockWording();
   const { name, quantity, unit } = item;
   const number = useFormat().number(quantity);
   const step = tapStepOf(unit);
+  const stepBy = (amount: number): void =>
+    change({ quantity: add(quantity, amount) }, () => actions.onStep(item, amount));
   return (
     <>
       <IconButton
@@ -43,7 +41,7 @@ const Buttons = memo(function Buttons({ item, actions }: Props) {
         icon="minus"
         label={t('inventory.less', { name })}
         disabled={quantity === 0}
-        onPress={() => actions.onStep(item, -Math.min(step, quantity))}
+        onPress={() => stepBy(-Math.min(step, quantity))}
       />
       <Touchable
         aria-label={`${name}: ${wording.amount(quantity, unit)}`}
@@ -60,12 +58,7 @@ const Buttons = memo(function Buttons({ item, actions }: Props) {
         )}
       </Touchable>
       {actions.canManage && (
-        <IconButton
-          tinted
-          icon="plus"
-          label={t('inventory.more', { name })}
-          onPress={() => actions.onStep(item, step)}
-        />
+        <IconButton tinted icon="plus" label={t('inventory.more', { name })} onPress={() => stepBy(step)} />
       )}
     </>
   );

@@ -1,13 +1,14 @@
 import type { KioskMember } from '@shift/domain/api/kiosk';
+import { chunksOf } from '@shift/domain/chunks';
 import { byName, createMatcher, fold } from '@shift/domain/i18n/search';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { VirtualCells } from '@/components/lists/VirtualCells';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { EmptyState } from '@/components/ui/States';
 import { SPACE } from '@/constants/theme';
 import { useLanguage, useT } from '@/hooks/i18n';
-import { StaffTile } from './StaffTile';
+import { StaffTile, TILE_HEIGHT } from './StaffTile';
 
 const TILE_WIDTH = 170;
 const TILE_MARGIN = 6;
@@ -29,6 +30,12 @@ export function StaffGrid({ staff, chosenId, onChoose }: Props) {
     const matches = createMatcher(query);
     return staff.filter(({ name }) => matches(fold(name))).sort(byName(language));
   }, [staff, language, query]);
+  const columns = Math.max(2, Math.floor(width / TILE_WIDTH));
+  const lines = chunksOf(shown, columns).map((members, index) => ({
+    type: 'line',
+    key: String(index),
+    members,
+  }));
 
   function choose(memberId: string): void {
     Keyboard.dismiss();
@@ -44,19 +51,25 @@ export function StaffGrid({ staff, chosenId, onChoose }: Props) {
         </View>
       )}
       {width > 0 && (
-        <FlashList
-          data={shown}
-          numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View style={styles.cell}>
-              <StaffTile member={item} isChosen={item.id === chosenId} onPress={() => choose(item.id)} />
+        <VirtualCells
+          cells={lines}
+          renderCell={({ members }) => (
+            <View style={styles.line}>
+              {members.map((member) => (
+                <View key={member.id} style={[styles.place, { width: `${100 / columns}%` }]}>
+                  <StaffTile
+                    member={member}
+                    isChosen={member.id === chosenId}
+                    onPress={() => choose(member.id)}
+                  />
+                </View>
+              ))}
             </View>
           )}
-          ListEmptyComponent={<EmptyState icon="account-search-outline" title={t('common.noMatches')} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.grid}
+          usualHeight={TILE_HEIGHT + 2 * TILE_MARGIN}
+          empty={<EmptyState icon="account-search-outline" title={t('common.noMatches')} />}
+          resetKey={query}
+          contentStyle={styles.grid}
         />
       )}
     </View>
@@ -67,5 +80,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: { paddingHorizontal: SPACE.xl, paddingBottom: SPACE.s },
   grid: { paddingHorizontal: SPACE.xl - TILE_MARGIN },
-  cell: { flex: 1, padding: TILE_MARGIN },
+  line: { flexDirection: 'row' },
+  place: { padding: TILE_MARGIN },
 });

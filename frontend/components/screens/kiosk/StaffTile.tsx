@@ -11,6 +11,8 @@ import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useNow } from '@/hooks/now';
 
+export const TILE_HEIGHT = 156;
+
 interface Props {
   member: KioskMember;
   isChosen: boolean;
@@ -37,5 +39,5 @@ export function StaffTile({ member, isChosen, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minHeight: 156, alignItems: 'center', gap: 6, paddingHorizontal: SPACE.s },
+  tile: { flexGrow: 1, minHeight: TILE_HEIGHT, alignItems: 'center', gap: 6, paddingHorizontal: SPACE.s },
 });

@@ -9,8 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/i18n';
 import { useHasColumns } from '@/hooks/layout';
-import { DayBlocks } from './DayBlocks';
+import { linesOfDay } from './day-lines';
+import { LineOfBlocks } from './LineOfBlocks';
 import { MAX_BARS, MonthCell, RoleBar } from './MonthCell';
+import { useRosterTools } from './roster-context';
 import { scrollerStyles } from './scroller-styles';
 
 interface Props {
@@ -69,12 +71,16 @@ function Calendar({ dates, entries, chosen, onChoose, isRoomy }: Props & { isRoo
 
 function ChosenDay({ chosen, entries }: Props) {
   const format = useFormat();
+  const { canPlan } = useRosterTools();
+  const ofDay = entries.filter(({ date }) => date === chosen);
   return (
     <Card style={styles.day}>
       <Text role="heading" aria-level={3} variant="strong" style={styles.dayTitle}>
         {format.date(chosen, 'long')}
       </Text>
-      <DayBlocks date={chosen} entries={entries.filter(({ date }) => date === chosen)} />
+      {linesOfDay(chosen, ofDay, canPlan).map((line) => (
+        <LineOfBlocks key={line.key} line={line} />
+      ))}
     </Card>
   );
 }

@@ -1,19 +1,41 @@
-import { weekday, type LocalDate } from '@shift/domain/calendar';
+import type { LocalDate } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import type { RosterEntry } from '@shift/domain/roster/entries';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/ui/Card';
-import { DateColumn } from '@/components/ui/DateColumn';
-import { SPACE } from '@/constants/theme';
-import { DayBlocks } from './DayBlocks';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { VirtualCells } from '@/components/lists/VirtualCells';
+import { DATE_COLUMN_WIDTH, DateColumn } from '@/components/ui/DateColumn';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme';
+import { linesOfDay, type DayLine } from './day-lines';
+import { LineOfBlocks } from './LineOfBlocks';
 import { useRosterTools, type RosterPage } from './roster-context';
 import { scrollerStyles } from './scroller-styles';
 
-const DRAW_DISTANCE = 1000;
-/** The edge of the day before stays in sight, to show that the week goes on above. */
-const PEEK = 24;
+const USUAL_LINE_HEIGHT = 64;
+
+/** One slice of its day's card. */
+function AgendaLine({ line }: { line: DayLine }) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isToday = line.date === useRosterTools().today;
+  return (
+    <View
+      style={[
+        styles.line,
+        line.isFirst && styles.first,
+        line.isLast && styles.last,
+        { backgroundColor: colors.surface, borderColor: isToday ? colors.primary : colors.surface },
+      ]}
+    >
+      <View style={[styles.date, { width: DATE_COLUMN_WIDTH * fontScale }]}>
+        {line.isFirst && <DateColumn date={line.date} />}
+      </View>
+      <View style={styles.blocks}>
+        <LineOfBlocks line={line} />
+      </View>
+    </View>
+  );
+}
 
 interface Props {
   dates: LocalDate[];
@@ -21,42 +43,33 @@ interface Props {
   page: RosterPage;
 }
 
-/** The week on a phone: a card for each day. */
+/** The week on a phone: a card for each day. It is drawn by the line, since one day can fill many screens. */
 export function WeekAgenda({ dates, entries, page }: Props) {
-  const { today } = useRosterTools();
+  const { canPlan } = useRosterTools();
   const byDate = groupBy(entries, ({ date }) => date);
-  const list = useRef<FlashListRef<{ date: LocalDate; entries: RosterEntry[] }>>(null);
-  const [isMeasured, setMeasured] = useState(false);
-
-  useEffect(() => {
-    if (isMeasured) void list.current?.scrollToIndex({ index: weekday(page.date) - 1, viewOffset: -PEEK });
-  }, [page, isMeasured]);
-
+  const lines = dates.flatMap((date) => linesOfDay(date, byDate.get(date) ?? [], canPlan));
   return (
-    <FlashList
-      ref={list}
-      data={dates.map((date) => ({ date, entries: byDate.get(date) ?? [] }))}
-      keyExtractor={({ date }) => date}
-      onLoad={() => setMeasured(true)}
-      drawDistance={DRAW_DISTANCE}
-      contentContainerStyle={scrollerStyles.content}
-      renderItem={({ item: day }) => (
-        <Card selected={day.date === today} style={[styles.day, day.date === today && styles.today]}>
-          <View style={styles.date}>
-            <DateColumn date={day.date} />
-          </View>
-          <View style={styles.blocks}>
-            <DayBlocks {...day} />
-          </View>
-        </Card>
-      )}
+    <VirtualCells
+      cells={lines}
+      renderCell={(line) => <AgendaLine line={line} />}
+      usualHeight={USUAL_LINE_HEIGHT}
+      startIndex={lines.findIndex(({ date }) => date === page.date)}
+      resetKey={page}
+      contentStyle={scrollerStyles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  day: { flexDirection: 'row', gap: 2, padding: 6, marginBottom: SPACE.s },
-  today: { padding: 4 },
+  line: { flexDirection: 'row', gap: 2, paddingHorizontal: 4, borderLeftWidth: 2, borderRightWidth: 2 },
+  first: { paddingTop: 4, borderTopWidth: 2, borderTopLeftRadius: RADIUS.m, borderTopRightRadius: RADIUS.m },
+  last: {
+    marginBottom: SPACE.s,
+    paddingBottom: 4,
+    borderBottomWidth: 2,
+    borderBottomLeftRadius: RADIUS.m,
+    borderBottomRightRadius: RADIUS.m,
+  },
   date: { paddingTop: 5 },
   blocks: { flex: 1 },
 });

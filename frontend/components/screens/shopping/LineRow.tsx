@@ -7,6 +7,7 @@ import { Row } from '@/components/lists/Row';
 import { useT } from '@/hooks/i18n';
 import { useMemberName } from '@/hooks/members';
 import { changeLine } from '@/hooks/shopping';
+import { useInstantRow } from '@/hooks/use-instant-row';
 import { haptics } from '@/services/haptics';
 import { AmountButton } from './AmountButton';
 import { useLineWording } from './use-line-wording';
@@ -19,14 +20,16 @@ interface Props {
 const isSame = (one: Props, other: Props): boolean =>
   one.onEdit === other.onEdit && shallow(one.line, other.line);
 
-export const LineRow = memo(function LineRow({ line, onEdit }: Props) {
+export const LineRow = memo(function LineRow({ line: known, onEdit }: Props) {
+  const [line, change] = useInstantRow(known);
   const t = useT();
   const wording = useLineWording();
   const [reporter] = useMemberName()(line.reportedBy).split(' ');
 
   function toggle(): void {
     haptics.tap();
-    changeLine(line, { ticked: !line.ticked }, line.name);
+    const ticked = !line.ticked;
+    change({ ticked }, () => changeLine(line, { ticked }, line.name));
   }
 
   return (

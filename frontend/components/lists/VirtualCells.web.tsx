@@ -1,0 +1,114 @@
+import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import { memo, useEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useOnChange } from '@/hooks/use-on-change';
+import { assignSlots, type Slots } from './slots';
+import { PEEK, type VirtualCell, type VirtualCellsProps } from './virtual-cells';
+
+/** Cells beyond the screen. Opening a page and searching pay for each, and only scrolling needs them. */
+const SPARE_CELLS = { atRest: 1, onceScrolled: 8 };
+/** What bars and filters leave to a list. It serves until the list is measured. */
+const SHARE_OF_WINDOW = 0.75;
+
+interface MeasuredCellProps<Cell> {
+  cell: Cell;
+  index: number;
+  render: (cell: Cell) => ReactElement;
+  measure: (element: Element | null) => void;
+}
+
+function MeasuredCell<Cell>({ cell, index, render, measure }: MeasuredCellProps<Cell>) {
+  const element = useRef<HTMLDivElement>(null);
+  useEffect(() => measure(element.current), [measure, index]);
+  return (
+    <div ref={element} data-index={index}>
+      {render(cell)}
+    </div>
+  );
+}
+const SteadyCell = memo(MeasuredCell) as typeof MeasuredCell;
+
+interface DrawnCellsProps<Cell extends VirtualCell> extends VirtualCellsProps<Cell> {
+  scroller: HTMLElement | null;
+  headerHeight: number;
+}
+
+function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
+  const { cells, renderCell, usualHeight, startIndex = 0, resetKey, scroller, headerHeight } = props;
+  const [isScrolled, setScrolled] = useState(false);
+  const virtualizer = useVirtualizer({
+    count: cells.length,
+    getScrollElement: () => scroller,
+    estimateSize: () => usualHeight,
+    initialRect: { width: innerWidth, height: innerHeight * SHARE_OF_WINDOW },
+    initialOffset: Math.max(0, startIndex * usualHeight - PEEK),
+    scrollMargin: headerHeight,
+    scrollPaddingStart: PEEK,
+    overscan: isScrolled ? SPARE_CELLS.onceScrolled : SPARE_CELLS.atRest,
+    onChange: ({ scrollOffset }) => setScrolled(Boolean(scrollOffset)),
+    useFlushSync: false,
+    // On a covered page everything is 0 px high, and the list would lose its place.
+    observeElementRect: (list, report) => observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
+    measureElement: (element, entry, list) =>
+      measureElement(element, entry, list) || measureElement(element, undefined, list) || usualHeight,
+  });
+
+  function goToStart(): void {
+    if (startIndex > 0) virtualizer.scrollToIndex(startIndex, { align: 'start' });
+    else if (isScrolled) virtualizer.scrollToOffset(0);
+  }
+  useOnChange(scroller, goToStart);
+  useOnChange(resetKey, goToStart);
+
+  const places = virtualizer.getVirtualItems();
+  const firstIndex = places[0]?.index ?? 0;
+  const drawn = cells.slice(firstIndex, firstIndex + places.length);
+  const [heldSlots, setSlots] = useState<Slots>(new Map());
+  const slots = assignSlots(drawn, heldSlots);
+  if (slots !== heldSlots) setSlots(slots);
+
+  const paddingTop = (places[0]?.start ?? headerHeight) - headerHeight;
+  return (
+    <div style={{ boxSizing: 'border-box', minHeight: virtualizer.getTotalSize(), paddingTop }}>
+      {drawn.map((cell, place) => (
+        <SteadyCell
+          key={slots.get(cell.key)}
+          cell={cell}
+          index={firstIndex + place}
+          render={renderCell}
+          measure={virtualizer.measureElement}
+        />
+      ))}
+    </div>
+  );
+}
+
+/**
+ * The cells follow each other as plain blocks, so the browser lays them out once, and the Tab key and screen
+ * readers meet them in order. FlashList places each by itself, after several rounds of measuring.
+ */
+export function VirtualCells<Cell extends VirtualCell>(props: VirtualCellsProps<Cell>) {
+  const { cells, header, footer, empty, contentStyle } = props;
+  const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  return (
+    <div ref={setScroller} style={SCROLLER}>
+      <View style={contentStyle}>
+        {header && (
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
+        )}
+        <DrawnCells {...props} scroller={scroller} headerHeight={header ? headerHeight : 0} />
+        {cells.length === 0 && empty}
+        {footer}
+      </View>
+    </div>
+  );
+}
+
+// The virtualiser keeps the position when cells above turn out taller. The browser would do it a second time.
+const SCROLLER: CSSProperties = {
+  flex: 1,
+  overflow: 'hidden auto',
+  overflowAnchor: 'none',
+  contain: 'strict',
+};
