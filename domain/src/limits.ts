@@ -2,6 +2,8 @@
 export const LIMITS = {
   nameLength: 120,
   noteLength: 2000,
+  /** A company code as it may be typed, with spaces. */
+  typedCodeLength: 20,
   minPasswordLength: 8,
   maxPasswordLength: 200,
   rangeDays: 400,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits';
 import { NOTIFICATION_TOPICS } from '../notifications';
 import { MEMBER_STATUSES, PERMISSIONS, ROLES, type Role } from '../permissions';
 import { business } from './businesses';
@@ -15,7 +16,10 @@ export interface AccessClaims {
   exp: number;
 }
 
-const joinWith = z.object({ companyCode: text(20).optional(), inviteToken: text(200).optional() });
+const joinWith = z.object({
+  companyCode: text(LIMITS.typedCodeLength).optional(),
+  inviteToken: text(200).optional(),
+});
 
 const me = z.object({
   user: z.object({ id: z.string(), email: z.string(), name: z.string(), language }),

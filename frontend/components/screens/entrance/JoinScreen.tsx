@@ -1,24 +1,22 @@
+import { LIMITS } from '@shift/domain/limits';
 import { parse as parseLink } from 'expo-linking';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
 import { EntranceLayout } from '@/components/layouts/EntranceLayout';
-import { Button } from '@/components/ui/Button';
 import { joinWithAccount, register } from '@/hooks/entrance';
 import { useT } from '@/hooks/i18n';
 import { useSession } from '@/hooks/session';
 import { refuse, useForm } from '@/hooks/use-form';
-import { goBack } from '@/services/navigation';
 import { AccountFields, NEW_ACCOUNT } from './AccountFields';
-
-const LONGEST_TYPED_CODE = 20;
+import { BackButton } from './BackButton';
 
 /** One field takes all three: the company code, an invite's token, and its whole link. */
 function joinWith(typed: string): { companyCode?: string; inviteToken?: string } {
   const text = typed.trim();
   if (text === '') throw refuse('code', 'required');
-  if (text.length <= LONGEST_TYPED_CODE) return { companyCode: text };
+  if (text.length <= LIMITS.typedCodeLength) return { companyCode: text };
   return { inviteToken: String(parseLink(text).queryParams?.token ?? text) };
 }
 
@@ -53,11 +51,7 @@ export function JoinScreen() {
       />
       {!hasAccount && <AccountFields form={form} />}
       <SubmitButton form={form} label={t('entrance.join')} />
-      <Button
-        kind="text"
-        label={t('common.back')}
-        onPress={() => goBack(hasAccount ? '/create-business' : '/welcome')}
-      />
+      <BackButton fallback={hasAccount ? '/create-business' : undefined} />
     </EntranceLayout>
   );
 }

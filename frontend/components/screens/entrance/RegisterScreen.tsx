@@ -4,7 +4,7 @@ import { register } from '@/hooks/entrance';
 import { useT } from '@/hooks/i18n';
 import { useForm } from '@/hooks/use-form';
 import { AccountFields, NEW_ACCOUNT } from './AccountFields';
-import { BackToWelcome } from './BackToWelcome';
+import { BackButton } from './BackButton';
 
 export function RegisterScreen() {
   const t = useT();
@@ -17,7 +17,7 @@ export function RegisterScreen() {
     >
       <AccountFields form={form} />
       <SubmitButton form={form} label={t('entrance.createAccount')} />
-      <BackToWelcome />
+      <BackButton />
     </EntranceLayout>
   );
 }

@@ -8,7 +8,7 @@ import { Stack } from '@/components/ui/Stack';
 import { signInWithPassword } from '@/hooks/entrance';
 import { useT } from '@/hooks/i18n';
 import { useForm } from '@/hooks/use-form';
-import { BackToWelcome } from './BackToWelcome';
+import { BackButton } from './BackButton';
 
 export function SignInScreen() {
   const t = useT();
@@ -35,7 +35,7 @@ export function SignInScreen() {
         ) : (
           <Button kind="text" label={t('entrance.forgot')} onPress={() => setShowsHelp(true)} />
         )}
-        <BackToWelcome />
+        <BackButton />
       </Stack>
     </EntranceLayout>
   );
