@@ -15,7 +15,7 @@ export default defineConfig({
           include: [
             'domain/src/**/*.test.ts',
             'frontend/*.test.ts',
-            'frontend/{services,hooks,locales}/**/*.test.ts',
+            'frontend/{components,services,hooks,locales}/**/*.test.ts',
           ],
         },
       },

@@ -153,7 +153,7 @@ test('a preferred day is answered with one tap, and an approved one leads to its
   await expect(page.getByRole('main').getByText('Preferred day')).toHaveCount(0);
 });
 
-test('a month for 60 people shows a count for each role, and only the chosen day in full', async ({
+test('for 60 people, a month shows a count for each role, and a phone draws only the lines in sight', async ({
   world,
   open,
 }) => {
@@ -173,4 +173,9 @@ test('a month for 60 people shows a count for each role, and only the chosen day
   await expect(button(page, /June, 60 shifts$/)).toHaveCount(30);
   await expect(button(page, /^Monday 7 June/)).toContainText(/40× Grill\s*20× Pastry/);
   await expect(button(page, /^Cook \d+,/)).toHaveCount(60);
+
+  const phone = await open(owner, '/roster?date=2027-06-10');
+  await expect(button(phone, /^Cook \d+, Thu/).first()).toBeInViewport();
+  await expect(button(phone, /^Add a shift on Wed/)).toBeInViewport();
+  expect(await button(phone, /^Cook \d+,/).count()).toBeLessThan(60);
 });

@@ -16,10 +16,14 @@ function FrozenWhenCovered({ children }: { children: ReactNode }) {
   return <Freeze freeze={isCovered && wasCovered}>{children}</Freeze>;
 }
 
+/**
+ * Until it is frozen, a covered page keeps its layout. The stack would set `display: none` at once, under which
+ * a list measures itself as 0 px high and loses its place.
+ */
 export function PageStack() {
   return (
     <Stack
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: 'transparentModal' }}
       screenLayout={({ children }) => (
         <FrozenWhenCovered>
           <PageBoundary>{children}</PageBoundary>

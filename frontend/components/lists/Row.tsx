@@ -22,7 +22,6 @@ interface Props {
   /** Under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
-  onLongPress?: () => void;
   chevron?: boolean;
   /** Makes the row a checkbox. */
   checked?: boolean;
@@ -106,7 +105,6 @@ export function Row(props: Props) {
           aria-checked={checked}
           aria-label={props.accessibilityLabel}
           onPress={onPress}
-          onLongPress={props.onLongPress}
           style={bodyStyle}
         >
           {body}

@@ -1,5 +1,14 @@
-import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
-import { memo, useEffect, useRef, useState, type CSSProperties, type ReactElement } from 'react';
+import { useVirtualizer } from '@tanstack/react-virtual';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useReducer,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { useOnChange } from '@/hooks/use-on-change';
 import { assignSlots, type Slots } from './slots';
@@ -45,17 +54,13 @@ function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
     scrollMargin: headerHeight,
     scrollPaddingStart: PEEK,
     overscan: isScrolled ? SPARE_CELLS.onceScrolled : SPARE_CELLS.atRest,
-    onChange: ({ scrollOffset }) => setScrolled(Boolean(scrollOffset)),
+    onChange: ({ scrollOffset }) => startTransition(() => setScrolled(Boolean(scrollOffset))),
     useFlushSync: false,
-    // On a covered page everything is 0 px high, and the list would lose its place.
-    observeElementRect: (list, report) => observeElementRect(list, (rect) => rect.height > 0 && report(rect)),
-    measureElement: (element, entry, list) =>
-      measureElement(element, entry, list) || measureElement(element, undefined, list) || usualHeight,
   });
 
   function goToStart(): void {
     if (startIndex > 0) virtualizer.scrollToIndex(startIndex, { align: 'start' });
-    else if (isScrolled) virtualizer.scrollToOffset(0);
+    else if (virtualizer.scrollOffset) virtualizer.scrollToOffset(0);
   }
   useOnChange(scroller, goToStart);
   useOnChange(resetKey, goToStart);
@@ -89,7 +94,11 @@ function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
  */
 export function VirtualCells<Cell extends VirtualCell>(props: VirtualCellsProps<Cell>) {
   const { cells, header, footer, empty, contentStyle } = props;
-  const [scroller, setScroller] = useState<HTMLElement | null>(null);
+  // A page that is frozen lets go of its elements, and gets the same ones back.
+  const [scroller, setScroller] = useReducer(
+    (known: HTMLElement | null, element: HTMLElement | null) => element ?? known,
+    null,
+  );
   const [headerHeight, setHeaderHeight] = useState(0);
   return (
     <div ref={setScroller} style={SCROLLER}>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TouchableProps } from '@/components/ui/touchable-props';
 import { FONTS, RADIUS, SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
 

@@ -55,7 +55,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         styles[size],

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH_SIZE, type Colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
-import { PRESS_ON_SPACE } from './desktop-manners';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;
@@ -49,8 +49,7 @@ export function Chip({
     ? { backgroundColor: colors.container, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Pressable
-      {...PRESS_ON_SPACE}
+    <Touchable
       role={role}
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : selected}
@@ -58,16 +57,14 @@ export function Chip({
       onPress={onPress}
       style={styles.target}
     >
-      {({ pressed }) => (
-        <View style={[styles.chip, look, (pressed || disabled) && styles.faded]}>
-          {icon && <Icon name={icon} size={18} color={iconColor ?? ink} />}
-          <Text variant="label" color={ink} style={styles.label}>
-            {label}
-          </Text>
-          {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
-        </View>
-      )}
-    </Pressable>
+      <View style={[styles.chip, look, disabled && styles.faded]}>
+        {icon && <Icon name={icon} size={18} color={iconColor ?? ink} />}
+        <Text variant="label" color={ink} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
+      </View>
+    </Touchable>
   );
 }
 

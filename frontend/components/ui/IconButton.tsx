@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH_SIZE, type Colors } from '@/constants/theme';
 import { usePaints } from '@/hooks/paints';
 import { Badge } from './Badge';
-import { NAME_ON_HOVER } from './desktop-manners';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -34,10 +33,10 @@ export function IconButton({
   const { grounds } = usePaints();
   return (
     <Touchable
-      {...NAME_ON_HOVER}
+      hasTooltip
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         tinted && [styles.round, grounds.tint],

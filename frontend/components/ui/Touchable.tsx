@@ -1,32 +1,23 @@
-import type { ReactNode, Ref } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { useTheme } from '@/hooks/theme';
-import { PRESS_ON_SPACE } from './desktop-manners';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { usePaints } from '@/hooks/paints';
+import type { TouchableProps } from './touchable-props';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
-  style?: StyleProp<ViewStyle>;
-  ref?: Ref<View>;
-  children: ReactNode;
-}
-
-/** The base of everything that can be tapped. It shades itself while pressed or hovered. */
-export function Touchable({ style, children, role = 'button', ...rest }: TouchableProps) {
-  const { colors } = useTheme();
+/** The base of everything that can be tapped. It shades itself while pressed. */
+export function Touchable({
+  onPress,
+  hasTooltip,
+  style,
+  children,
+  role = 'button',
+  ...rest
+}: TouchableProps) {
+  const { grounds } = usePaints();
   return (
-    <Pressable role={role} style={[styles.clip, style]} {...PRESS_ON_SPACE} {...rest}>
-      {({ pressed, hovered }) => (
+    <Pressable role={role} onPress={() => onPress()} style={[styles.clip, style]} {...rest}>
+      {({ pressed }) => (
         <>
           {children}
-          {(pressed || hovered) && (
-            <View style={[styles.shade, { backgroundColor: pressed ? colors.pressed : colors.hovered }]} />
-          )}
+          {pressed && <View style={[styles.shade, grounds.pressed]} />}
         </>
       )}
     </Pressable>
@@ -34,7 +25,6 @@ export function Touchable({ style, children, role = 'button', ...rest }: Touchab
 }
 
 const styles = StyleSheet.create({
-  // The focus ring lies inside, where no card or scroller cuts it off.
-  clip: { overflow: 'hidden', outlineOffset: -2 },
+  clip: { overflow: 'hidden' },
   shade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
 });

@@ -63,6 +63,20 @@ describe('the saved answers', () => {
     expect(await quantitiesOn(await phone.open())).toEqual([9979]);
   });
 
+  test('that were used lately are read ahead, without a call', async () => {
+    const { app, phone, answered, quantitiesOn } = await openCafe(world);
+    await quantitiesOn(app);
+    await expect.poll(phone.contents).toMatch(/recent/);
+    app.kill();
+    const callsBefore = answered(/^GET \/inventory/).length;
+
+    const { cache, restoreSession } = await phone.open();
+    await restoreSession();
+    await cache.restoreRecent();
+    expect(cache.queries.getQueriesData({}).map(([, { data }]) => data.name)).toEqual(['Butter']);
+    expect(answered(/^GET \/inventory/)).toHaveLength(callsBefore);
+  });
+
   test('go when their reader loses a permission', async () => {
     const { owner, quantitiesOn } = await openCafe(world);
     const manager = await world.hire(owner, { role: 'manager' });
