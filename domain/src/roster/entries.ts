@@ -63,5 +63,5 @@ export function rosterEntries(sources: RosterSources, range: DateRange, timezone
 }
 
 export function shiftsAmong(entries: readonly RosterEntry[]): Shift[] {
-  return entries.flatMap((entry) => (entry.kind === 'shift' ? [entry.shift] : []));
+  return entries.filter((entry) => entry.kind === 'shift').map(({ shift }) => shift);
 }

@@ -23,6 +23,8 @@ export interface ListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Each item brings its own `Card`, instead of being a row in a shared one. */
   cards?: boolean;
+  /** For items that are much taller than a plain `Row`, so that no more are drawn than fit. */
+  usualHeight?: number;
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactElement;
@@ -45,7 +47,7 @@ function cellsOf<Item>(sections: readonly ListSection<Item>[], keyOf: (item: Ite
   });
 }
 
-const USUAL_HEIGHT = { row: 61, card: 160 };
+const USUAL_ROW_HEIGHT = 61;
 
 /** A virtualised list that fills a `Screen` with `scroll={false}`. */
 export function List<Item>({
@@ -54,6 +56,7 @@ export function List<Item>({
   keyOf,
   renderItem,
   cards,
+  usualHeight = USUAL_ROW_HEIGHT,
   header,
   footer,
   empty,
@@ -83,7 +86,7 @@ export function List<Item>({
     <VirtualCells
       cells={cells}
       renderCell={renderCell}
-      usualHeight={cards ? USUAL_HEIGHT.card : USUAL_HEIGHT.row}
+      usualHeight={usualHeight}
       header={header ? <View style={[styles.block, styles.header]}>{header}</View> : undefined}
       footer={footer ? <View style={styles.block}>{footer}</View> : undefined}
       empty={empty}

@@ -1,39 +1,18 @@
 import type { Area, Item } from '@shift/domain/api/items';
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, startTransition, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { BookingDialog } from '@/components/screens/amount/BookingDialog';
-import { Button } from '@/components/ui/Button';
-import { FilterChips } from '@/components/ui/Chip';
-import { IconButton } from '@/components/ui/IconButton';
-import { SearchBar } from '@/components/ui/SearchBar';
-import { Inline, Stack } from '@/components/ui/Stack';
 import { useT } from '@/hooks/i18n';
-import { useIsWide } from '@/hooks/layout';
 import { useMovements } from '@/hooks/movements';
 import { useOutlooks } from '@/hooks/outlooks';
 import { useCan } from '@/hooks/session';
 import { haptics } from '@/services/haptics';
-import { AboveList } from './AboveList';
 import { filterOptions } from './filters';
+import { ItemControls } from './ItemControls';
 import { ItemResults } from './ItemResults';
 import type { StepperActions } from './Stepper';
 import { useSteadyRows } from './use-steady-rows';
-
-/** Beside the search, because a floating "+" would lie on the "+" of a row. */
-function AddButton({ onPress }: { onPress: () => void }) {
-  const add = { icon: 'plus', label: useT()('inventory.newItem'), onPress } as const;
-  return useIsWide() ? <Button {...add} /> : <IconButton filled {...add} />;
-}
-
-/** Shows each letter at once. The rows follow. */
-function ItemSearch({ placeholder, onSearch }: { placeholder: string; onSearch: (query: string) => void }) {
-  const [typed, setTyped] = useState('');
-  function change(text: string): void {
-    setTyped(text);
-    startTransition(() => onSearch(text));
-  }
-  return <SearchBar value={typed} onChangeText={change} placeholder={placeholder} />;
-}
 
 interface Props {
   items: Item[];
@@ -71,27 +50,25 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
     [canManage, hold, tap],
   );
 
-  function search(text: string): void {
+  const search = useLatestCallback((text: string) => {
     setQuery(text);
     release();
-  }
-
-  function choose(value: string): void {
+  });
+  const choose = useLatestCallback((value: string) => {
     router.setParams({ filter: value });
     release();
-  }
+  });
 
   return (
     <>
-      <AboveList>
-        <Inline>
-          <Stack grow>
-            <ItemSearch onSearch={search} placeholder={t('inventory.search', { count })} />
-          </Stack>
-          {canManage && <AddButton onPress={onAdd} />}
-        </Inline>
-        <FilterChips bleed options={options} value={filter} onChange={choose} />
-      </AboveList>
+      <ItemControls
+        count={count}
+        options={options}
+        filter={filter}
+        onSearch={search}
+        onFilter={choose}
+        onAdd={canManage ? onAdd : undefined}
+      />
       <ItemResults
         items={items}
         areas={areas}

@@ -1,5 +1,5 @@
 import type { Item } from '@shift/domain/api/items';
-import { groupForOverview, statusOf } from '@shift/domain/inventory/overview';
+import { groupForOverview, statusOf, type ItemGroup } from '@shift/domain/inventory/overview';
 import { searchItems } from '@shift/domain/inventory/search';
 import { lowItemsToList } from '@shift/domain/shopping/list';
 import { router } from 'expo-router';
@@ -41,18 +41,27 @@ function NothingFound({
   );
 }
 
+function searchGroups(groups: ItemGroup[], query: string): ItemGroup[] {
+  return groups
+    .map(({ key, items }) => ({ key, items: searchItems(items, query) }))
+    .filter(({ items }) => items.length > 0);
+}
+
 export const ItemResults = memo(function ItemResults({ items, filter, query, ...shared }: Props) {
   const t = useT();
   const Items = useHasColumns() ? ItemTable : ItemList;
   const { areas, outlookOf, asPlaced, actions } = shared;
 
-  const groups = useMemo(() => {
+  const unsearched = useMemo(() => {
     const filtered = applyFilter(filter, items, outlookOf, asPlaced);
-    const found = query === '' ? filtered : searchItems(filtered, query);
     const areaIds = areas.map(({ id }) => id);
-    if (areaIds.includes(filter)) return [{ key: filter, items: found }];
-    return groupForOverview(found, areaIds, (item) => statusOf(asPlaced(item), outlookOf(asPlaced(item))));
-  }, [items, filter, query, areas, outlookOf, asPlaced]);
+    if (areaIds.includes(filter)) return [{ key: filter, items: filtered }];
+    return groupForOverview(filtered, areaIds, (item) => statusOf(asPlaced(item), outlookOf(asPlaced(item))));
+  }, [items, filter, areas, outlookOf, asPlaced]);
+  const groups = useMemo(
+    () => (query === '' ? unsearched : searchGroups(unsearched, query)),
+    [unsearched, query],
+  );
 
   const low = groups.find(({ key }) => key === 'low')?.items ?? [];
   const listLow = { label: t('inventory.listAllLow'), onPress: () => addLowItemsToList(low) };

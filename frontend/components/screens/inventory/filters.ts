@@ -6,7 +6,7 @@ import type { Colors } from '@/constants/theme';
 import type { OutlookOf } from '@/hooks/outlooks';
 import type { Translate } from '@/services/i18n';
 
-type FilterOption = Option<string> & { iconColor?: keyof Colors };
+export type FilterOption = Option<string> & { iconColor?: keyof Colors };
 
 interface Warning {
   value: 'low' | 'soon' | 'recount';

@@ -76,6 +76,7 @@ function Requests({ linkedId }: { linkedId?: string }) {
           <List
             key={tab}
             cards
+            usualHeight={160}
             keyOf={idOf}
             sections={[
               { key: 'waiting', title: t('requests.waiting'), items: shown.filter(isPending) },

@@ -2,6 +2,7 @@ import type { LocalDate } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import { shiftsAmong, type RosterEntry } from '@shift/domain/roster/entries';
 import { rolesOf } from '@shift/domain/roster/roles';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Stack';
@@ -10,6 +11,7 @@ import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/i18n';
 import { useHasColumns } from '@/hooks/layout';
 import { linesOfDay } from './day-lines';
+import { DayCards } from './DayCards';
 import { LineOfBlocks } from './LineOfBlocks';
 import { MAX_BARS, MonthCell, RoleBar } from './MonthCell';
 import { useRosterTools } from './roster-context';
@@ -69,51 +71,52 @@ function Calendar({ dates, entries, chosen, onChoose, isRoomy }: Props & { isRoo
   );
 }
 
-function ChosenDay({ chosen, entries }: Props) {
+function ChosenDay({ chosen, entries, header }: Props & { header?: ReactElement }) {
   const format = useFormat();
   const { canPlan } = useRosterTools();
   const ofDay = entries.filter(({ date }) => date === chosen);
   return (
-    <Card style={styles.day}>
-      <Text role="heading" aria-level={3} variant="strong" style={styles.dayTitle}>
-        {format.date(chosen, 'long')}
-      </Text>
-      {linesOfDay(chosen, ofDay, canPlan).map((line) => (
-        <LineOfBlocks key={line.key} line={line} />
-      ))}
-    </Card>
+    <DayCards
+      header={header}
+      lines={linesOfDay(chosen, ofDay, canPlan)}
+      renderLine={(line) => (
+        <>
+          {line.isFirst && (
+            <Text role="heading" aria-level={3} variant="strong" style={styles.dayTitle}>
+              {format.date(chosen, 'long')}
+            </Text>
+          )}
+          <LineOfBlocks line={line} />
+        </>
+      )}
+    />
   );
 }
 
 /** A calendar, with the chosen day in full below it or, where there is room, beside it. */
 export function MonthView(props: Props) {
   const isRoomy = useHasColumns();
-  const day = <ChosenDay {...props} />;
+  const calendar = <Calendar {...props} isRoomy={isRoomy} />;
+  if (!isRoomy) return <ChosenDay {...props} header={<View style={styles.above}>{calendar}</View>} />;
   return (
     <View style={styles.panes}>
-      <ScrollView contentContainerStyle={[scrollerStyles.content, styles.main]}>
-        <Calendar {...props} isRoomy={isRoomy} />
-        {!isRoomy && day}
-      </ScrollView>
-      {isRoomy && (
-        <ScrollView style={styles.side} contentContainerStyle={[scrollerStyles.content, styles.sideContent]}>
-          {day}
-        </ScrollView>
-      )}
+      <ScrollView contentContainerStyle={[scrollerStyles.content, styles.main]}>{calendar}</ScrollView>
+      <View style={styles.side}>
+        <ChosenDay {...props} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  above: { paddingBottom: SPACE.m },
   panes: { flex: 1, flexDirection: 'row' },
-  main: { gap: SPACE.m },
-  side: { flexGrow: 0, flexShrink: 0, width: 290 },
-  sideContent: { paddingLeft: 0 },
+  main: { paddingRight: 0 },
+  side: { width: 306 },
   calendar: { padding: 0, gap: 0, overflow: 'hidden' },
   days: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { width: '14.28%' },
   weekday: { paddingVertical: SPACE.s },
   legend: { padding: SPACE.s },
-  day: { padding: 6, gap: 0 },
   dayTitle: { padding: SPACE.xs },
 });

@@ -26,7 +26,7 @@ export function useLedger<Item>({ columns, renderItem, ...lines }: Lines<Item>):
     return fitsTable ? (
       <Table {...lines} {...frame} columns={columns} />
     ) : (
-      <List {...lines} {...frame} renderItem={renderItem} />
+      <List {...lines} {...frame} renderItem={renderItem} usualHeight={100} />
     );
   };
 }
