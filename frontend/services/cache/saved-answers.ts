@@ -7,6 +7,8 @@ const VIEWER_KEY = 'cache-viewer';
 const RECENT_KEY = 'recent';
 const RECENT_COUNT = 50;
 const WRITE_DELAY_MS = 300;
+/** The first page's reads would have to wait for it. */
+const TIDY_DELAY_MS = 5000;
 const KEEP_MS = 30 * DAY_MS;
 
 export interface SavedAnswers {
@@ -22,7 +24,8 @@ export interface SavedAnswers {
 /** The cache on disk, one entry per query. Its failures are ignored: they cost only a fetch. */
 export function createSavedAnswers({ cacheDisk, storage, now }: Device): SavedAnswers {
   const unwritten = new Map<string, unknown>();
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let writeTimer: ReturnType<typeof setTimeout> | undefined;
+  let tidyTimer: typeof writeTimer;
   let diskWork: Promise<unknown> = Promise.resolve();
 
   function inTurn(work: () => Promise<unknown>): void {
@@ -30,7 +33,8 @@ export function createSavedAnswers({ cacheDisk, storage, now }: Device): SavedAn
   }
 
   function close(): void {
-    clearTimeout(timer);
+    clearTimeout(writeTimer);
+    clearTimeout(tidyTimer);
     unwritten.clear();
   }
 
@@ -54,15 +58,18 @@ export function createSavedAnswers({ cacheDisk, storage, now }: Device): SavedAn
       close();
       const owner = `${FORMAT} ${viewer}`;
       inTurn(async () => {
-        if ((await storage.getItem(VIEWER_KEY)) === owner)
-          return cacheDisk.removeWrittenBefore(now() - KEEP_MS);
+        if ((await storage.getItem(VIEWER_KEY)) === owner) return;
         await cacheDisk.clear();
         await storage.setItem(VIEWER_KEY, owner);
       });
+      tidyTimer = setTimeout(
+        () => inTurn(() => cacheDisk.removeWrittenBefore(now() - KEEP_MS)),
+        TIDY_DELAY_MS,
+      );
     },
     read: (key) => diskWork.then(() => cacheDisk.read(key)).catch(() => undefined),
     write(key, answer) {
-      if (unwritten.size === 0) timer = setTimeout(flush, WRITE_DELAY_MS);
+      if (unwritten.size === 0) writeTimer = setTimeout(flush, WRITE_DELAY_MS);
       unwritten.set(key, answer);
     },
     recentKeys: () => diskWork.then(readRecentKeys).catch(() => []),

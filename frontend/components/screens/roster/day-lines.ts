@@ -5,11 +5,13 @@ import type { RosterEntry } from '@shift/domain/roster/entries';
 /** The place where a tap adds a shift. */
 export const FREE_PLACE = 'free';
 
+type Place = RosterEntry | typeof FREE_PLACE;
+
 export interface DayLine {
   type: 'line';
   key: string;
   date: LocalDate;
-  places: (RosterEntry | typeof FREE_PLACE)[];
+  places: Place[];
   /** Its one place takes the whole width. */
   isWhole: boolean;
   isFirst: boolean;
@@ -19,9 +21,11 @@ export interface DayLine {
 const hasButtons = (entry: RosterEntry): boolean =>
   entry.kind === 'preferred' && entry.request.status === 'pending';
 
+const keyOf = (place: Place = FREE_PLACE): string => (place === FREE_PLACE ? place : place.key);
+
 /** All that one day holds, two blocks abreast. Those that wait for an answer come last, each in a line of its own. */
 export function linesOfDay(date: LocalDate, entries: RosterEntry[], canPlan: boolean): DayLine[] {
-  const abreast: DayLine['places'] = entries.filter((entry) => !hasButtons(entry));
+  const abreast: Place[] = entries.filter((entry) => !hasButtons(entry));
   if (canPlan) abreast.push(FREE_PLACE);
   const lines =
     entries.length === 0
@@ -33,7 +37,7 @@ export function linesOfDay(date: LocalDate, entries: RosterEntry[], canPlan: boo
   return lines.map((line, index) => ({
     ...line,
     type: 'line',
-    key: `${date} ${index}`,
+    key: `${date} ${keyOf(line.places[0])}`,
     date,
     isFirst: index === 0,
     isLast: index === lines.length - 1,

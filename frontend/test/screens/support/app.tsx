@@ -7,6 +7,7 @@ import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions, View } from 'react-native';
+import '@/head-start';
 import { client, enterKiosk, leaveKiosk, signIn } from '@/services/client';
 
 const PHONE = { width: 360, height: 740 };
