@@ -130,6 +130,12 @@ test('before it is installed, what cannot be fetched says so, and loads when ask
     await browser.setOffline(false);
   });
 
+  await test.step('the texts at the start, which are asked for again', async () => {
+    await page.route(/\/en-\w+\.js/, (route) => route.abort(), { times: 1 });
+    await page.reload();
+    await expect(languageButton(page)).toBeVisible();
+  });
+
   await test.step("the pages, without ending on the browser's error page", async () => {
     await page.route(/\/later-pages-/, (route) => route.abort());
     await page.goto('/');

@@ -26,19 +26,21 @@ test('a long list draws what is in sight, and keeps its place under another page
     }
   });
 
-  await test.step('it scrolls to its end', async () => {
+  await test.step('it scrolls to its end, and the focus does not pass to another item', async () => {
     await page.mouse.move(150, 400);
     await expect(async () => {
       await page.mouse.wheel(0, 20_000);
       await expect(plusOf(200)).toBeInViewport({ ratio: 1, timeout: 1000 });
     }).toPass();
     expect(await drawn.count()).toBeLessThan(30);
+    await expect(drawn.and(page.locator(':focus'))).toHaveCount(0);
   });
 
   await test.step('back from an item, it stands where it stood, with what changed meanwhile', async () => {
     await plusOf(196).hover();
     const place = await plusOf(196).boundingBox();
-    await button(page, nameOf(196)).click();
+    await button(page, nameOf(196)).press('Enter');
+    await page.keyboard.press('Enter');
     await expect(page.getByText(/^Started with/)).toBeVisible();
     await owner.book(items.get(nameOf(196)), 'use', 2);
     await expect(page.getByText(/^Used 2/)).toBeVisible();

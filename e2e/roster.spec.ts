@@ -186,4 +186,23 @@ test('for 60 people, a month shows a count for each role, and a phone draws only
   await expect(button(phone, /^Cook \d+, Thu/).first()).toBeInViewport();
   await expect(button(phone, /^Add a shift on Wed/)).toBeInViewport();
   expect(await button(phone, /^Cook \d+,/).count()).toBeLessThan(60);
+
+  await test.step('what is in sight stays there, and keeps the focus, when earlier days grow', async () => {
+    const inSight = button(
+      phone,
+      await button(phone, /^Cook \d+, Thu/)
+        .first()
+        .getAttribute('aria-label'),
+    );
+    await inSight.focus();
+    const place = await inSight.boundingBox();
+    for (const name of ['Ada', 'Bo', 'Cem']) {
+      const { id: memberId } = await owner.call('POST /members', { body: { name } });
+      const span = spanAt({ date: '2027-06-09', start: '18:00', end: '22:00' }, 'Europe/Berlin');
+      await owner.call('POST /shifts', { body: { memberId, ...span } });
+    }
+    await expect(button(phone, /^(Ada|Bo|Cem), Wed/)).toHaveCount(3);
+    await expect.poll(() => inSight.boundingBox()).toEqual(place);
+    await expect(inSight).toBeFocused();
+  });
 });

@@ -8,5 +8,6 @@ async function loadOwnPages(): Promise<void> {
   if (client.session.getState().status !== 'signedOut') await loadLaterPages();
 }
 
-// `RootLayout` asks again, and deals with a failure.
-void Promise.allSettled([loadLook(), loadOwnPages()]);
+void loadLook();
+// A page asks again, and says so if it cannot be loaded.
+loadOwnPages().catch(() => undefined);

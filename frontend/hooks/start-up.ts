@@ -5,7 +5,9 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { loadAsync as loadFonts } from 'expo-font';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { backoffMs } from '@/services/backoff';
 import { restoreLanguage } from '@/services/i18n';
+import { pause } from '@/services/pause';
 import { declareLanguage } from '@/services/web-app/declare-language';
 import { keepInstalled } from '@/services/web-app/keep-installed';
 import { useLanguage } from './i18n';
@@ -16,11 +18,19 @@ const FONT_FILES = { Nunito_400Regular, Nunito_600SemiBold, Nunito_700Bold, ...M
 
 void preventAutoHideAsync();
 
+/** Without its texts, the app could not even say what went wrong. */
+async function insistOnLanguage(failures = 0): Promise<void> {
+  await restoreLanguage().catch(async () => {
+    await pause(backoffMs(failures + 1));
+    await insistOnLanguage(failures + 1);
+  });
+}
+
 let look: Promise<unknown> | undefined;
 
 /** The fonts, the language and the theme. Without its fonts the app still works. */
 export function loadLook(): Promise<unknown> {
-  look ??= Promise.all([Promise.allSettled([loadFonts(FONT_FILES), restoreTheme()]), restoreLanguage()]);
+  look ??= Promise.all([Promise.allSettled([loadFonts(FONT_FILES), restoreTheme()]), insistOnLanguage()]);
   return look;
 }
 

@@ -1,5 +1,5 @@
 import { I18n } from 'i18n-js';
-import { de, en, es, fr, it, pl, pt_PT, ro, tr } from 'make-plural/cardinals';
+import { de, en, es, fr, it, pl, pt_PT, ro, tr } from 'make-plural';
 import type { Language } from '../languages';
 import { LOCALES } from './locales';
 

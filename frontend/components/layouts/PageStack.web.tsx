@@ -13,7 +13,11 @@ function FrozenWhenCovered({ children }: { children: ReactNode }) {
   const isCovered = !useIsFocused();
   const [wasCovered, setWasCovered] = useState(false);
   useTimeout(() => setWasCovered(isCovered), isCovered ? FREEZE_AFTER_MS : 0);
-  return <Freeze freeze={isCovered && wasCovered}>{children}</Freeze>;
+  return (
+    <div inert={isCovered} style={{ display: 'contents' }}>
+      <Freeze freeze={isCovered && wasCovered}>{children}</Freeze>
+    </div>
+  );
 }
 
 /**

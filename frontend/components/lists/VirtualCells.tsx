@@ -27,7 +27,7 @@ export function VirtualCells<Cell extends VirtualCell>(props: VirtualCellsProps<
       ListFooterComponent={props.footer}
       ListEmptyComponent={props.empty}
       onLoad={goToStart}
-      maintainVisibleContentPosition={STAY_AT_OFFSET}
+      maintainVisibleContentPosition={props.keepsPlace ? undefined : STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={props.contentStyle}
     />

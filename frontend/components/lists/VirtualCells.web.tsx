@@ -1,41 +1,22 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import {
-  memo,
-  startTransition,
-  useEffect,
-  useReducer,
-  useRef,
-  useState,
-  type CSSProperties,
-  type ReactElement,
-} from 'react';
+import { startTransition, useCallback, useReducer, useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
 import { useOnChange } from '@/hooks/use-on-change';
+import { useTimeout } from '@/hooks/use-timeout';
+import { MeasuredCell } from './MeasuredCell';
 import { assignSlots, type Slots } from './slots';
 import { PEEK, type VirtualCell, type VirtualCellsProps } from './virtual-cells';
 
-/** Cells beyond the screen. Opening a page and searching pay for each, and only scrolling needs them. */
-const SPARE_CELLS = { atRest: 1, onceScrolled: 8 };
+const SPARE_CELLS = { atFirst: 1, later: 8, afterMs: 250 };
 /** What bars and filters leave to a list. It serves until the list is measured. */
 const SHARE_OF_WINDOW = 0.75;
 
-interface MeasuredCellProps<Cell> {
-  cell: Cell;
-  index: number;
-  render: (cell: Cell) => ReactElement;
-  measure: (element: Element | null) => void;
+/** Only scrolling needs cells beyond the screen. So they wait until a page has opened, or the typing pauses. */
+function useSpareCells(resetKey: unknown): number {
+  const [settled, setSettled] = useState<{ resetKey: unknown }>();
+  useTimeout(() => startTransition(() => setSettled({ resetKey })), SPARE_CELLS.afterMs, resetKey);
+  return settled && settled.resetKey === resetKey ? SPARE_CELLS.later : SPARE_CELLS.atFirst;
 }
-
-function MeasuredCell<Cell>({ cell, index, render, measure }: MeasuredCellProps<Cell>) {
-  const element = useRef<HTMLDivElement>(null);
-  useEffect(() => measure(element.current), [measure, index]);
-  return (
-    <div ref={element} data-index={index}>
-      {render(cell)}
-    </div>
-  );
-}
-const SteadyCell = memo(MeasuredCell) as typeof MeasuredCell;
 
 interface DrawnCellsProps<Cell extends VirtualCell> extends VirtualCellsProps<Cell> {
   scroller: HTMLElement | null;
@@ -44,7 +25,7 @@ interface DrawnCellsProps<Cell extends VirtualCell> extends VirtualCellsProps<Ce
 
 function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
   const { cells, renderCell, usualHeight, startIndex = 0, resetKey, scroller, headerHeight } = props;
-  const [isScrolled, setScrolled] = useState(false);
+  const keyAt = useCallback((index: number) => cells[index]?.key ?? index, [cells]);
   const virtualizer = useVirtualizer({
     count: cells.length,
     getScrollElement: () => scroller,
@@ -53,9 +34,10 @@ function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
     initialOffset: Math.max(0, startIndex * usualHeight - PEEK),
     scrollMargin: headerHeight,
     scrollPaddingStart: PEEK,
-    overscan: isScrolled ? SPARE_CELLS.onceScrolled : SPARE_CELLS.atRest,
-    onChange: ({ scrollOffset }) => startTransition(() => setScrolled(Boolean(scrollOffset))),
+    overscan: useSpareCells(resetKey),
     useFlushSync: false,
+    // Only a list that is anchored to its end follows the key of the cell at the top.
+    ...(props.keepsPlace && { anchorTo: 'end', getItemKey: keyAt }),
   });
 
   function goToStart(): void {
@@ -76,7 +58,7 @@ function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
   return (
     <div style={{ boxSizing: 'border-box', minHeight: virtualizer.getTotalSize(), paddingTop }}>
       {drawn.map((cell, place) => (
-        <SteadyCell
+        <MeasuredCell
           key={slots.get(cell.key)}
           cell={cell}
           index={firstIndex + place}

@@ -19,6 +19,8 @@ export interface VirtualCellsProps<Cell extends VirtualCell> {
   /** The cell that stands at the top at first, and again whenever `resetKey` changes. */
   startIndex?: number;
   resetKey?: unknown;
+  /** What is in sight stays there when cells above it come or go. Not for a list that is sorted anew. */
+  keepsPlace?: boolean;
 }
 
 /** The edge of the cell before the start stays in sight, to show that the list goes on above. */

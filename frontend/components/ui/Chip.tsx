@@ -6,6 +6,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const CHIP_HEIGHT = 36;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -117,16 +119,18 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     maxWidth: '100%',
-    justifyContent: 'center',
-    borderRadius: RADIUS.s,
-    outlineOffset: -2,
+    // Unlike padding, a border stays clear of the shade.
+    borderTopWidth: (TOUCH_SIZE - CHIP_HEIGHT) / 2,
+    borderBottomWidth: (TOUCH_SIZE - CHIP_HEIGHT) / 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.s + 2,
   },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minHeight: 36,
+    minHeight: CHIP_HEIGHT,
     paddingHorizontal: SPACE.m,
     borderWidth: 1,
     borderRadius: RADIUS.s,

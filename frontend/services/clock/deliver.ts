@@ -1,4 +1,5 @@
 import { ApiError, toApiError } from '../api/api-error';
+import { pause } from '../pause';
 
 export const ASK_AGAIN_MS = 2000;
 
@@ -19,7 +20,7 @@ async function askUntilAnswered<Result>(ask: () => Promise<Result>): Promise<Res
       return await ask();
     } catch (error) {
       if (!toApiError(error).isPassing) throw error;
-      await new Promise((resolve) => setTimeout(resolve, ASK_AGAIN_MS));
+      await pause(ASK_AGAIN_MS);
     }
   }
 }

@@ -10,7 +10,10 @@ import { scrollerStyles } from './scroller-styles';
 
 const USUAL_LINE_HEIGHT = 64;
 
-interface Props extends Pick<VirtualCellsProps<DayLine>, 'header' | 'startIndex' | 'resetKey'> {
+interface Props extends Pick<
+  VirtualCellsProps<DayLine>,
+  'header' | 'startIndex' | 'resetKey' | 'keepsPlace'
+> {
   lines: DayLine[];
   renderLine: (line: DayLine) => ReactNode;
 }

@@ -16,8 +16,8 @@ export function LineOfBlocks({ line: { date, places, isWhole } }: { line: DayLin
     );
   return (
     <View style={styles.line}>
-      {places.map((place, index) => (
-        <View key={index} style={[styles.place, isWhole && styles.whole]}>
+      {places.map((place) => (
+        <View key={place === FREE_PLACE ? place : place.key} style={[styles.place, isWhole && styles.whole]}>
           {place === FREE_PLACE ? <EmptyCell date={date} /> : <EntryBlock named entry={place} />}
         </View>
       ))}

@@ -35,6 +35,7 @@ export function WeekAgenda({ dates, entries, page }: Props) {
   const lines = dates.flatMap((date) => linesOfDay(date, byDate.get(date) ?? [], canPlan));
   return (
     <DayCards
+      keepsPlace
       lines={lines}
       renderLine={(line) => <DatedLine line={line} />}
       startIndex={lines.findIndex(({ date }) => date === page.date)}

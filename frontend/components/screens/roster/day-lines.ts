@@ -21,8 +21,6 @@ export interface DayLine {
 const hasButtons = (entry: RosterEntry): boolean =>
   entry.kind === 'preferred' && entry.request.status === 'pending';
 
-const keyOf = (place: Place = FREE_PLACE): string => (place === FREE_PLACE ? place : place.key);
-
 /** All that one day holds, two blocks abreast. Those that wait for an answer come last, each in a line of its own. */
 export function linesOfDay(date: LocalDate, entries: RosterEntry[], canPlan: boolean): DayLine[] {
   const abreast: Place[] = entries.filter((entry) => !hasButtons(entry));
@@ -37,7 +35,7 @@ export function linesOfDay(date: LocalDate, entries: RosterEntry[], canPlan: boo
   return lines.map((line, index) => ({
     ...line,
     type: 'line',
-    key: `${date} ${keyOf(line.places[0])}`,
+    key: `${date} ${index}`,
     date,
     isFirst: index === 0,
     isLast: index === lines.length - 1,
