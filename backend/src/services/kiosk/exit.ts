@@ -11,7 +11,7 @@ import type { Server, Transact } from '../scope';
 import { limitGuesses } from '../throttle';
 import { removeKiosk, type KioskCaller } from './devices';
 
-/** The owner and, while they are active, whoever enabled the kiosk. */
+/** The owner, and whoever enabled the kiosk. */
 function keyHoldersOf({ db, kiosk }: KioskCaller): Promise<{ user: UserRow }[]> {
   return asSystem(db, async () =>
     db

@@ -8,6 +8,7 @@ import { issueResetLink, revokeResetLinks } from '../accounts/passwords';
 import { endAllSessions } from '../accounts/sessions';
 import { announce } from '../announcements';
 import { revokePersonalInvites } from '../invites';
+import { endKiosksOf, mayKeepKiosks } from '../kiosk/devices';
 import { nextVersion } from '../last-write';
 import { found, notAllowed, notInDemo, Refusal } from '../refusal';
 import { requireActive } from '../roster/active-members';
@@ -47,6 +48,7 @@ export async function changeStanding(
   }
   await revokeResetLinks(tenant, current);
   await revokePersonalInvites(tenant, current.id);
+  if (!mayKeepKiosks(standing)) await endKiosksOf(tenant, current.id);
   if (standing.status === 'inactive' && current.status === 'active') {
     await flagOpenEntryOf(tenant, current.id);
     if (current.userId) await endAllSessions(tenant, current.userId);
