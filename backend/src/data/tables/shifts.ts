@@ -23,6 +23,7 @@ export const shifts = pgTable(
     tenantKey(shift),
     belongsTo(shift, shift.memberId, members).onDelete('cascade'),
     index('shifts_by_start').on(shift.businessId, shift.start),
+    index('shifts_by_member').on(shift.memberId, shift.start),
     check('shifts_length', sql`"end" > start and "end" - start <= interval '16 hours'`),
   ],
 );

@@ -15,8 +15,10 @@ import {
   announceLines,
   announceList,
   insertLines,
+  lockLine,
   lockList,
   lockShopping,
+  presentLine,
   requireRoomForNotes,
 } from './lines';
 import { listLines } from './list';
@@ -26,7 +28,7 @@ export async function putOnList(
   caller: Caller,
   line: { itemId: string; amount: number; reportedBy?: string },
 ): Promise<void> {
-  const listed = (await lockList(caller)).find(line);
+  const listed = (await lockLine(caller, line)).find(line);
   if (!listed) return insertLines(caller, [line]);
   if (!line.reportedBy) return;
   await caller.db
@@ -38,14 +40,15 @@ export async function putOnList(
 
 export async function addToList(caller: Caller, body: BodyOf<'POST /shopping-list'>): Promise<ShoppingLine> {
   const { id = randomUUID(), itemId } = body;
-  const list = await lockList(caller);
+  const list = await lockLine(caller, { itemId });
   if (body.amount !== undefined || !list.find({ itemId })) {
     const amount = body.amount ?? (itemId ? amountToList(await readItem(caller, itemId)) : 1);
     const lines = [{ ...body, id, amount }];
     requireRoomForNotes(list, lines);
     await addAmounts(caller, list, lines);
   }
-  return found((await listLines(caller)).filter((line) => (line.itemId ?? line.id) === (itemId ?? id)));
+  const { open } = await lockLine(caller, { itemId });
+  return presentLine(found(open.filter((line) => itemId || line.id === id)));
 }
 
 export async function addLines(

@@ -3,7 +3,7 @@ import type { LineRef, ShoppingLine } from '@shift/domain/api/shopping';
 import { addMs, DAY_MS } from '@shift/domain/calendar';
 import { add, MAX_QUANTITY, subtract } from '@shift/domain/inventory/quantity';
 import { SHOPPING_LIMITS } from '@shift/domain/shopping/limits';
-import { eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, or, sql, type SQL } from 'drizzle-orm';
 import { insertMany, isAmong } from '../../data/queries';
 import { shoppingLines, type ShoppingLineRow } from '../../data/tables/shopping';
 import { announce } from '../announcements';
@@ -16,6 +16,7 @@ export type NewLine = Pick<ShoppingLineRow, 'itemId' | 'amount'> &
   Partial<Pick<ShoppingLineRow, 'id' | 'text' | 'supplierId' | 'tickedAt' | 'reportedBy'>>;
 
 export interface LockedList {
+  /** All open lines or, from `lockLine`, that of the item, and without an item the notes. */
   open: ShoppingLineRow[];
   /** The line with that id, even a closed one; otherwise the item's open line. */
   find(ref: Partial<LineRef>): ShoppingLineRow | undefined;
@@ -30,17 +31,31 @@ export async function lockShopping({ db, business }: Tenant): Promise<void> {
   await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`shopping ${business.id}`}, 0))`);
 }
 
-export async function lockList(tenant: Tenant, refs: readonly Partial<LineRef>[] = []): Promise<LockedList> {
+async function lockAndRead(
+  tenant: Tenant,
+  refs: readonly Partial<LineRef>[],
+  isWanted?: SQL,
+): Promise<LockedList> {
   await lockShopping(tenant);
   const ids = refs.flatMap(({ id }) => id ?? []);
   const rows = await tenant.db
     .select()
     .from(shoppingLines)
-    .where(or(isNull(shoppingLines.closedAt), isAmong(shoppingLines.id, ids)));
+    .where(or(and(isNull(shoppingLines.closedAt), isWanted), isAmong(shoppingLines.id, ids)));
   const open = rows.filter((row) => row.closedAt === null);
   const byId = new Map(rows.map((row) => [row.id, row]));
   const byItem = new Map(open.map((row) => [row.itemId, row]));
   return { open, find: ({ id, itemId }) => byId.get(id ?? '') ?? byItem.get(itemId ?? '') };
+}
+
+export function lockList(tenant: Tenant, refs: readonly Partial<LineRef>[] = []): Promise<LockedList> {
+  return lockAndRead(tenant, refs);
+}
+
+/** For an edit of one line, which should not take longer on a longer list. */
+export function lockLine(tenant: Tenant, ref: Partial<LineRef>): Promise<LockedList> {
+  const { itemId } = shoppingLines;
+  return lockAndRead(tenant, [ref], ref.itemId ? eq(itemId, ref.itemId) : isNull(itemId));
 }
 
 export function announceList(tenant: Tenant): void {

@@ -6,7 +6,15 @@ import { editStamp, editWins } from '../last-write';
 import { notFound } from '../refusal';
 import type { Caller, Tenant } from '../scope';
 import { bookArrivals } from './arrivals';
-import { announceList, closeLines, lockList, presentLine, withRows, type LockedList } from './lines';
+import {
+  announceList,
+  closeLines,
+  lockLine,
+  lockList,
+  presentLine,
+  withRows,
+  type LockedList,
+} from './lines';
 
 export async function listLines({ db }: Tenant): Promise<ShoppingLine[]> {
   const rows = await db
@@ -28,7 +36,7 @@ export async function changeLine(
   id: string,
   { itemId, ticked, ...fields }: BodyOf<'PATCH /shopping-list/:id'>,
 ): Promise<void> {
-  const row = (await lockList(caller, [{ id }])).find({ id, itemId });
+  const row = (await lockLine(caller, { id, itemId })).find({ id, itemId });
   if (!row) throw notFound();
   const changesFields = Object.keys(fields).length > 0;
   if (changesFields && row.closedAt !== null) caller.edit.conflict = 'lost';

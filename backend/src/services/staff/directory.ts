@@ -13,8 +13,9 @@ export async function lockMember({ db }: Tenant, id: string): Promise<MemberRow>
   return found(await db.select().from(members).where(eq(members.id, id)).for('no key update'));
 }
 
-function visibleWages(caller: Caller): Promise<Map<string, Wage[]>> {
-  return wagesByMember(caller, can(caller.member, 'wages') ? undefined : [caller.member.id]);
+/** Of these members, or of everyone. */
+function visibleWages(caller: Caller, memberIds?: string[]): Promise<Map<string, Wage[]>> {
+  return wagesByMember(caller, can(caller.member, 'wages') ? memberIds : [caller.member.id]);
 }
 
 function present(caller: Caller, row: MemberRow, wagesOf: Map<string, Wage[]>): Member {
@@ -37,7 +38,7 @@ function present(caller: Caller, row: MemberRow, wagesOf: Map<string, Wage[]>): 
 }
 
 export async function presentMember(caller: Caller, row: MemberRow): Promise<Member> {
-  return present(caller, row, await visibleWages(caller));
+  return present(caller, row, await visibleWages(caller, [row.id]));
 }
 
 export async function listMembers(caller: Caller): Promise<Member[]> {
@@ -55,7 +56,7 @@ export async function readStaffFile(caller: Caller, id: string): Promise<StaffFi
   const isOwn = id === caller.member.id;
   const seesWages = isOwn || can(caller.member, 'wages');
   if (!seesWages || row.status === 'pending') requirePermission(caller.member, 'staff');
-  const wagesOf = await visibleWages(caller);
+  const wagesOf = await visibleWages(caller, [id]);
   return {
     ...present(caller, row, wagesOf),
     questionnaire: maySeeQuestionnaire(caller.member, row) ? row.questionnaire : null,

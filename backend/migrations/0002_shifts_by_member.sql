@@ -1,0 +1,1 @@
+CREATE INDEX "shifts_by_member" ON "shifts" USING btree ("member_id","start");
