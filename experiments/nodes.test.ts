@@ -30,6 +30,26 @@ test('an edit and a sign-out on one node reach a socket on the other', async () 
   expect(await closed).toBe(4401);
 });
 
+test("a node's kept list has the other node's movements at once", async () => {
+  const [one, other] = await twoNodes();
+  const owner = await one.firstBusiness();
+  const { id: itemId } = await owner.call('POST /inventory/items', {
+    body: { name: 'Butter', quantity: 200 },
+  });
+
+  async function useAndLook() {
+    for (let use = 0; use < 25; use++) {
+      const { item } = await owner.call('POST /inventory/movements', {
+        body: { itemId, kind: 'use', amount: 1 },
+      });
+      const [listed] = await other.as(owner).call('GET /inventory/items');
+      expect(listed.quantity).toBeLessThanOrEqual(item.quantity);
+    }
+  }
+  await Promise.all(Array.from({ length: 8 }, useAndLook));
+  expect(await other.as(owner).call('GET /inventory/items')).toMatchObject([{ quantity: 0 }]);
+});
+
 test('wrong PINs and wrong passwords are counted across both nodes', async () => {
   const nodes = await twoNodes();
   const owner = await nodes[0].firstBusiness();

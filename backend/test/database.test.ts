@@ -1,8 +1,11 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { jsonRows } from '../src/data/json-rows';
 import { migrate } from '../src/data/migrate';
-import { packedRows } from '../src/data/packed-rows';
+import { users } from '../src/data/tables/accounts';
+import { businesses } from '../src/data/tables/businesses';
 import { items } from '../src/data/tables/items';
+import { members } from '../src/data/tables/members';
 import { shifts } from '../src/data/tables/shifts';
 import { timeEntries } from '../src/data/tables/time-entries';
 import { confineTo } from '../src/data/transaction';
@@ -144,21 +147,19 @@ test.skipIf(POSTGRES_URL)(
 );
 
 describe('reading', () => {
-  test.each(['UTC', 'Asia/Kolkata'])(
-    'gives the same instants and packed rows in the timezone %s',
-    (timezone) =>
-      world.asSystem(async ({ db }) => {
-        await db.execute(sql`select set_config('timezone', ${timezone}, true)`);
-        for (const fraction of ['000', '100', '120', '007']) {
-          const stored = `2027-01-06T23:59:50.${fraction}Z`;
-          const [{ updatedAt }] = await db.update(shifts).set({ updatedAt: stored }).returning();
-          expect(updatedAt).toBe(stored);
-        }
-        for (const table of [items, shifts, timeEntries]) {
-          const packed = () => db.select({ rows: packedRows(getTableColumns(table)) }).from(table);
-          expect(await packed()).toEqual([{ rows: await db.select().from(table) }]);
-          expect(await packed().where(sql`false`)).toEqual([{ rows: [] }]);
-        }
-      }),
+  test.each(['UTC', 'Asia/Kolkata'])('gives the same instants and JSON rows in the timezone %s', (timezone) =>
+    world.asSystem(async ({ db }) => {
+      await db.execute(sql`select set_config('timezone', ${timezone}, true)`);
+      for (const fraction of ['000', '100', '120', '007']) {
+        const stored = `2027-01-06T23:59:50.${fraction}Z`;
+        const [{ updatedAt }] = await db.update(shifts).set({ updatedAt: stored }).returning();
+        expect(updatedAt).toBe(stored);
+      }
+      for (const table of [businesses, items, members, shifts, timeEntries, users]) {
+        const asJson = () => db.select({ rows: jsonRows(getTableColumns(table)) }).from(table);
+        expect(await asJson()).toEqual([{ rows: await db.select().from(table) }]);
+        expect(await asJson().where(sql`false`)).toEqual([{ rows: [] }]);
+      }
+    }),
   );
 });

@@ -6,6 +6,8 @@ export type LocalDate = string;
 export type LocalTime = string;
 /** A moment, as ISO 8601 in UTC with milliseconds. Two of them compare as strings. */
 export type Instant = string;
+/** An instant, or its milliseconds since 1970, which spare a long report the parsing. */
+export type Moment = Instant | number;
 
 export interface DateRange {
   from: LocalDate;
@@ -16,7 +18,11 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export function toInstant(moment: Instant | number): Instant {
+export function epochMsOf(moment: Moment): number {
+  return typeof moment === 'number' ? moment : Date.parse(moment);
+}
+
+export function toInstant(moment: Moment): Instant {
   return new Date(moment).toISOString();
 }
 
@@ -46,28 +52,29 @@ function offsetMs(epochMs: number, timezone: string): number {
   return offset;
 }
 
-/** A date whose UTC fields read like the business's wall clock. */
-function wallDate(instant: Instant, timezone: string): Date {
-  const epochMs = Date.parse(instant);
-  return new Date(epochMs + offsetMs(epochMs, timezone));
+/** The milliseconds at which a clock in UTC reads like the business's wall clock. */
+function wallMsOf(moment: Moment, timezone: string): number {
+  const epochMs = epochMsOf(moment);
+  return epochMs + offsetMs(epochMs, timezone);
 }
 
 /** What the business's wall clock shows, as `YYYY-MM-DDTHH:MM:SS`. */
 export function wallClock(instant: Instant, timezone: string): string {
-  return wallDate(instant, timezone).toISOString().slice(0, 19);
+  return toInstant(wallMsOf(instant, timezone)).slice(0, 19);
 }
 
 export function localDate(instant: Instant, timezone: string): LocalDate {
   return wallClock(instant, timezone).slice(0, 10);
 }
 
-const twoDigits = (number: number): string => String(number).padStart(2, '0');
+const twoDigits = (number: number): string => (number < 10 ? `0${number}` : `${number}`);
 
 /** The wall clock's time, and its day counted from 1970. Several times quicker than `wallClock`. */
-export function localDayAndTime(instant: Instant, timezone: string): { day: number; time: LocalTime } {
-  const wall = wallDate(instant, timezone);
-  const time = `${twoDigits(wall.getUTCHours())}:${twoDigits(wall.getUTCMinutes())}`;
-  return { day: Math.floor(wall.getTime() / DAY_MS), time };
+export function localDayAndTime(moment: Moment, timezone: string): { day: number; time: LocalTime } {
+  const wallMs = wallMsOf(moment, timezone);
+  const day = Math.floor(wallMs / DAY_MS);
+  const minutes = Math.floor((wallMs - day * DAY_MS) / MINUTE_MS);
+  return { day, time: `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}` };
 }
 
 export function localTime(instant: Instant, timezone: string): LocalTime {

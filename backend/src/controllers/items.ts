@@ -1,7 +1,8 @@
 import { memberRoute } from '../http/guards';
 import { createArea, listAreas, removeArea, renameArea } from '../services/inventory/areas';
 import { itemChanges } from '../services/inventory/changes';
-import { listItems, readItem } from '../services/inventory/item-views';
+import { listItems } from '../services/inventory/item-list';
+import { readItem } from '../services/inventory/item-views';
 import { changeItem, createItem } from '../services/inventory/items';
 import { bookMovement, listMovements, reportRunningOut, undoMovement } from '../services/inventory/movements';
 import { arrangeShelf } from '../services/inventory/placements';

@@ -1,4 +1,4 @@
-import { memberRoute, stagedRoute } from '../http/guards';
+import { batchedRoute, memberRoute } from '../http/guards';
 import { confirmEntries, reopenEntries } from '../services/time/confirming';
 import {
   askForCorrection,
@@ -13,7 +13,7 @@ import { countReopenedBy } from '../services/time/wages';
 
 export const timeEntryRoutes = [
   memberRoute('GET /timeentries', 'member', (caller, { query }) => listEntries(caller, query)),
-  stagedRoute('GET /timeentries/review', 'time', ({ transact }, { query }) => reviewEntries(transact, query)),
+  batchedRoute('GET /timeentries/review', 'time', (transact, { query }) => reviewEntries(transact, query)),
   memberRoute('GET /timeentries/:id', 'member', (caller, { params }) => describeEntry(caller, params.id)),
   memberRoute('POST /timeentries', 'time', (caller, { body }) => addEntry(caller, body)),
   memberRoute('PATCH /timeentries/:id', 'time', (caller, { params, body }) =>

@@ -1,9 +1,9 @@
-import { stagedRoute } from '../http/guards';
+import { batchedRoute, stagedRoute } from '../http/guards';
 import { buildReport } from '../services/time/report';
 import { daysFile, totalsFile } from '../services/time/report-files';
 
 export const timeReportRoutes = [
-  stagedRoute('GET /reports/time', 'time', ({ transact }, { query }) => buildReport(transact, query)),
+  batchedRoute('GET /reports/time', 'time', (transact, { query }) => buildReport(transact, query)),
   stagedRoute('GET /reports/time.csv', 'time', async ({ transact, user }, { query }) =>
     daysFile(await buildReport(transact, query), query.language ?? user.language),
   ),

@@ -9,6 +9,7 @@ import {
   type Driver,
   type Listener,
 } from './driver';
+import { GatheringSocket } from './gathering-socket';
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
@@ -19,6 +20,8 @@ export function openPostgres(connectionString: string): Driver {
   const pool = new pg.Pool({
     ...config,
     max: POOL_SIZE,
+    pipeline: true,
+    stream: () => new GatheringSocket(),
     onConnect: (client) => client.query(SESSION_SETTINGS),
   });
   pool.on('error', ignoreBreak);

@@ -1,3 +1,4 @@
+import type { DateRange } from '@shift/domain/calendar';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { getTableColumns, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
@@ -16,6 +17,14 @@ export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
 /** Like `inArray`, but with one parameter however many ids there are. */
 export const isAmong = (column: Column, ids: readonly string[] | Placeholder): SQL =>
   sql`${column} = any(${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[])`;
+
+/** For a prepared query whose filter by an id is optional. */
+export const isGivenOrAny = (column: Column, placeholder: string): SQL =>
+  sql`(${sql.placeholder(placeholder)}::uuid is null or ${column} = ${sql.placeholder(placeholder)})`;
+
+/** Stands for a `DateRange` in a prepared query. */
+export const GIVEN_RANGE = { from: sql.placeholder('from'), to: sql.placeholder('to') };
+export type QueriedRange = DateRange | typeof GIVEN_RANGE;
 
 /**
  * Inserts any number of rows as one JSON parameter, which is many times quicker than Drizzle's

@@ -1,7 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
 import { DatabaseUnavailable, type Connection, type Db, type Driver } from './driver';
 import { sqlErrorOf } from './sql-errors';
+import { together } from './together';
 
 const TENANT_ROLE = 'shift_tenant';
 const DEADLOCK = '40P01';
@@ -10,42 +12,74 @@ const MAX_ATTEMPTS = 3;
 export interface Transaction extends Connection {
   /** Tells the listeners on every node, if the transaction commits. */
   notify(channel: string, payload: string): void;
+  /**
+   * In place of `await`, for a single prepared statement whose result is not needed. It shares the round trip of
+   * the next query, which sees what it wrote, or of the commit. If it fails, so does the transaction.
+   */
+  sendAhead(write: Promise<unknown>): void;
 }
 
-type Work<Result> = (transaction: Transaction) => Promise<Result>;
+interface Steps<Context, Result> {
+  /** Shares the round trip of `begin`, and so must not write: it runs before that is known to have worked. */
+  enter(transaction: Transaction): Context | Promise<Context>;
+  work(context: Context, transaction: Transaction): Promise<Result>;
+}
 
-async function attempt<Result>(connection: Connection, work: Work<Result>): Promise<Result> {
+async function attempt<Context, Result>(
+  connection: Connection,
+  { enter, work }: Steps<Context, Result>,
+): Promise<Result> {
   const control = (...statements: string[]): Promise<unknown> =>
     connection.exec(statements.join(';')).catch((cause: Error) => {
       throw new DatabaseUnavailable(`Could not ${statements.at(-1)}: ${cause.message}`, { cause });
     });
   const notifications: string[] = [];
-  const notify: Transaction['notify'] = (channel, payload) =>
-    notifications.push(`notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`);
+  const sentAhead: Promise<unknown>[] = [];
+  let hasFailedAhead = false;
+  const transaction: Transaction = {
+    ...connection,
+    notify: (channel, payload) =>
+      notifications.push(`notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`),
+    sendAhead(write) {
+      sentAhead.push(write);
+      write.catch(() => (hasFailedAhead = true));
+    },
+  };
 
-  await control('begin');
   try {
-    const result = await work({ ...connection, notify });
+    const [, context] = await together(control('begin'), enter(transaction));
+    const result = await work(context, transaction);
+    // The database stops the commit after a write that it refused, but not after one that never reached it.
+    if (sentAhead.length > 0) await nextTurn();
+    if (hasFailedAhead) await together(...sentAhead);
     // After an error that the work has swallowed, a bare `commit` would roll back and report success.
-    await control('select', ...notifications, 'commit');
+    await together(...sentAhead, control('select', ...notifications, 'commit'));
     return result;
   } catch (error) {
-    await control('rollback');
+    await together(...sentAhead, control('rollback'));
     throw error;
   }
 }
 
-/** The system handle: the transaction sees every business until `confineTo` narrows it. */
-export function inTransaction<Result>(driver: Driver, work: Work<Result>): Promise<Result> {
+/** Like `inTransaction`, with a round trip less for work that starts by reading. */
+export function inSteps<Context, Result>(driver: Driver, steps: Steps<Context, Result>): Promise<Result> {
   return driver.withConnection(async (connection) => {
     for (let attempts = 1; ; attempts++) {
       try {
-        return await attempt(connection, work);
+        return await attempt(connection, steps);
       } catch (error) {
         if (attempts === MAX_ATTEMPTS || sqlErrorOf(error)?.code !== DEADLOCK) throw error;
       }
     }
   });
+}
+
+/** The system handle: the transaction sees every business until `confineTo` narrows it. */
+export function inTransaction<Result>(
+  driver: Driver,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return inSteps(driver, { enter: (transaction) => transaction, work });
 }
 
 /** Selecting this confines the rest of the transaction to one business. A null id leaves it no rows at all. */

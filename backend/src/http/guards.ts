@@ -3,9 +3,9 @@ import { can, type Authority } from '@shift/domain/permissions';
 import { enterAccount, sessionIdOf } from '../services/accounts/sessions';
 import { chargeDemoQuota } from '../services/demo/quota';
 import { notAllowed } from '../services/refusal';
-import type { Account, Caller, Scope, Server, Transact } from '../services/scope';
-import { systemTransaction } from '../services/transactions';
-import { route, type Call, type Handler, type MemberAccess, type Route } from './route';
+import type { Account, Caller, Identify, Server, Transact } from '../services/scope';
+import { identifiedTransaction, systemTransaction } from '../services/transactions';
+import { route, type Call, type Handler, type MemberAccess, type Route, type RouteInput } from './route';
 import { tenantCall } from './tenant-call';
 
 export interface Visitor {
@@ -41,10 +41,7 @@ function admits(access: MemberAccess, member: Authority): boolean {
 }
 
 /** Checks the token at once, and returns the check of the member, which needs a transaction. */
-function memberCheck(
-  call: Pick<Call, 'server' | 'bearer' | 'edit'>,
-  access: MemberAccess,
-): (scope: Scope) => Promise<Caller> {
+function memberCheck(call: Pick<Call, 'server' | 'bearer' | 'edit'>, access: MemberAccess): Identify<Caller> {
   const sessionId = sessionIdOf(call.server, call.bearer);
   return async (scope) => {
     const { user, member, business } = await enterAccount(scope, sessionId);
@@ -59,14 +56,9 @@ export function memberRoute<Name extends EndpointName>(
   access: MemberAccess,
   handler: Handler<Caller, Name>,
 ): Route {
-  return route(name, access, async (call) => {
-    const check = memberCheck(call, access);
-    const identify = async (scope: Scope): Promise<{ context: Caller; senderId: string }> => {
-      const caller = await check(scope);
-      return { context: caller, senderId: caller.member.id };
-    };
-    return tenantCall(name, call, identify, handler);
-  });
+  return route(name, access, async (call) =>
+    tenantCall(name, call, { identify: memberCheck(call, access), idOf: ({ member }) => member.id }, handler),
+  );
 }
 
 /** For slow work, such as asking another server or reading a file, which must not hold a connection. */
@@ -77,12 +69,31 @@ export function stagedRoute<Name extends EndpointName>(
 ): Route {
   return route(name, access, async (call) => {
     const check = memberCheck(call, access);
-    const transact: Stages['transact'] = (work) =>
-      systemTransaction(call.server, async (scope) => work(await check(scope)));
+    const transact: Stages['transact'] = (work) => identifiedTransaction(call.server, check, work);
     const { server, business, member, user } = await transact(async (caller) => {
       await chargeDemoQuota(caller, name, call.input());
       return caller;
     });
     return call.reply(await handler({ server, business, member, user, transact }, call.input()));
+  });
+}
+
+/** For a long read in several short transactions. The first of them does the check that `stagedRoute` does ahead. */
+export function batchedRoute<Name extends EndpointName & `GET ${string}`>(
+  name: Name,
+  access: MemberAccess,
+  handler: Handler<Transact, Name>,
+): Route {
+  return route(name, access, async (call) => {
+    const check = memberCheck(call, access);
+    const transact: Transact = (work) => identifiedTransaction(call.server, check, work);
+    let input: RouteInput<Name>;
+    try {
+      input = call.input();
+    } catch (invalid) {
+      // Only someone who may call hears what is wrong with their input.
+      return transact(() => Promise.reject(invalid));
+    }
+    return call.reply(await handler(transact, input));
   });
 }

@@ -1,22 +1,23 @@
 import type { EndpointName } from '@shift/domain/api/catalogue';
 import { enterKiosk, type KioskCaller } from '../services/kiosk/devices';
 import type { KioskStages } from '../services/kiosk/exit';
-import { systemTransaction } from '../services/transactions';
+import type { Identify } from '../services/scope';
+import { identifiedTransaction } from '../services/transactions';
 import { route, type Handler, type Route } from './route';
-import { tenantCall, type Identify } from './tenant-call';
+import { tenantCall } from './tenant-call';
+
+function kioskCheck(token: string): Identify<KioskCaller> {
+  return (scope) => enterKiosk(scope, token);
+}
 
 /** Like `memberRoute`, for the holder of a kiosk's token. */
 export function kioskRoute<Name extends EndpointName>(
   name: Name,
   handler: Handler<KioskCaller, Name>,
 ): Route {
-  return route(name, 'kiosk', (call) => {
-    const identify: Identify<KioskCaller> = async (scope) => {
-      const caller = await enterKiosk(scope, call.bearer);
-      return { context: caller, senderId: caller.kiosk.id };
-    };
-    return tenantCall(name, call, identify, handler);
-  });
+  return route(name, 'kiosk', (call) =>
+    tenantCall(name, call, { identify: kioskCheck(call.bearer), idOf: ({ kiosk }) => kiosk.id }, handler),
+  );
 }
 
 /** For checking a password, which is too slow to hold a connection. */
@@ -27,7 +28,7 @@ export function stagedKioskRoute<Name extends EndpointName>(
   return route(name, 'kiosk', async (call) => {
     const { server, bearer } = call;
     const transact: KioskStages['transact'] = (work) =>
-      systemTransaction(server, async (scope) => work(await enterKiosk(scope, bearer)));
+      identifiedTransaction(server, kioskCheck(bearer), work);
     const input = await transact(async () => call.input());
     return call.reply(await handler({ server, transact }, input));
   });

@@ -6,6 +6,7 @@ import { HEADERS } from '@shift/domain/headers';
 import { remembered } from '@shift/domain/remembered';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { JsonText } from '../data/json-text';
 import { sessionIdOf } from '../services/accounts/sessions';
 import type { Download } from '../services/csv';
 import { invalidInput } from '../services/refusal';
@@ -35,6 +36,7 @@ const compiled = remembered((schema: z.ZodType) => z.compile(schema));
 
 function replyWith({ answer: schema }: Endpoint, answer: unknown): Reply {
   if (schema === 'file') return { download: answer as Download };
+  if (answer instanceof JsonText) return { json: answer.text };
   return { json: schema && JSON.stringify(compiled(schema).parse(answer)) };
 }
 

@@ -1,12 +1,15 @@
-import type {
-  Answer,
-  EndpointName,
-  FileEndpointName,
-  Parsed,
-  UploadEndpointName,
+import {
+  endpoints,
+  type Answer,
+  type EndpointName,
+  type FileEndpointName,
+  type Parsed,
+  type UploadEndpointName,
 } from '@shift/domain/api/catalogue';
+import type { Endpoint, Method } from '@shift/domain/api/endpoint';
 import type { LiveEventType } from '@shift/domain/live-events';
 import type { Permission } from '@shift/domain/permissions';
+import type { JsonText } from '../data/json-text';
 import type { Download } from '../services/csv';
 import type { Edit, Server } from '../services/scope';
 
@@ -23,7 +26,9 @@ export interface Upload {
 export type RouteInput<Name extends EndpointName> = Parsed<Name> &
   (Name extends UploadEndpointName ? { file: Upload } : unknown);
 
-export type RouteAnswer<Name extends EndpointName> = Name extends FileEndpointName ? Download : Answer<Name>;
+export type RouteAnswer<Name extends EndpointName> = Name extends FileEndpointName
+  ? Download
+  : Answer<Name> | JsonText<Answer<Name>>;
 
 export type Handler<Context, Name extends EndpointName> = (
   context: Context,
@@ -40,7 +45,7 @@ export interface Call<Name extends EndpointName = EndpointName> {
   edit(): Edit;
   /** Identifies the write, if the caller wants a resend to change nothing. */
   editId: string | undefined;
-  /** Checks the handler's answer against the contract, and leaves out what the contract does not name. */
+  /** Checks an answer against the contract and leaves out what that does not name, unless it is JSON already. */
   reply(answer: RouteAnswer<Name>): Reply;
 }
 
@@ -54,6 +59,9 @@ export interface Reply {
 
 export interface Route {
   name: EndpointName;
+  method: Method;
+  url: string;
+  endpoint: Endpoint;
   access: Access;
   handle(call: Call): Promise<Reply>;
 }
@@ -63,5 +71,13 @@ export function route<Name extends EndpointName>(
   access: Access,
   handle: (call: Call<Name>) => Promise<Reply>,
 ): Route {
-  return { name, access, handle: handle as Route['handle'] };
+  const [method, path] = name.split(' ') as [Method, string];
+  return {
+    name,
+    method,
+    url: `/api${path}`,
+    endpoint: endpoints[name],
+    access,
+    handle: handle as Route['handle'],
+  };
 }

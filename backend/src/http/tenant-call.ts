@@ -1,12 +1,14 @@
 import type { EndpointName } from '@shift/domain/api/catalogue';
 import { chargeDemoQuota } from '../services/demo/quota';
 import { recallEdit, rememberEdit, type EditKey } from '../services/handled-edits';
-import type { Edit, Scope, Tenant } from '../services/scope';
-import { systemTransaction } from '../services/transactions';
+import type { Edit, Identify, Tenant } from '../services/scope';
+import { identifiedTransaction } from '../services/transactions';
 import type { Call, Handler, Reply } from './route';
 
-/** Finds out who is calling and confines the transaction to their business, or refuses. */
-export type Identify<Context> = (scope: Scope) => Promise<{ context: Context; senderId: string }>;
+interface Sender<Context> {
+  identify: Identify<Context>;
+  idOf(context: Context): string;
+}
 
 /** A create that carries its own id needs no other. */
 function ownIdOf(endpoint: EndpointName, input: object): string | undefined {
@@ -28,13 +30,13 @@ function actionOf(endpoint: EndpointName, input: object): string {
 export async function tenantCall<Name extends EndpointName, Context extends Tenant & { edit?: Edit }>(
   endpoint: Name,
   call: Call<Name>,
-  identify: Identify<Context>,
+  sender: Sender<Context>,
   handler: Handler<Context, Name>,
 ): Promise<Reply> {
   let key: EditKey | undefined;
   try {
-    return await systemTransaction(call.server, async (scope) => {
-      const { context, senderId } = await identify(scope);
+    return await identifiedTransaction(call.server, sender.identify, async (context) => {
+      const senderId = sender.idOf(context);
       const input = call.input();
       const id = ownIdOf(endpoint, input) ?? call.editId;
       if (id) key = { businessId: context.business.id, id, senderId, endpoint: actionOf(endpoint, input) };
@@ -42,9 +44,9 @@ export async function tenantCall<Name extends EndpointName, Context extends Tena
 
       const reply = call.reply(await handler(context, input));
       const conflict = context.edit?.conflict ?? null;
-      const madeAt = context.edit?.madeAt ?? scope.now;
-      const changed = [...new Set(scope.announcements.map(({ type }) => type))];
-      if (key) await rememberEdit(context, key, { answer: reply.json ?? null, conflict, changed, madeAt });
+      const madeAt = context.edit?.madeAt ?? context.now;
+      const changed = [...new Set(context.announcements.map(({ type }) => type))];
+      if (key) rememberEdit(context, key, { answer: reply.json ?? null, conflict, changed, madeAt });
       return { ...reply, conflict, changed, madeAt: key && madeAt };
     });
   } catch (error) {

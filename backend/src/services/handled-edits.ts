@@ -37,8 +37,8 @@ const insertEdit = prepared((db) =>
 );
 
 /** Fails on an edit that was handled before, which rolls its second run back. */
-export async function rememberEdit({ db, now }: Tenant, key: EditKey, outcome: EditOutcome): Promise<void> {
-  await insertEdit(db).execute({ ...key, ...outcome, now });
+export function rememberEdit({ db, sendAhead, now }: Tenant, key: EditKey, outcome: EditOutcome): void {
+  sendAhead(insertEdit(db).execute({ ...key, ...outcome, now }));
 }
 
 export async function recallEdit(

@@ -1,8 +1,9 @@
 import type { Instant } from '@shift/domain/calendar';
-import type { Db, Driver } from '../data/driver';
+import type { Driver } from '../data/driver';
 import type { UserRow } from '../data/tables/accounts';
 import type { BusinessRow } from '../data/tables/businesses';
 import type { MemberRow } from '../data/tables/members';
+import type { Transaction } from '../data/transaction';
 import type { Settings } from '../settings';
 import type { Keys } from './accounts/keys';
 import type { Announcement } from './announcements';
@@ -17,9 +18,8 @@ export interface Server {
 }
 
 /** One open transaction. */
-export interface Scope {
+export interface Scope extends Pick<Transaction, 'db' | 'sendAhead'> {
   server: Server;
-  db: Db;
   now: Instant;
   /** Sent if, and when, the transaction commits. */
   announcements: Announcement[];
@@ -46,6 +46,9 @@ export interface Caller extends Tenant {
   user: UserRow;
   edit: Edit;
 }
+
+/** Finds out who is calling and confines the transaction to their business, or refuses. */
+export type Identify<Who> = (scope: Scope) => Promise<Who>;
 
 /** Runs the work in a transaction of its own. */
 export type Transact<Who = Caller> = <Result>(work: (caller: Who) => Promise<Result>) => Promise<Result>;

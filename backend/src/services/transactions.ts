@@ -1,26 +1,37 @@
 import { eq } from 'drizzle-orm';
 import { businesses, type BusinessRow } from '../data/tables/businesses';
-import { confineTo, inTransaction } from '../data/transaction';
+import { confineTo, inSteps } from '../data/transaction';
 import { sendAnnouncements } from './announcements';
 import { found, Refusal } from './refusal';
-import type { Scope, Server, Tenant } from './scope';
+import type { Identify, Scope, Server, Tenant } from './scope';
 
-/** Runs the work with the system handle, which sees accounts and every business. */
-export async function systemTransaction<Result>(
+/** Runs the work for whomever `identify` finds. That travels with the transaction's start, and must only read. */
+export async function identifiedTransaction<Who extends Scope, Result>(
   server: Server,
-  work: (scope: Scope) => Promise<Result>,
+  identify: Identify<Who>,
+  work: (who: Who) => Promise<Result>,
 ): Promise<Result> {
-  const outcome = await inTransaction(server.driver, async (transaction) => {
-    const scope: Scope = { server, db: transaction.db, now: server.clock(), announcements: [] };
-    const result = await work(scope).catch((error: unknown) => {
-      if (error instanceof Refusal && error.keepsWrites) return error;
-      throw error;
-    });
-    sendAnnouncements(transaction, scope.announcements);
-    return result;
+  const outcome = await inSteps(server.driver, {
+    enter: ({ db, sendAhead }) => identify({ server, db, sendAhead, now: server.clock(), announcements: [] }),
+    async work(who, transaction) {
+      const result = await work(who).catch((error: unknown) => {
+        if (error instanceof Refusal && error.keepsWrites) return error;
+        throw error;
+      });
+      sendAnnouncements(transaction, who.announcements);
+      return result;
+    },
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
+}
+
+/** Runs the work with the system handle, which sees accounts and every business. */
+export function systemTransaction<Result>(
+  server: Server,
+  work: (scope: Scope) => Promise<Result>,
+): Promise<Result> {
+  return identifiedTransaction(server, async (scope) => scope, work);
 }
 
 /** Confines the rest of the transaction to the business. */

@@ -1,4 +1,4 @@
-import { HOUR_MS, msBetween, type Instant, type LocalDate } from '../calendar';
+import { HOUR_MS, msBetween, type Instant, type LocalDate, type Moment } from '../calendar';
 
 export const ENTRY_SOURCES = ['phone', 'kiosk', 'manual'] as const;
 export type EntrySource = (typeof ENTRY_SOURCES)[number];
@@ -43,9 +43,9 @@ export const MAX_PENDING_CORRECTIONS = 50;
 export const RECENT_DAYS = 62;
 export const COORDINATES_KEPT_DAYS = 90;
 
-export interface EntryTimes {
-  clockIn: Instant;
-  clockOut: Instant | null;
+export interface EntryTimes<Stamp extends Moment = Instant> {
+  clockIn: Stamp;
+  clockOut: Stamp | null;
   breakMin: number;
 }
 

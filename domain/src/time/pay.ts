@@ -1,15 +1,15 @@
-import { MINUTE_MS, type Instant } from '../calendar';
+import { epochMsOf, MINUTE_MS, type Instant, type Moment } from '../calendar';
 import type { EntryTimes } from './entry';
 
-const minuteOf = (instant: Instant): number => Math.floor(Date.parse(instant) / MINUTE_MS);
+const minuteOf = (moment: Moment): number => Math.floor(epochMsOf(moment) / MINUTE_MS);
 
 /** Stamps are paid as they are shown: each is cut to its minute before they are subtracted. */
-export function minutesBetween(start: Instant, end: Instant): number {
+export function minutesBetween(start: Moment, end: Moment): number {
   return minuteOf(end) - minuteOf(start);
 }
 
 /** An entry earns nothing until it has an end. */
-export function workedMinutes({ clockIn, clockOut, breakMin }: EntryTimes): number {
+export function workedMinutes({ clockIn, clockOut, breakMin }: EntryTimes<Moment>): number {
   return clockOut === null ? 0 : Math.max(0, minutesBetween(clockIn, clockOut) - breakMin);
 }
 
@@ -30,7 +30,7 @@ export interface Totals {
 }
 
 /** The one place where an entry becomes hours and money, for lists, reports, files and print alike. */
-export function payOf(entry: EntryTimes, hourlyWageCents: number | null): Totals {
+export function payOf(entry: EntryTimes<Moment>, hourlyWageCents: number | null): Totals {
   const workedMin = workedMinutes(entry);
   return { workedMin, breakMin: entry.breakMin, earningsCents: payCents(workedMin, hourlyWageCents) };
 }

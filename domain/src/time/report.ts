@@ -1,7 +1,6 @@
 import type { DayRow, MemberTotals } from '../api/time-reports';
-import { datesIn, type DateRange, type Instant, type LocalDate } from '../calendar';
+import { datesIn, type DateRange, type LocalDate } from '../calendar';
 import { groupBy } from '../group-by';
-import { byClockIn } from './entry';
 import { intervalText } from './intervals';
 import { payOf, totalOf } from './pay';
 import { wageOn, type Wage } from './wages';
@@ -11,8 +10,9 @@ const MAX_DAY_BARS = 62;
 export interface PaidEntry {
   id: string;
   date: LocalDate;
-  clockIn: Instant;
-  clockOut: Instant;
+  /** Both in milliseconds since 1970. */
+  clockIn: number;
+  clockOut: number;
   breakMin: number;
   editNote: string;
 }
@@ -24,9 +24,12 @@ export function dayRowsOf(
   wages: readonly Wage[],
   timezone: string,
 ): DayRow[] {
-  const entriesByDate = groupBy([...entries].sort(byClockIn), (entry) => entry.date);
-  return [...entriesByDate].map(([date, ofTheDay]) => {
+  const inOrder = [...entries].sort((one, other) => one.clockIn - other.clockIn);
+  return [...groupBy(inOrder, (entry) => entry.date)].map(([date, ofTheDay]) => {
     const hourlyWageCents = wageOn(wages, date);
+    const { workedMin, breakMin, earningsCents } = totalOf(
+      ofTheDay.map((entry) => payOf(entry, hourlyWageCents)),
+    );
     return {
       memberId,
       date,
@@ -36,7 +39,9 @@ export function dayRowsOf(
         editNote,
       })),
       hourlyWageCents,
-      ...totalOf(ofTheDay.map((entry) => payOf(entry, hourlyWageCents))),
+      workedMin,
+      breakMin,
+      earningsCents,
     };
   });
 }

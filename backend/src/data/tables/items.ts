@@ -54,7 +54,7 @@ export const items = pgTable(
     runsOutAt: instant(),
     /** The delivery day that managers were last warned about. */
     warnedFor: date(),
-    /** The transaction that last changed anything that `Item` shows; see `services/inventory/changes.ts`. */
+    /** The transaction that last changed anything that `Item` shows; see `services/inventory/cursors.ts`. */
     changedIn: bigint({ mode: 'number' }).notNull().default(currentTransaction),
     createdAt: instant().notNull(),
     ...editColumns(),

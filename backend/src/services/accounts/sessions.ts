@@ -1,6 +1,7 @@
 import type { Tokens } from '@shift/domain/api/tokens';
 import { addMs, DAY_MS, HOUR_MS } from '@shift/domain/calendar';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
+import { wholeRow, wholeRowOrNull } from '../../data/json-rows';
 import { prepared } from '../../data/queries';
 import { sessions, users } from '../../data/tables/accounts';
 import { businesses } from '../../data/tables/businesses';
@@ -18,9 +19,9 @@ const accountQuery = prepared((db) =>
   db
     .select({
       sessionId: sessions.id,
-      user: users,
-      member: members,
-      business: businesses,
+      user: wholeRow(users),
+      member: wholeRowOrNull(members),
+      business: wholeRowOrNull(businesses),
       confined: confinementTo(members.businessId),
     })
     .from(sessions)

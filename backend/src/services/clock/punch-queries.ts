@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { wholeRow } from '../../data/json-rows';
 import { prepared } from '../../data/queries';
 import { timeEntries } from '../../data/tables/time-entries';
 import { wages } from '../../data/tables/wages';
@@ -10,7 +11,7 @@ const given = sql.placeholder;
 const givenFor = (column: Column, name: string): SQL => sql`${sql.param(given(name), column)}`;
 
 const entryWithWage = {
-  ...getTableColumns(timeEntries),
+  entry: wholeRow(timeEntries),
   hourlyWageCents: sql<number | null>`(
     select hourly_wage_cents from ${wages}
     where member_id = ${timeEntries}.member_id and valid_from <= ${timeEntries}.date

@@ -14,14 +14,14 @@ import { closeEntry, openEntry } from './punch-queries';
 
 async function clockIn(tenant: Tenant, memberId: string, place: Place, id: string): Promise<TimeEntry> {
   const { db, now } = tenant;
-  const [entry] = await openEntry(db).execute({ ...place, id, memberId, now, date: today(tenant) });
-  if (!entry) {
+  const [opened] = await openEntry(db).execute({ ...place, id, memberId, now, date: today(tenant) });
+  if (!opened) {
     const [open] = await db.select().from(timeEntries).where(isOpenEntryOf(memberId));
     requireNoObstacle(tenant, { type: 'in' }, open);
     throw new Refusal(409, 'conflict', 'Another entry has this id, or covers this minute.');
   }
-  announceEntry(tenant, entry);
-  return pricedEntry(entry, entry.hourlyWageCents, now);
+  announceEntry(tenant, opened.entry);
+  return pricedEntry(opened.entry, opened.hourlyWageCents, now);
 }
 
 async function clockOut(
@@ -33,20 +33,20 @@ async function clockOut(
   const { db, now } = tenant;
   const closed = await closeEntry(db).execute({ ...place, memberId, now, breakMin: breakMin ?? null });
   const [before] = closed.map((row) => ({
-    ...row,
+    ...row.entry,
     breakMin: row.breakMinBefore,
     breakStartedAt: row.breakStartBefore,
   }));
   // A refusal rolls the write back.
   requireNoObstacle(tenant, { type: 'out', breakMin }, before);
-  const entry = found(closed);
+  const { entry, hourlyWageCents } = found(closed);
 
   if (before && before.breakMin !== entry.breakMin) {
     requireBreakFits(entry, now);
     await recordStep(tenant, before, entry, { action: 'break_entered', byMemberId: memberId });
   }
   announceEntry(tenant, entry);
-  return pricedEntry(entry, entry.hourlyWageCents, now);
+  return pricedEntry(entry, hourlyWageCents, now);
 }
 
 export function punch(

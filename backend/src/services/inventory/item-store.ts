@@ -1,5 +1,6 @@
 import { isLow } from '@shift/domain/inventory/reorder';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { jsonRow } from '../../data/json-rows';
 import { insertMany, isAmong, prepared } from '../../data/queries';
 import { rowWriter } from '../../data/row-writer';
 import { currentTransaction, items, type ItemRow } from '../../data/tables/items';
@@ -10,27 +11,34 @@ import type { Tenant } from '../scope';
 
 export type NewItemRow = Omit<ItemRow, 'businessId' | 'changedIn'>;
 
-const selectLocked = prepared((db) =>
-  db
-    .select({ ...getTableColumns(items), changedIn: sql`${currentTransaction}`.mapWith(Number) })
-    .from(items)
-    .where(isAmong(items.id, sql.placeholder('ids')))
-    .orderBy(items.id)
-    .for('no key update')
-    .prepare('lock_items'),
-);
+const stampedItem = jsonRow({ ...getTableColumns(items), changedIn: sql<number>`${currentTransaction}` });
+
+const lockingQuery = (name: string, where: SQL) =>
+  prepared((db) =>
+    db
+      .select({ item: stampedItem })
+      .from(items)
+      .where(where)
+      .orderBy(items.id)
+      .for('no key update')
+      .prepare(name),
+  );
+
+const lockMany = lockingQuery('lock_items', isAmong(items.id, sql.placeholder('ids')));
+// The database plans a list of ids anew each time, even a list of one.
+const lockOne = lockingQuery('lock_item', eq(items.id, sql.placeholder('id')));
 
 const replaceItems = rowWriter(items).replace;
 
 /** Every change to an item or its movements starts here. The rows come stamped with this transaction, for saving. */
 export async function lockItems({ db }: Tenant, ids: readonly string[]): Promise<Map<string, ItemRow>> {
-  const rows = ids.length > 0 ? await selectLocked(db).execute({ ids }) : [];
+  const rows = ids.length > 0 ? await lockMany(db).execute({ ids }) : [];
   if (rows.length < new Set(ids).size) throw notFound();
-  return new Map(rows.map((row) => [row.id, row]));
+  return new Map(rows.map(({ item }) => [item.id, item]));
 }
 
 export async function lockItem(tenant: Tenant, id: string): Promise<ItemRow> {
-  return found(await selectLocked(tenant.db).execute({ ids: [id] }));
+  return found(await lockOne(tenant.db).execute({ id })).item;
 }
 
 /** Sets the low flags. A flag that turns on is a crossing, of which managers hear once. */
@@ -51,7 +59,7 @@ export async function insertItems(tenant: Tenant, rows: NewItemRow[]): Promise<v
 
 /** Writes back rows from `lockItems`, whose `low` must be left as it was. */
 export async function saveItems(tenant: Tenant, rows: ItemRow[]): Promise<void> {
-  await replaceItems(tenant.db, await judge(tenant, rows));
+  tenant.sendAhead(replaceItems(tenant.db, await judge(tenant, rows)));
 }
 
 /** For what an item shows of other tables: its shelves, its line on the list, its orders and its supplier's days. */

@@ -72,11 +72,9 @@ async function post(tenant: Tenant, postings: Posting[]): Promise<MovementRow[]>
   );
   const outcomes = postings.map((posting) => outcomeOf(posting, tails.get(posting.item.id) ?? []));
   const added = outcomes.flatMap((outcome) => outcome.added);
-  await insertMovements(tenant.db, added);
-  await replaceMovements(
-    tenant.db,
-    outcomes.flatMap(({ rewritten }) => rewritten),
-  );
+  const rewritten = outcomes.flatMap((outcome) => outcome.rewritten);
+  tenant.sendAhead(insertMovements(tenant.db, added));
+  tenant.sendAhead(replaceMovements(tenant.db, rewritten));
 
   const histories = await readForecastHistories(
     tenant,

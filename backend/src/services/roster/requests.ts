@@ -1,10 +1,11 @@
 import type { QueryOf } from '@shift/domain/api/catalogue';
 import type { StaffRequest } from '@shift/domain/api/requests';
-import { addDays, addMs, DAY_MS, type DateRange } from '@shift/domain/calendar';
+import { addDays, addMs, DAY_MS } from '@shift/domain/calendar';
 import { LIMITS } from '@shift/domain/limits';
 import { can } from '@shift/domain/permissions';
 import { decidesFor } from '@shift/domain/roster/request';
 import { and, desc, eq, gte, lte, ne, or, type SQL } from 'drizzle-orm';
+import type { QueriedRange } from '../../data/queries';
 import { requests, type RequestRow } from '../../data/tables/requests';
 import { announce } from '../announcements';
 import { resolveRange, today } from '../date-range';
@@ -18,7 +19,7 @@ export function presentRequest(row: RequestRow): StaffRequest {
   return { ...row, attachmentPath: row.hasSickNote ? `/api/requests/${row.id}/attachment` : null };
 }
 
-export const touches = ({ from, to }: DateRange): SQL | undefined =>
+export const touches = ({ from, to }: QueriedRange): SQL | undefined =>
   and(gte(requests.to, from), lte(requests.from, to));
 
 /** A request is for its member and those who decide. Those who plan the roster also see preferred days. */

@@ -4,7 +4,8 @@ import { addMs, DAY_MS, instantsOf, type DateRange, type Instant } from '@shift/
 import { can } from '@shift/domain/permissions';
 import { MAX_PENDING_CORRECTIONS, RECENT_DAYS, timesOf, type EntryTimes } from '@shift/domain/time/entry';
 import { withTimes, type NewTimes } from '@shift/domain/time/entry-times';
-import { and, desc, eq, gt, gte, lt, or, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gt, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import { GIVEN_RANGE, isGivenOrAny, prepared } from '../../data/queries';
 import {
   corrections,
   timeEntries,
@@ -20,7 +21,7 @@ import { insertByHand, requireNotVoided, retime } from './editing';
 import { isWithin } from './filters';
 import { lockEntry, requireValidTimes } from './history';
 
-const isPending = eq(corrections.status, 'pending');
+const isPending = eq(corrections.status, 'pending').inlineParams();
 
 async function readCorrections({ db }: Caller, condition: SQL | undefined): Promise<Correction[]> {
   const rows = await db
@@ -41,21 +42,25 @@ export function listCorrections(caller: Caller): Promise<Correction[]> {
   return readCorrections(caller, and(isVisible, or(isPending, isRecent)));
 }
 
+const selectPendingCount = prepared((db) => {
+  const { clockIn, memberId } = corrections;
+  const startsWithin = and(gte(clockIn, sql.placeholder('start')), lt(clockIn, sql.placeholder('end')));
+  return db
+    .select({ count: count() })
+    .from(corrections)
+    .leftJoin(timeEntries, eq(timeEntries.id, corrections.entryId))
+    .where(and(isPending, isGivenOrAny(memberId, 'memberId'), or(startsWithin, isWithin(GIVEN_RANGE))))
+    .prepare('count_pending_corrections');
+});
+
 /** Those that would put hours into the range, or change an entry that lies in it. */
 export async function countPendingCorrections(
   { db, business }: Caller,
   range: DateRange,
   memberId: string | undefined,
 ): Promise<number> {
-  const { start, end } = instantsOf(range, business.timezone);
-  const startsWithin = and(gte(corrections.clockIn, start), lt(corrections.clockIn, end));
-  const isTheirs = memberId ? eq(corrections.memberId, memberId) : undefined;
-  const rows = await db
-    .select({ id: corrections.id })
-    .from(corrections)
-    .leftJoin(timeEntries, eq(timeEntries.id, corrections.entryId))
-    .where(and(isPending, isTheirs, or(startsWithin, isWithin(range))));
-  return rows.length;
+  const moments = instantsOf(range, business.timezone);
+  return found(await selectPendingCount(db).execute({ ...range, ...moments, memberId })).count;
 }
 
 async function publish(caller: Caller, { id, memberId }: CorrectionRow): Promise<Correction> {

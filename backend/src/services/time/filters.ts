@@ -1,17 +1,18 @@
 import type { DateRange } from '@shift/domain/calendar';
 import { MAX_LISTED_ENTRIES, RECENT_DAYS, UNCONFIRMED_STATUSES } from '@shift/domain/time/entry';
-import { between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { between, eq, inArray, type SQL } from 'drizzle-orm';
+import type { QueriedRange } from '../../data/queries';
 import { timeEntries } from '../../data/tables/time-entries';
 import { resolveRange } from '../date-range';
 import { Refusal } from '../refusal';
 import type { Tenant } from '../scope';
 
-/** A literal, because a prepared plan cannot use the partial index for a parameter. */
-export const isOpen = sql`${timeEntries.status} = 'open'`;
+// Literals, because a prepared plan cannot use a partial index for a parameter.
+export const isOpen = eq(timeEntries.status, 'open').inlineParams();
+export const isConfirmed = eq(timeEntries.status, 'confirmed').inlineParams();
+export const isUnconfirmed = inArray(timeEntries.status, UNCONFIRMED_STATUSES).inlineParams();
 
-export const isUnconfirmed = inArray(timeEntries.status, UNCONFIRMED_STATUSES);
-
-export const isWithin = ({ from, to }: DateRange): SQL => between(timeEntries.date, from, to);
+export const isWithin = ({ from, to }: QueriedRange): SQL => between(timeEntries.date, from, to);
 
 /** Without a member, it is everyone's. */
 export const isOf = (memberId: string | undefined): SQL | undefined =>

@@ -1,103 +1,83 @@
 import type { EntryFilter } from '@shift/domain/api/time-entries';
 import type { TimeReport } from '@shift/domain/api/time-reports';
-import type { DateRange } from '@shift/domain/calendar';
-import { groupBy } from '@shift/domain/group-by';
 import { can } from '@shift/domain/permissions';
 import { absenceTotals, type AbsenceTotals } from '@shift/domain/roster/absence';
 import { totalOf } from '@shift/domain/time/pay';
-import { dayRowsOf, type PaidEntry, type Timesheet } from '@shift/domain/time/report';
-import { and, eq } from 'drizzle-orm';
-import { packedRows } from '../../data/packed-rows';
-import { isAmong } from '../../data/queries';
-import { timeEntries } from '../../data/tables/time-entries';
-import { found } from '../refusal';
+import { dayRowsOf, type Timesheet } from '@shift/domain/time/report';
+import { together } from '../../data/together';
 import { absencesIn } from '../roster/absences';
-import type { Caller, Tenant, Transact } from '../scope';
-import { inBatches, peopleOf, type Person } from './batches';
+import type { Caller, Transact } from '../scope';
+import { inBatches, peopleOf, type Selection } from './batches';
 import { countPendingCorrections } from './corrections';
-import { isOf, isUnconfirmed, isWithin, rangeOf } from './filters';
+import { rangeOf } from './filters';
 import { wagesSeenBy } from './present';
+import { confirmedByMember, countUnconfirmed } from './report-queries';
 import { wagesByMember } from './wages';
 
-/** Null for those who may not know. Leave alone would betray sickness, as the rest of "unavailable". */
-type Absences = Map<string, AbsenceTotals> | null;
-
-async function confirmedByMember(
-  { db }: Tenant,
-  memberIds: string[],
-  range: DateRange,
-): Promise<Map<string, PaidEntry[]>> {
-  const { id, memberId, date, clockIn, clockOut, breakMin, editNote } = timeEntries;
-  const packed = await db
-    .select({ rows: packedRows({ id, memberId, date, clockIn, clockOut, breakMin, editNote }) })
-    .from(timeEntries)
-    .where(and(isAmong(memberId, memberIds), isWithin(range), eq(timeEntries.status, 'confirmed')));
-  const ended = found(packed).rows.filter(
-    (entry): entry is typeof entry & PaidEntry => entry.clockOut !== null,
-  );
-  return groupBy(ended, (entry) => entry.memberId);
+interface Outline extends Selection {
+  /** Null for those who may not know. Leave alone would betray sickness, as the rest of "unavailable". */
+  absences: Map<string, AbsenceTotals> | null;
+  seesAllPay: boolean;
+  leftOut: Pick<TimeReport, 'unconfirmedCount' | 'pendingCorrectionCount'>;
 }
 
-async function readTimesheets(
-  caller: Caller,
-  people: Person[],
-  range: DateRange,
-  absences: Absences,
-): Promise<Timesheet[]> {
+async function readOutline(caller: Caller, { memberId, ...asked }: EntryFilter): Promise<Outline> {
+  const range = rangeOf(caller, asked);
+  const [people, absences, unconfirmedCount, pendingCorrectionCount] = await together(
+    peopleOf(caller, memberId),
+    can(caller.member, 'requests') ? absencesIn(caller, range, memberId) : null,
+    countUnconfirmed(caller, range, memberId),
+    countPendingCorrections(caller, range, memberId),
+  );
+  return {
+    range,
+    people,
+    absences: absences && absenceTotals(absences, range),
+    seesAllPay: can(caller.member, 'wages') || memberId === caller.member.id,
+    leftOut: { unconfirmedCount, pendingCorrectionCount },
+  };
+}
+
+async function readTimesheets(caller: Caller, { people, range, absences }: Outline): Promise<Timesheet[]> {
   const memberIds = people.map(({ id }) => id);
   // Wages first: a change that lands between the two reads then only takes its reopened entries out.
-  const wages = await wagesByMember(caller, memberIds);
-  const entries = await confirmedByMember(caller, memberIds, range);
+  const [wages, entries] = await together(
+    wagesByMember(caller, memberIds),
+    confirmedByMember(caller, memberIds, range),
+  );
 
-  return people.map(({ id: memberId, ...person }) => {
+  return people.map(({ id: memberId, name, personnelNumber }) => {
     const knownWages = wagesSeenBy(caller.member, wages, memberId);
     const days = dayRowsOf(memberId, entries.get(memberId) ?? [], knownWages, caller.business.timezone);
     const member = {
       memberId,
-      ...person,
-      ...totalOf(days),
+      name,
+      personnelNumber,
       daysWorked: days.length,
       leaveDays: absences && (absences.get(memberId)?.leaveDays ?? 0),
       sickDays: absences && (absences.get(memberId)?.sickDays ?? 0),
       wageMissing: days.length > 0 && !wages.has(memberId),
+      ...totalOf(days),
     };
     return { member, days };
   });
 }
 
-export async function buildReport(
-  transact: Transact,
-  { memberId, ...asked }: EntryFilter,
-): Promise<TimeReport> {
-  const { range, people, absences, seesAllPay, ...leftOut } = await transact(async (caller) => {
-    const range = rangeOf(caller, asked);
-    return {
-      range,
-      people: await peopleOf(caller, memberId),
-      absences: can(caller.member, 'requests')
-        ? absenceTotals(await absencesIn(caller, range, memberId), range)
-        : null,
-      unconfirmedCount: await caller.db.$count(
-        timeEntries,
-        and(isUnconfirmed, isWithin(range), isOf(memberId)),
-      ),
-      pendingCorrectionCount: await countPendingCorrections(caller, range, memberId),
-      seesAllPay: can(caller.member, 'wages') || memberId === caller.member.id,
-    };
-  });
-  const batches = await inBatches(transact, people, range, (caller, batch) =>
-    readTimesheets(caller, batch, range, absences),
+export async function buildReport(transact: Transact, filter: EntryFilter): Promise<TimeReport> {
+  const { outline, batches } = await inBatches(
+    transact,
+    (caller) => readOutline(caller, filter),
+    readTimesheets,
   );
-
   const sheets = batches
     .flat()
     .filter(({ member }) => member.daysWorked || member.leaveDays || member.sickDays);
   const members = sheets.map(({ member }) => member);
   return {
-    ...range,
+    ...outline.range,
     rows: sheets.flatMap(({ days }) => days),
     members,
-    totals: { ...totalOf(members), ...(!seesAllPay && { earningsCents: null }) },
-    ...leftOut,
+    totals: { ...totalOf(members), ...(!outline.seesAllPay && { earningsCents: null }) },
+    ...outline.leftOut,
   };
 }

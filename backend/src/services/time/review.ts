@@ -8,9 +8,15 @@ import { today } from '../date-range';
 import { found } from '../refusal';
 import { absencesIn } from '../roster/absences';
 import type { Caller, Tenant, Transact } from '../scope';
-import { inBatches, peopleOf, type Person } from './batches';
+import { inBatches, peopleOf, type Selection } from './batches';
 import { isOf, isUnconfirmed, isWithin, rangeOf, requireListable } from './filters';
 import { judge, type Judgement } from './judging';
+
+interface Outline extends Selection {
+  recent: DateRange;
+  excused: Set<string>;
+  earlier: Review['earlier'];
+}
 
 async function unconfirmedBefore(
   { db }: Tenant,
@@ -37,12 +43,20 @@ async function excusedDays(tenant: Tenant, range: DateRange): Promise<Set<string
   return new Set(wholeDays.map(({ memberId, date }) => memberDayKey(memberId, date)));
 }
 
-async function reviewBatch(
-  caller: Caller,
-  people: Person[],
-  range: DateRange,
-  recent: DateRange,
-): Promise<Judgement> {
+async function readOutline(caller: Caller, { memberId, ...asked }: EntryFilter): Promise<Outline> {
+  const range = rangeOf(caller, asked);
+  const recent = recentPartOf(caller, range);
+  await requireListable(caller, and(isUnconfirmed, isWithin(range), isOf(memberId)));
+  return {
+    range,
+    recent,
+    people: await peopleOf(caller, memberId),
+    excused: await excusedDays(caller, recent),
+    earlier: await unconfirmedBefore(caller, range, memberId),
+  };
+}
+
+async function reviewBatch(caller: Caller, { people, range, recent }: Outline): Promise<Judgement> {
   const memberIds = people.map(({ id }) => id);
   const rows = await caller.db
     .select()
@@ -52,25 +66,13 @@ async function reviewBatch(
   return judge(caller, memberIds, { from, to: range.to }, rows);
 }
 
-export async function reviewEntries(
-  transact: Transact,
-  { memberId, ...asked }: EntryFilter,
-): Promise<Review> {
-  const { range, recent, people, excused, earlier } = await transact(async (caller) => {
-    const range = rangeOf(caller, asked);
-    const recent = recentPartOf(caller, range);
-    await requireListable(caller, and(isUnconfirmed, isWithin(range), isOf(memberId)));
-    return {
-      range,
-      recent,
-      people: await peopleOf(caller, memberId),
-      excused: await excusedDays(caller, recent),
-      earlier: await unconfirmedBefore(caller, range, memberId),
-    };
-  });
-  const batches = await inBatches(transact, people, range, (caller, batch) =>
-    reviewBatch(caller, batch, range, recent),
+export async function reviewEntries(transact: Transact, filter: EntryFilter): Promise<Review> {
+  const { outline, batches } = await inBatches(
+    transact,
+    (caller) => readOutline(caller, filter),
+    reviewBatch,
   );
+  const { recent, excused, earlier } = outline;
 
   const needsALook = ({ memberId, date }: MissedShift): boolean =>
     covers(recent, date) && !excused.has(memberDayKey(memberId, date));

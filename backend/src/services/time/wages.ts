@@ -2,8 +2,9 @@ import type { LocalDate } from '@shift/domain/calendar';
 import { groupBy } from '@shift/domain/group-by';
 import { maySettlePayOf } from '@shift/domain/time/access';
 import { planWageChange, type Wage, type WageChange } from '@shift/domain/time/wages';
-import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
-import { isAmong } from '../../data/queries';
+import { and, eq, gte, lt, or, sql, type SQL } from 'drizzle-orm';
+import { jsonRows } from '../../data/json-rows';
+import { isAmong, prepared } from '../../data/queries';
 import { members } from '../../data/tables/members';
 import { timeEntries } from '../../data/tables/time-entries';
 import { wages } from '../../data/tables/wages';
@@ -19,13 +20,19 @@ export interface WantedWage {
   validFrom?: LocalDate;
 }
 
+const selectWages = prepared((db) => {
+  const { memberId, validFrom, hourlyWageCents } = wages;
+  const memberIds = sql.placeholder('memberIds');
+  return db
+    .select({ rows: jsonRows({ memberId, validFrom, hourlyWageCents }, validFrom) })
+    .from(wages)
+    .where(or(sql`${memberIds}::uuid[] is null`, isAmong(memberId, memberIds)))
+    .prepare('wages');
+});
+
 /** The dated wages of these members, or of everyone, oldest first. A member without a wage is not in it. */
 export async function wagesByMember({ db }: Tenant, memberIds?: string[]): Promise<Map<string, Wage[]>> {
-  const rows = await db
-    .select({ memberId: wages.memberId, validFrom: wages.validFrom, hourlyWageCents: wages.hourlyWageCents })
-    .from(wages)
-    .where(memberIds && isAmong(wages.memberId, memberIds))
-    .orderBy(wages.validFrom);
+  const { rows } = found(await selectWages(db).execute({ memberIds }));
   return groupBy(rows, (wage) => wage.memberId);
 }
 
