@@ -28,7 +28,7 @@ const TARGETS: Record<string, Target> = {
     output: 'backend/dist',
     build: () =>
       buildSync({
-        entryPoints: ['backend/src/cli/main.ts'],
+        entryPoints: ['backend/src/cli/main.ts', 'backend/src/cli/serve.ts'],
         outdir: 'backend/dist',
         bundle: true,
         splitting: true,

@@ -8,7 +8,13 @@ const { resolve } = createRequire(import.meta.url);
 
 const backend = spawn(
   process.execPath,
-  [resolve('tsx/cli'), 'watch', '--clear-screen=false', 'backend/src/cli/main.ts'],
+  [
+    resolve('tsx/cli'),
+    'watch',
+    '--clear-screen=false',
+    '--env-file-if-exists=.env',
+    'backend/src/cli/serve.ts',
+  ],
   {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: { CORS_ORIGINS: appUrl, PUBLIC_URL: appUrl, ...process.env, PORT },

@@ -4,9 +4,9 @@ import multipart from '@fastify/multipart';
 import { LIMITS } from '@shift/domain/limits';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { routes } from './controllers';
+import { serveApiDocs } from './http/api-docs';
 import { answerError } from './http/errors';
 import { mountRoutes } from './http/mount';
-import { serveOpenApi } from './http/openapi';
 import { protect } from './http/protection';
 import { keepJsonUnparsed } from './http/read-body';
 import { serveWebApp } from './http/web-app';
@@ -14,6 +14,10 @@ import { serveSocket } from './realtime/socket';
 import type { Server } from './services/scope';
 
 const REQUEST_TIMEOUT_MS = 120_000;
+
+function refuseSchemas(): never {
+  throw new Error('Routes check their input and answers themselves; see http/read-call.ts.');
+}
 
 /** The API, the socket and the web app, ready to listen. */
 export async function buildApp(server: Server): Promise<FastifyInstance> {
@@ -27,6 +31,8 @@ export async function buildApp(server: Server): Promise<FastifyInstance> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     return503OnClosing: false,
     frameworkErrors: answerError,
+    // Keeps Fastify from loading its own compilers.
+    schemaController: { compilersFactory: { buildValidator: refuseSchemas, buildSerializer: refuseSchemas } },
   });
   app.setErrorHandler(answerError);
   // The app shows running times by this header, so it must agree with the clock that stamps punches.
@@ -46,7 +52,7 @@ export async function buildApp(server: Server): Promise<FastifyInstance> {
   await app.register(multipart, {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 64 * 1024 },
   });
-  await serveOpenApi(app);
+  serveApiDocs(app, routes);
   await serveSocket(app, server);
   mountRoutes(app, server, routes);
   await serveWebApp(app, settings);

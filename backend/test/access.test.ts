@@ -1,4 +1,4 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { endpoints } from '@shift/domain/api/catalogue';
 import { PERMISSIONS } from '@shift/domain/permissions';
 import fc from 'fast-check';
@@ -9,11 +9,12 @@ import { readTables } from './support/tables';
 import { START, startWorld } from './support/world';
 
 const mounted = [];
-subscribe('fastify.initialization', ({ fastify }) =>
-  fastify.addHook('onRoute', ({ method, url }) => mounted.push(`${method} ${url}`)),
-);
+const noteRoutes = ({ fastify }) =>
+  fastify.addHook('onRoute', ({ method, url }) => mounted.push(`${method} ${url}`));
 
+subscribe('fastify.initialization', noteRoutes);
 const world = await startWorld();
+unsubscribe('fastify.initialization', noteRoutes);
 const operations = await operationsOf(world.stranger);
 const namesOf = (some) => some.map(({ name }) => name).sort();
 
@@ -22,6 +23,14 @@ describe('the OpenAPI document', () => {
     const api = mounted.filter((route) => /^(?!HEAD)\S+ \/api\/(?!docs|openapi\.json$|ws$)/.test(route));
     expect(api.map((route) => route.replace('/api', '')).sort()).toEqual(namesOf(operations));
     expect(Object.keys(endpoints).sort()).toEqual(namesOf(operations));
+  });
+
+  test("has a viewer, behind the app's own headers", async () => {
+    for (const path of ['/docs', '/docs/', '/docs/json', '/docs/static/swagger-ui.css']) {
+      const { status, headers, bytes } = await world.stranger.attempt(`GET ${path}`);
+      expect([status, headers.get('x-frame-options'), bytes.length > 0]).toEqual([200, 'DENY', true]);
+    }
+    expect((await world.stranger.attempt('GET /docs/nothing')).error.code).toBe('not_found');
   });
 
   test('declares an access rule for each route', () => {

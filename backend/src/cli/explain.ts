@@ -9,3 +9,8 @@ export function explain(error: unknown): string {
   if (code === 'EADDRINUSE') return `Port ${port} is in use. Stop what is using it, or set another PORT.`;
   return syscall ? message : loggable(error);
 }
+
+export function exitExplaining(error: unknown): never {
+  console.error(explain(error));
+  process.exit(1);
+}

@@ -3,12 +3,8 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { program } from 'commander';
 import manifest from '../../../package.json' with { type: 'json' };
-import { FolderInUse } from '../data/folder-lock';
-import { readSettings } from '../settings';
-import { askRunningServer, channelFile } from './admin-channel';
-import { performTask, type AdminTask } from './admin-tasks';
-import { explain } from './explain';
-import { openServer } from './open-server';
+import type { AdminTask } from './admin-tasks';
+import { launchServer } from './launch';
 
 const SETTINGS_HELP = `
 Settings come from the environment, or from a .env file in the current folder:
@@ -18,16 +14,8 @@ Settings come from the environment, or from a .env file in the current folder:
   PUBLIC_URL     the address in invite and reset links
 The others are in docs/settings.md.`;
 
-async function administer(task: AdminTask): Promise<void> {
-  const settings = readSettings(process.env);
-  try {
-    const server = await openServer(settings);
-    console.log(await performTask(server, task).finally(server.driver.close));
-  } catch (error) {
-    if (!(error instanceof FolderInUse && existsSync(channelFile(settings)))) throw error;
-    console.log(await askRunningServer(settings, task));
-  }
-}
+// Imported on demand, so that the thread which only waits for the server stays small.
+const administer = async (task: AdminTask): Promise<void> => (await import('./administer')).administer(task);
 
 program
   .name(manifest.name)
@@ -35,11 +23,7 @@ program
   .version(manifest.version)
   .showHelpAfterError()
   .addHelpText('after', SETTINGS_HELP);
-program
-  .command('serve')
-  .description('serve the app and its API (the default)')
-  // Imported on demand, so that the other commands start quickly.
-  .action(async () => (await import('./serve')).serve());
+program.command('serve').description('serve the app and its API (the default)').action(launchServer);
 program
   .command('access-code')
   .description('print a new code that is good for creating one business')
@@ -59,7 +43,4 @@ program
 
 if (existsSync('.env')) process.loadEnvFile();
 const [command = 'serve', ...rest] = process.argv.slice(2);
-program.parseAsync([command, ...rest], { from: 'user' }).catch((error: unknown) => {
-  console.error(explain(error));
-  process.exit(1);
-});
+await program.parseAsync([command, ...rest], { from: 'user' });

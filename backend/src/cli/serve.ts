@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { parentPort } from 'node:worker_threads';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import { loggable } from '../http/errors';
@@ -7,15 +9,13 @@ import { firstAccessCode } from '../services/access-codes';
 import { systemTransaction } from '../services/transactions';
 import { readSettings } from '../settings';
 import { openAdminChannel } from './admin-channel';
+import { exitExplaining } from './explain';
 import { greeting } from './greeting';
 import { openServer } from './open-server';
+import { stopSignal } from './stop-signal';
 
 /** Less than the ten seconds after which Docker kills. */
 const GRACE_MS = 8000;
-
-// The listeners stay, since Ctrl+C arrives twice under npm: from the terminal, and passed on.
-const stopSignal = (): Promise<unknown> =>
-  new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
 /** Lets running calls finish, but does not wait for a phone that has lost its signal. */
 async function closeGently(app: FastifyInstance): Promise<void> {
@@ -26,9 +26,7 @@ async function closeGently(app: FastifyInstance): Promise<void> {
   clearTimeout(deadline);
 }
 
-/** Serves until SIGTERM or Ctrl+C. */
-export async function serve(): Promise<void> {
-  const stopped = stopSignal();
+async function serve(stopped: Promise<unknown>): Promise<void> {
   const server = await openServer(readSettings(process.env));
   const accessCode = await systemTransaction(server, firstAccessCode);
   const closeAdminChannel = server.settings.DATABASE_URL ? undefined : await openAdminChannel(server);
@@ -47,3 +45,6 @@ export async function serve(): Promise<void> {
   await Promise.all([closeGently(app), stopJobs(), closeAdminChannel?.()]);
   await server.driver.close();
 }
+
+// `launch.ts` runs this file as a thread, which no signal reaches. `npm run dev` runs it as a process.
+serve(parentPort ? once(parentPort, 'message') : stopSignal()).catch(exitExplaining);

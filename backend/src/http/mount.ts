@@ -1,10 +1,8 @@
-import { endpoints } from '@shift/domain/api/catalogue';
-import type { Endpoint, Method } from '@shift/domain/api/endpoint';
+import type { Endpoint } from '@shift/domain/api/endpoint';
 import { HEADERS } from '@shift/domain/headers';
 import { create as contentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Server } from '../services/scope';
-import { describeRoute } from './openapi';
 import { readCall } from './read-call';
 import type { Reply, Route } from './route';
 import { createUploadQueue } from './upload-queue';
@@ -33,13 +31,10 @@ function send(
 
 export function mountRoutes(app: FastifyInstance, server: Server, routes: Route[]): void {
   const inTurn = createUploadQueue();
-  for (const { name, access, handle } of routes) {
-    const endpoint: Endpoint = endpoints[name];
-    const [method, path] = name.split(' ') as [Method, string];
+  for (const { method, url, endpoint, handle } of routes) {
     app.route({
       method,
-      url: `/api${path}`,
-      config: describeRoute(endpoint, path, access),
+      url,
       async handler(request, response) {
         const answer = async (): Promise<Reply> => handle(await readCall(server, endpoint, request));
         return send(response, endpoint, await (endpoint.upload ? inTurn(request.ip, answer) : answer()));

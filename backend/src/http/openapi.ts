@@ -1,11 +1,11 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import type { Endpoint } from '@shift/domain/api/endpoint';
-import type { FastifyContextConfig, FastifyInstance, FastifySchema } from 'fastify';
+import Fastify, { type FastifyContextConfig, type FastifyInstance, type FastifySchema } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import manifest from '../../../package.json' with { type: 'json' };
-import type { Access } from './route';
+import type { Access, Route } from './route';
 
 declare module 'fastify' {
   interface FastifySchema {
@@ -23,12 +23,12 @@ function answerSchema({ answer, status }: Endpoint): Record<number, z.ZodType> {
 }
 
 /** Routes validate for themselves, after the access check, so their schemas reach only the document. */
-export function describeRoute(endpoint: Endpoint, path: string, access: Access): FastifyContextConfig {
+function describeRoute({ endpoint, url, access }: Route): FastifyContextConfig {
   const { summary, params, query, upload, body } = endpoint;
   const fields = body instanceof z.ZodObject ? body.shape : {};
   const schema = {
     summary,
-    tags: path.split(/[/.]/).slice(1, 2),
+    tags: url.split(/[/.]/).slice(2, 3),
     security: access === 'anyone' ? [] : [{ bearer: [] }],
     'x-access': access,
     params,
@@ -42,7 +42,9 @@ export function describeRoute(endpoint: Endpoint, path: string, access: Access):
   return { swaggerTransform };
 }
 
-export async function serveOpenApi(app: FastifyInstance): Promise<void> {
+/** An app that serves the document and its viewer. It has the routes only in order to describe them. */
+export async function buildDocs(routes: Route[]): Promise<FastifyInstance> {
+  const app = Fastify();
   await app.register(swagger, {
     hideUntagged: true,
     openapi: {
@@ -53,4 +55,8 @@ export async function serveOpenApi(app: FastifyInstance): Promise<void> {
   });
   await app.register(swaggerUi, { routePrefix: '/api/docs' });
   app.get('/api/openapi.json', () => app.swagger());
+  for (const route of routes) {
+    app.route({ method: route.method, url: route.url, config: describeRoute(route), handler() {} });
+  }
+  return app;
 }

@@ -1,7 +1,6 @@
 import type { StaffRequest } from '@shift/domain/api/requests';
 import { SICK_NOTE_TYPES, takesSickNote } from '@shift/domain/roster/request';
 import { eq } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
 import { requests, sickNotes } from '../../data/tables/requests';
 import type { Download } from '../csv';
 import { found, Refusal } from '../refusal';
@@ -19,6 +18,7 @@ export async function attachSickNote(caller: Caller, id: string, content: Uint8A
   if (!takesSickNote(request)) {
     throw new Refusal(409, 'takes_no_sick_note', 'Only a sickness that is not withdrawn takes a note.');
   }
+  const { fileTypeFromBuffer } = await import('file-type');
   const type = await fileTypeFromBuffer(content.subarray(0, SIGNATURE_BYTES));
   if (!type || !SICK_NOTE_TYPES.includes(type.mime)) {
     throw new Refusal(422, 'sick_note_type', 'A sick note is a JPEG, PNG, WebP, HEIC or PDF file.').at(
