@@ -6,6 +6,7 @@ export type Db = NodePgDatabase;
 
 export interface Connection {
   db: Db;
+  begin(): Promise<unknown>;
   /** Runs fixed SQL, which may hold several statements. */
   exec(sql: string): Promise<unknown>;
 }
@@ -34,5 +35,7 @@ export const ignoreBreak = (): void => {};
 
 export function connectionOn(client: pg.Client | pg.PoolClient): Connection {
   client.on('error', ignoreBreak);
-  return { db: drizzle({ client, casing: 'snake_case' }), exec: (sql) => client.query(sql) };
+  return { db: drizzle({ client, casing: 'snake_case' }), 
+// Prepared, so that `GatheringSocket` holds it for the first query.
+begin: () => client.query({ name: 'begin', text: 'begin' }), exec: (sql) => client.query(sql) };
 }

@@ -1,8 +1,8 @@
 import { Socket } from 'node:net';
 
-/** Stays corked until the running code waits, so that queries which are sent together cost one system call. */
+/** The driver corks for each prepared query. Uncorking after the turn lets all that follow share its system call. */
 export class GatheringSocket extends Socket {
   override uncork(): void {
-    process.nextTick(() => super.uncork());
+    setImmediate(() => super.uncork());
   }
 }

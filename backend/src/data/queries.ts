@@ -26,6 +26,12 @@ export const isGivenOrAny = (column: Column, placeholder: string): SQL =>
 export const GIVEN_RANGE = { from: sql.placeholder('from'), to: sql.placeholder('to') };
 export type QueriedRange = DateRange | typeof GIVEN_RANGE;
 
+/** Selects the objects of a JSON array as rows, by the keys that the columns have in the code. */
+export function recordsFrom(json: string | Placeholder, columns: [key: string, column: Column][]): SQL {
+  const fields = columns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
+  return sql`select * from json_to_recordset(${json}::text::json) as given (${sql.join(fields, sql`, `)})`;
+}
+
 /**
  * Inserts any number of rows as one JSON parameter, which is many times quicker than Drizzle's
  * `values` and has no parameter limit. A row that lacks a field gets the column's default.
@@ -48,14 +54,8 @@ export async function insertMany<Table extends PgTable>(
       ]),
     ),
   );
-  const list = (part: (key: string, column: Column) => SQL): SQL =>
-    sql.join(
-      columns.map(([key, column]) => part(key, column)),
-      sql`, `,
-    );
-
-  await db.execute(sql`
-    insert into ${table} (${list((key, column) => sql`${sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name)}`)})
-    select * from json_to_recordset(${JSON.stringify(records)}::text::json)
-      as given (${list((key, column) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`)})`);
+  const names = columns.map(([key, column]) => sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name));
+  await db.execute(
+    sql`insert into ${table} (${sql.join(names, sql`, `)}) ${recordsFrom(JSON.stringify(records), columns)}`,
+  );
 }

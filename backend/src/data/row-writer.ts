@@ -1,8 +1,8 @@
-import { getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql, type Column } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './driver';
-import { prepared } from './queries';
+import { prepared, recordsFrom } from './queries';
 
 type TenantTable = PgTable & { businessId: AnyPgColumn; id: AnyPgColumn };
 
@@ -15,23 +15,19 @@ type Write<Table extends TenantTable> = (db: Db, rows: Table['$inferSelect'][]) 
 export function rowWriter<Table extends TenantTable>(
   table: Table,
 ): Record<'insert' | 'replace', Write<Table>> {
-  const columns = Object.keys(getTableColumns(table)).map((key) => ({ key, name: toSnakeCase(key) }));
-  const names = columns.map(({ name }) => sql.identifier(name));
-  const given = sql`select ${sql.join(names, sql`, `)}
-    from json_populate_recordset(null::${table}, ${sql.placeholder('rows')}::text::json)`;
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const given = recordsFrom(sql.placeholder('rows'), columns);
   const set = Object.fromEntries(
     columns
-      .filter(({ key }) => key !== 'businessId' && key !== 'id')
-      .map(({ key, name }) => [key, sql`excluded.${sql.identifier(name)}`]),
+      .filter(([key]) => key !== 'businessId' && key !== 'id')
+      .map(([key]) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
   );
   const insertion = (db: Db) => db.insert<PgTable>(table).select(given).$dynamic();
 
   function writeBy(verb: string, build: typeof insertion): Write<Table> {
     const statement = prepared((db) => build(db).prepare(`${verb}_${getTableName(table)}`));
     return async (db, rows) => {
-      if (rows.length === 0) return;
-      const records = rows.map((row) => Object.fromEntries(columns.map(({ key, name }) => [name, row[key]])));
-      await statement(db).execute({ rows: JSON.stringify(records) });
+      if (rows.length > 0) await statement(db).execute({ rows: JSON.stringify(rows) });
     };
   }
 

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
 import { DatabaseUnavailable, type Connection, type Db, type Driver } from './driver';
@@ -25,14 +24,18 @@ interface Steps<Context, Result> {
   work(context: Context, transaction: Transaction): Promise<Result>;
 }
 
+const failTo = (action?: string) => (cause: Error): never => {
+  throw new DatabaseUnavailable(`Could not ${action}: ${cause.message}`, { cause });
+};
+
+const afterPendingPromises = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve));
+
 async function attempt<Context, Result>(
   connection: Connection,
   { enter, work }: Steps<Context, Result>,
 ): Promise<Result> {
   const control = (...statements: string[]): Promise<unknown> =>
-    connection.exec(statements.join(';')).catch((cause: Error) => {
-      throw new DatabaseUnavailable(`Could not ${statements.at(-1)}: ${cause.message}`, { cause });
-    });
+    connection.exec(statements.join(';')).catch(failTo(statements.at(-1)));
   const notifications: string[] = [];
   const sentAhead: Promise<unknown>[] = [];
   let hasFailedAhead = false;
@@ -47,10 +50,10 @@ async function attempt<Context, Result>(
   };
 
   try {
-    const [, context] = await together(control('begin'), enter(transaction));
+    const [, context] = await together(connection.begin().catch(failTo('begin')), enter(transaction));
     const result = await work(context, transaction);
     // The database stops the commit after a write that it refused, but not after one that never reached it.
-    if (sentAhead.length > 0) await nextTurn();
+    if (sentAhead.length > 0) await afterPendingPromises();
     if (hasFailedAhead) await together(...sentAhead);
     // After an error that the work has swallowed, a bare `commit` would roll back and report success.
     await together(...sentAhead, control('select', ...notifications, 'commit'));
