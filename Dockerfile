@@ -6,8 +6,6 @@ RUN npm pack && npm install --global --prefix /opt/app ./*.tgz
 FROM node:22-slim
 COPY --from=build /opt/app /opt/app
 ENV PATH=/opt/app/bin:$PATH HOST=0.0.0.0 PORT=3000 DATA_DIR=/data
-# Trades some speed on long lists for much less memory; see docs/performance.md.
-ENV NODE_OPTIONS="--max-semi-space-size=4 --max-old-space-size=1024"
 RUN install -d -o node -g node -m 700 /data
 USER node
 WORKDIR /data

@@ -81,7 +81,9 @@ test('queries that travel together report the one that failed, not those that it
 test('no work runs after a `begin` that failed', async () => {
   const driver = {
     withConnection: (work) =>
-      server.driver.withConnection((connection) => work({ ...connection, begin: () => connection.exec('select 1 / 0') })),
+      server.driver.withConnection((connection) =>
+        work({ ...connection, begin: () => connection.exec('select 1 / 0') }),
+      ),
   };
   const work = vi.fn();
   await expect(inSteps(driver, { enter: marksIn, work })).rejects.toThrow(DatabaseUnavailable);

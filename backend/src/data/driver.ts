@@ -35,7 +35,10 @@ export const ignoreBreak = (): void => {};
 
 export function connectionOn(client: pg.Client | pg.PoolClient): Connection {
   client.on('error', ignoreBreak);
-  return { db: drizzle({ client, casing: 'snake_case' }), 
-// Prepared, so that `GatheringSocket` holds it for the first query.
-begin: () => client.query({ name: 'begin', text: 'begin' }), exec: (sql) => client.query(sql) };
+  return {
+    db: drizzle({ client, casing: 'snake_case' }),
+    // Prepared, so that `GatheringSocket` holds it for the first query.
+    begin: () => client.query({ name: 'begin', text: 'begin' }),
+    exec: (sql) => client.query(sql),
+  };
 }

@@ -42,7 +42,7 @@ export function wholeRowOrNull<Table extends PgTable & { id: Column }>(
   return sql`case when ${table.id} is not null then ${wholeRow(table)} end`;
 }
 
-/** For what only passes through on its way into an answer. */
+/** For what only passes through on its way into an answer, or is needed only later. */
 export function unparsed<Value>(json: SQL<Value>): SQL<JsonText<Value>> {
   return sql`${json}::text`.mapWith((text: string) => new JsonText<Value>(text));
 }

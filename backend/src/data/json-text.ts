@@ -1,9 +1,10 @@
-/** JSON that is written already, and goes into an answer as it is. */
+/** JSON that is written already, and can go into an answer as it is. */
 export class JsonText<Value> {
-  /** Exists only for the compiler, which holds it against the endpoint's answer. */
-  declare readonly shape: Value;
-
   constructor(readonly text: string) {}
+
+  parse(): Value {
+    return JSON.parse(this.text) as Value;
+  }
 }
 
 type Unwrapped<Fields> = {

@@ -54,7 +54,9 @@ export async function insertMany<Table extends PgTable>(
       ]),
     ),
   );
-  const names = columns.map(([key, column]) => sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name));
+  const names = columns.map(([key, column]) =>
+    sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name),
+  );
   await db.execute(
     sql`insert into ${table} (${sql.join(names, sql`, `)}) ${recordsFrom(JSON.stringify(records), columns)}`,
   );

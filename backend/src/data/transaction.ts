@@ -24,9 +24,11 @@ interface Steps<Context, Result> {
   work(context: Context, transaction: Transaction): Promise<Result>;
 }
 
-const failTo = (action?: string) => (cause: Error): never => {
-  throw new DatabaseUnavailable(`Could not ${action}: ${cause.message}`, { cause });
-};
+const failTo =
+  (action?: string) =>
+  (cause: Error): never => {
+    throw new DatabaseUnavailable(`Could not ${action}: ${cause.message}`, { cause });
+  };
 
 const afterPendingPromises = (): Promise<void> => new Promise((resolve) => process.nextTick(resolve));
 

@@ -33,24 +33,31 @@ export async function peopleOf({ db, user }: Caller, memberId: string | undefine
   return found(await selectPeople(db).execute({ memberId })).people.sort(byName(user.language));
 }
 
+interface Reading<Outline, Batch, Result> {
+  readOutline(caller: Caller): Promise<Outline>;
+  readBatch(caller: Caller, part: Outline): Promise<Batch>;
+  /** Runs once the batch's transaction has ended. */
+  workOut(batch: Batch): Result;
+}
+
 /**
  * Reads an outline, and then its people a few at a time. The embedded database serves one transaction at a time, so
  * a year's report in a single one would hold up every punch. Each batch after the first therefore gets its own.
  */
-export async function inBatches<Outline extends Selection, Result>(
+export async function inBatches<Outline extends Selection, Batch, Result>(
   transact: Transact,
-  readOutline: (caller: Caller) => Promise<Outline>,
-  readBatch: (caller: Caller, batch: Outline) => Promise<Result>,
-): Promise<{ outline: Outline; batches: Result[] }> {
-  const { outline, batches, unread } = await transact(async (caller) => {
+  { readOutline, readBatch, workOut }: Reading<Outline, Batch, Result>,
+): Promise<{ outline: Outline; results: Result[] }> {
+  const { outline, first, unread } = await transact(async (caller) => {
     const outline = await readOutline(caller);
     const size = Math.ceil(MEMBER_DAYS_PER_BATCH / dayCount(outline.range));
     const [people, ...unread] = chunksOf(outline.people, size);
-    return { outline, batches: people ? [await readBatch(caller, { ...outline, people })] : [], unread };
+    return { outline, first: people && (await readBatch(caller, { ...outline, people })), unread };
   });
+  const results = first ? [workOut(first)] : [];
   for (const people of unread) {
     await letOthersIn();
-    batches.push(await transact((caller) => readBatch(caller, { ...outline, people })));
+    results.push(workOut(await transact((caller) => readBatch(caller, { ...outline, people }))));
   }
-  return { outline, batches };
+  return { outline, results };
 }

@@ -1,7 +1,8 @@
 import type { DateRange } from '@shift/domain/calendar';
 import type { PaidEntry } from '@shift/domain/time/report';
 import { and, count, sql, type Column, type SQL } from 'drizzle-orm';
-import { jsonRows } from '../../data/json-rows';
+import { jsonRows, unparsed } from '../../data/json-rows';
+import type { JsonText } from '../../data/json-text';
 import { GIVEN_RANGE, isAmong, isGivenOrAny, prepared } from '../../data/queries';
 import { timeEntries } from '../../data/tables/time-entries';
 import { found } from '../refusal';
@@ -14,7 +15,7 @@ const selectConfirmed = prepared((db) => {
   const { id, memberId, date, clockIn, clockOut, breakMin, editNote } = timeEntries;
   const entry = { id, date, clockIn: epochMs(clockIn), clockOut: epochMs(clockOut), breakMin, editNote };
   return db
-    .select({ memberId, entries: jsonRows(entry) })
+    .select({ memberId, entries: unparsed(jsonRows(entry)) })
     .from(timeEntries)
     .where(and(isAmong(memberId, sql.placeholder('memberIds')), isWithin(GIVEN_RANGE), isConfirmed))
     .groupBy(memberId)
@@ -33,7 +34,7 @@ export async function confirmedByMember(
   { db }: Tenant,
   memberIds: string[],
   range: DateRange,
-): Promise<Map<string, PaidEntry[]>> {
+): Promise<Map<string, JsonText<PaidEntry[]>>> {
   const rows = await selectConfirmed(db).execute({ memberIds, ...range });
   return new Map(rows.map(({ memberId, entries }) => [memberId, entries]));
 }

@@ -1,9 +1,11 @@
 import type { EntryFilter } from '@shift/domain/api/time-entries';
-import type { TimeReport } from '@shift/domain/api/time-reports';
-import { can } from '@shift/domain/permissions';
+import type { DayRow, TimeReport } from '@shift/domain/api/time-reports';
+import { can, type Actor } from '@shift/domain/permissions';
 import { absenceTotals, type AbsenceTotals } from '@shift/domain/roster/absence';
 import { totalOf } from '@shift/domain/time/pay';
-import { dayRowsOf, type Timesheet } from '@shift/domain/time/report';
+import { dayRowsOf, type PaidEntry, type Timesheet } from '@shift/domain/time/report';
+import type { Wage } from '@shift/domain/time/wages';
+import type { JsonText } from '../../data/json-text';
 import { together } from '../../data/together';
 import { absencesIn } from '../roster/absences';
 import type { Caller, Transact } from '../scope';
@@ -19,6 +21,14 @@ interface Outline extends Selection {
   absences: Map<string, AbsenceTotals> | null;
   seesAllPay: boolean;
   leftOut: Pick<TimeReport, 'unconfirmedCount' | 'pendingCorrectionCount'>;
+}
+
+interface Batch extends Outline {
+  viewer: Actor;
+  timezone: string;
+  wages: Map<string, Wage[]>;
+  /** As objects, they would be copied by each garbage collection that falls into the wait for the commit. */
+  entries: Map<string, JsonText<PaidEntry[]>>;
 }
 
 async function readOutline(caller: Caller, { memberId, ...asked }: EntryFilter): Promise<Outline> {
@@ -38,17 +48,20 @@ async function readOutline(caller: Caller, { memberId, ...asked }: EntryFilter):
   };
 }
 
-async function readTimesheets(caller: Caller, { people, range, absences }: Outline): Promise<Timesheet[]> {
-  const memberIds = people.map(({ id }) => id);
+async function readBatch(caller: Caller, part: Outline): Promise<Batch> {
+  const memberIds = part.people.map(({ id }) => id);
   // Wages first: a change that lands between the two reads then only takes its reopened entries out.
   const [wages, entries] = await together(
     wagesByMember(caller, memberIds),
-    confirmedByMember(caller, memberIds, range),
+    confirmedByMember(caller, memberIds, part.range),
   );
+  return { ...part, wages, entries, viewer: caller.member, timezone: caller.business.timezone };
+}
 
+function timesheetsOf({ people, absences, wages, entries, viewer, timezone }: Batch): Timesheet[] {
   return people.map(({ id: memberId, name, personnelNumber }) => {
-    const knownWages = wagesSeenBy(caller.member, wages, memberId);
-    const days = dayRowsOf(memberId, entries.get(memberId) ?? [], knownWages, caller.business.timezone);
+    const knownWages = wagesSeenBy(viewer, wages, memberId);
+    const days = dayRowsOf(memberId, entries.get(memberId)?.parse() ?? [], knownWages, timezone);
     const member = {
       memberId,
       name,
@@ -64,18 +77,19 @@ async function readTimesheets(caller: Caller, { people, range, absences }: Outli
 }
 
 export async function buildReport(transact: Transact, filter: EntryFilter): Promise<TimeReport> {
-  const { outline, batches } = await inBatches(
-    transact,
-    (caller) => readOutline(caller, filter),
-    readTimesheets,
-  );
-  const sheets = batches
+  const { outline, results } = await inBatches(transact, {
+    readOutline: (caller) => readOutline(caller, filter),
+    readBatch,
+    workOut: timesheetsOf,
+  });
+  const sheets = results
     .flat()
     .filter(({ member }) => member.daysWorked || member.leaveDays || member.sickDays);
   const members = sheets.map(({ member }) => member);
   return {
     ...outline.range,
-    rows: sheets.flatMap(({ days }) => days),
+    // Many times quicker than `flatMap`.
+    rows: new Array<DayRow>().concat(...sheets.map(({ days }) => days)),
     members,
     totals: { ...totalOf(members), ...(!outline.seesAllPay && { earningsCents: null }) },
     ...outline.leftOut,

@@ -66,21 +66,23 @@ async function reviewBatch(caller: Caller, { people, range, recent }: Outline): 
   return judge(caller, memberIds, { from, to: range.to }, rows);
 }
 
-export async function reviewEntries(transact: Transact, filter: EntryFilter): Promise<Review> {
-  const { outline, batches } = await inBatches(
-    transact,
-    (caller) => readOutline(caller, filter),
-    reviewBatch,
-  );
-  const { recent, excused, earlier } = outline;
-
-  const needsALook = ({ memberId, date }: MissedShift): boolean =>
+function whatNeedsALook({ entries, missedShifts, recent, excused }: Outline & Judgement): Judgement {
+  const isUnexcused = ({ memberId, date }: MissedShift): boolean =>
     covers(recent, date) && !excused.has(memberDayKey(memberId, date));
+  return { entries, missedShifts: missedShifts.filter(isUnexcused) };
+}
+
+export async function reviewEntries(transact: Transact, filter: EntryFilter): Promise<Review> {
+  const { outline, results } = await inBatches(transact, {
+    readOutline: (caller) => readOutline(caller, filter),
+    readBatch: async (caller, part) => ({ ...part, ...(await reviewBatch(caller, part)) }),
+    workOut: whatNeedsALook,
+  });
   return {
-    entries: batches.flatMap((batch) => batch.entries).sort((a, b) => byClockIn(b, a)),
-    missedShifts: batches
-      .flatMap((batch) => batch.missedShifts.filter(needsALook))
+    entries: results.flatMap(({ entries }) => entries).sort((a, b) => byClockIn(b, a)),
+    missedShifts: results
+      .flatMap(({ missedShifts }) => missedShifts)
       .sort((a, b) => msBetween(a.start, b.start)),
-    earlier,
+    earlier: outline.earlier,
   };
 }
