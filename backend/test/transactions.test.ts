@@ -40,10 +40,9 @@ describe('a write that is sent ahead', () => {
   });
 
   test('stops the commit even if it never reached the database', async () => {
-    const unsendable = { toPostgres: () => expect.unreachable() };
     const work = asSystem(async ({ db, sendAhead }) => {
       sendAhead(mark(db, 1));
-      sendAhead(mark(db, unsendable));
+      sendAhead(mark(db, sql.placeholder('forgotten')));
     });
     await expect(work).rejects.toThrow();
     expect(await asSystem(marksIn)).toEqual([]);
