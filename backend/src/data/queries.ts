@@ -1,3 +1,4 @@
+import type { DateRange } from '@shift/domain/calendar';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { getTableColumns, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
@@ -16,6 +17,20 @@ export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
 /** Like `inArray`, but with one parameter however many ids there are. */
 export const isAmong = (column: Column, ids: readonly string[] | Placeholder): SQL =>
   sql`${column} = any(${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[])`;
+
+/** For a prepared query whose filter by an id is optional. */
+export const isGivenOrAny = (column: Column, placeholder: string): SQL =>
+  sql`(${sql.placeholder(placeholder)}::uuid is null or ${column} = ${sql.placeholder(placeholder)})`;
+
+/** Stands for a `DateRange` in a prepared query. */
+export const GIVEN_RANGE = { from: sql.placeholder('from'), to: sql.placeholder('to') };
+export type QueriedRange = DateRange | typeof GIVEN_RANGE;
+
+/** Selects the objects of a JSON array as rows, by the keys that the columns have in the code. */
+export function recordsFrom(json: string | Placeholder, columns: [key: string, column: Column][]): SQL {
+  const fields = columns.map(([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`);
+  return sql`select * from json_to_recordset(${json}::text::json) as given (${sql.join(fields, sql`, `)})`;
+}
 
 /**
  * Inserts any number of rows as one JSON parameter, which is many times quicker than Drizzle's
@@ -39,14 +54,10 @@ export async function insertMany<Table extends PgTable>(
       ]),
     ),
   );
-  const list = (part: (key: string, column: Column) => SQL): SQL =>
-    sql.join(
-      columns.map(([key, column]) => part(key, column)),
-      sql`, `,
-    );
-
-  await db.execute(sql`
-    insert into ${table} (${list((key, column) => sql`${sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name)}`)})
-    select * from json_to_recordset(${JSON.stringify(records)}::text::json)
-      as given (${list((key, column) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`)})`);
+  const names = columns.map(([key, column]) =>
+    sql.identifier(column.keyAsName ? toSnakeCase(key) : column.name),
+  );
+  await db.execute(
+    sql`insert into ${table} (${sql.join(names, sql`, `)}) ${recordsFrom(JSON.stringify(records), columns)}`,
+  );
 }
