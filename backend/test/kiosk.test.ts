@@ -254,6 +254,7 @@ describe('the device', () => {
     expect((await theirs.punch(mira, PIN, 'in')).status).toBe(401);
     expect((await kiosk.punch(mira, PIN, 'in')).status).toBe(201);
     expect(await owner.call('GET /kiosks')).toMatchObject([{ id: kiosk.id }]);
+    expect(await notificationsOf(owner, 'kiosk_ended')).toMatchObject([{ label: 'Back door' }]);
   });
 
   test('guessing the exit password is throttled per device, and punching goes on', async () => {

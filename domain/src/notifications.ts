@@ -10,6 +10,7 @@ export interface NotificationDetails {
   account_deleted: { memberId: string };
   entry_open_too_long: { entryId: string; memberId: string };
   pin_locked: { memberId: string };
+  kiosk_ended: { label: string };
   correction_asked: { correctionId: string; memberId: string };
   correction_decided: { correctionId: string; approved: boolean };
   request_made: { requestId: string; memberId: string };
@@ -37,6 +38,7 @@ export const TOPIC_OF: Record<NotificationType, NotificationTopic | null> = {
   account_deleted: null,
   entry_open_too_long: 'time',
   pin_locked: 'time',
+  kiosk_ended: null,
   correction_asked: 'time',
   correction_decided: 'time',
   request_made: 'requests',

@@ -56,6 +56,8 @@ function wordOne(news: Notification, { t, format, nameOf }: Words): Wording {
       return { title, body: nameOf(news.memberId), href: `/time-entries/${news.entryId}` };
     case 'pin_locked':
       return { title, body: nameOf(news.memberId), href: `/staff/${news.memberId}` };
+    case 'kiosk_ended':
+      return { title, body: news.label, href: '/settings' };
     case 'correction_asked':
       return { title, body: nameOf(news.memberId), href: '/time-report' };
     case 'request_made':

@@ -9,6 +9,7 @@ import type { MemberRow } from '../../data/tables/members';
 import { confinementTo } from '../../data/transaction';
 import { hashToken, randomToken } from '../accounts/keys';
 import { announce } from '../announcements';
+import { notify } from '../notifications';
 import { found, notAllowed, notSignedIn } from '../refusal';
 import type { Caller, Scope, Tenant } from '../scope';
 import { lockMember } from '../staff/directory';
@@ -75,4 +76,6 @@ export async function removeKiosk(tenant: Tenant, id: string): Promise<void> {
 export async function endKiosksOf(tenant: Tenant, memberId: string): Promise<void> {
   const ended = await tenant.db.delete(kiosks).where(eq(kiosks.enabledBy, memberId)).returning();
   for (const { id } of ended) announce(tenant, 'kiosk.changed', id, { permission: 'time' });
+  const news = ended.map(({ label }) => ({ type: 'kiosk_ended' as const, label }));
+  await notify(tenant, { permission: 'time', except: memberId }, ...news);
 }
