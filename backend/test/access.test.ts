@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { endpoints } from '@shift/domain/api/catalogue';
 import { PERMISSIONS } from '@shift/domain/permissions';
@@ -31,6 +33,12 @@ describe('the OpenAPI document', () => {
       expect([status, headers.get('x-frame-options'), bytes.length > 0]).toEqual([200, 'DENY', true]);
     }
     expect((await world.stranger.attempt('GET /docs/nothing')).error.code).toBe('not_found');
+  });
+
+  test("answers an address that climbs out of the viewer's folder", async () => {
+    // `fetch` would resolve the dots before sending.
+    const [response] = await once(get(world.url, { path: '/api/docs/../health' }), 'response');
+    expect(response.resume().statusCode).toBe(404);
   });
 
   test('declares an access rule for each route', () => {

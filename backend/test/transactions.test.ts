@@ -77,6 +77,15 @@ test('queries that travel together report the one that failed, not those that it
   await expect(work).rejects.toMatchObject(DUPLICATE);
 });
 
+test.each([
+  ['ahead', ({ sendAhead }, query) => sendAhead(query)],
+  ['together with others', (_, query) => together(query)],
+])('a query that has not been sent cannot travel %s', async (_, pass) => {
+  const work = asSystem(async (scope) => pass(scope, scope.db.execute(sql`insert into marks values (1)`)));
+  await expect(work).rejects.toThrow('Send the query first');
+  expect(await asSystem(marksIn)).toEqual([]);
+});
+
 test('no work runs after a `begin` that failed', async () => {
   const driver = {
     withConnection: (work) =>

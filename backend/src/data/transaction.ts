@@ -2,7 +2,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import pg from 'pg';
 import { DatabaseUnavailable, type Connection, type Db, type Driver } from './driver';
 import { sqlErrorOf } from './sql-errors';
-import { together } from './together';
+import { requireSent, together } from './together';
 
 const TENANT_ROLE = 'shift_tenant';
 const DEADLOCK = '40P01';
@@ -46,6 +46,7 @@ async function attempt<Context, Result>(
     notify: (channel, payload) =>
       notifications.push(`notify ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`),
     sendAhead(write) {
+      requireSent(write);
       sentAhead.push(write);
       write.catch(() => (hasFailedAhead = true));
     },

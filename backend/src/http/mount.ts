@@ -6,7 +6,6 @@ import type { Server } from '../services/scope';
 import { readCall } from './read-call';
 import type { Reply, Route } from './route';
 import { createUploadQueue } from './upload-queue';
-import { toUtf8 } from './utf8';
 
 function send(
   response: FastifyReply,
@@ -27,7 +26,7 @@ function send(
   return response
     .code(endpoint.status ?? 200)
     .type('application/json; charset=utf-8')
-    .send(json && toUtf8(json));
+    .send(json && Buffer.from(json));
 }
 
 export function mountRoutes(app: FastifyInstance, server: Server, routes: Route[]): void {

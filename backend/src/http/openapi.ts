@@ -56,7 +56,12 @@ export async function buildDocs(routes: Route[]): Promise<FastifyInstance> {
   await app.register(swaggerUi, { routePrefix: '/api/docs' });
   app.get('/api/openapi.json', () => app.swagger());
   for (const route of routes) {
-    app.route({ method: route.method, url: route.url, config: describeRoute(route), handler() {} });
+    app.route({
+      method: route.method,
+      url: route.url,
+      config: describeRoute(route),
+      handler: (_, response) => response.callNotFound(),
+    });
   }
   return app;
 }

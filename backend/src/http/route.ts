@@ -26,9 +26,14 @@ export interface Upload {
 export type RouteInput<Name extends EndpointName> = Parsed<Name> &
   (Name extends UploadEndpointName ? { file: Upload } : unknown);
 
+/** These check each item when they read it, and may then send it many times. */
+type ItemList = 'GET /inventory/items' | 'GET /inventory/changes';
+
 export type RouteAnswer<Name extends EndpointName> = Name extends FileEndpointName
   ? Download
-  : Answer<Name> | JsonText<Answer<Name>>;
+  : Name extends ItemList
+    ? JsonText<Answer<Name>>
+    : Answer<Name>;
 
 export type Handler<Context, Name extends EndpointName> = (
   context: Context,

@@ -1,6 +1,7 @@
-import type { Item } from '@shift/domain/api/items';
+import { item as itemSchema, type Item } from '@shift/domain/api/items';
 import { can } from '@shift/domain/permissions';
 import { and, eq, gte, lt, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Db } from '../../data/driver';
 import { jsonRow, unparsed } from '../../data/json-rows';
 import type { JsonText } from '../../data/json-text';
@@ -17,7 +18,6 @@ export interface ListedItem extends Pick<Item, 'id' | 'name' | 'archived'> {
   item: JsonText<Item>;
 }
 
-/** Lists reach the caller unparsed, so this names the contract's fields and no others. */
 const shownItem: SQL<Item> = jsonRow({
   id: items.id,
   businessId: items.businessId,
@@ -73,6 +73,14 @@ const selectChanged = prepared((db) => {
   return selectItems(db, unparsed(shownItem), isChanged).prepare('changed_items');
 });
 
+const exactItem = z.compile(itemSchema.strict());
+
+/** Their text goes into answers as it is, so the check that any other answer gets on its way out is made here. */
+function checked(listed: ListedItem[]): ListedItem[] {
+  for (const { item } of listed) exactItem.parse(item.parse());
+  return listed;
+}
+
 export const seesPrices = ({ member }: Caller): boolean => can(member, 'inventory');
 
 /** With prices, so not for answers. */
@@ -86,13 +94,17 @@ export async function readItem(caller: Caller, id: string): Promise<Item> {
 }
 
 export function readAllItems(caller: Caller): Promise<ListedItem[]> {
-  return selectAll(caller.db).execute({ withPrices: seesPrices(caller) });
+  return selectAll(caller.db)
+    .execute({ withPrices: seesPrices(caller) })
+    .then(checked);
 }
 
 /** With `until`, an item that has changed again since then is left for the next time. */
 export function readChangedItems(caller: Caller, since: Cursor, until?: Cursor): Promise<ListedItem[]> {
   const end = until?.firstUnseen ?? Number.MAX_SAFE_INTEGER;
-  return selectChanged(caller.db).execute({ ...since, end, withPrices: seesPrices(caller) });
+  return selectChanged(caller.db)
+    .execute({ ...since, end, withPrices: seesPrices(caller) })
+    .then(checked);
 }
 
 export async function countLowItems({ db }: Tenant): Promise<number> {
