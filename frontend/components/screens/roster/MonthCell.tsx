@@ -44,11 +44,14 @@ interface Bar {
 export function RoleBar({ roleLabel, text }: Bar) {
   const { background, stripe } = useRosterTools().colorsOf(roleLabel);
   return (
-    <View style={[styles.bar, { backgroundColor: background, borderColor: stripe }]}>
-      <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.barText}>
-        {text}
-      </Text>
-    </View>
+    <Text
+      variant="small"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={[styles.bar, { backgroundColor: background, borderColor: stripe }]}
+    >
+      {text}
+    </Text>
   );
 }
 
@@ -146,6 +149,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   chosen: { ...StyleSheet.absoluteFillObject, borderWidth: 2, borderRadius: RADIUS.s, pointerEvents: 'none' },
-  bar: { borderLeftWidth: 3, borderRadius: 3, paddingHorizontal: 3 },
-  barText: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 14 },
+  bar: {
+    borderLeftWidth: 3,
+    borderRadius: 3,
+    paddingHorizontal: 3,
+    fontFamily: FONTS.semiBold,
+    fontSize: 11,
+    lineHeight: 14,
+  },
 });
