@@ -6,7 +6,7 @@ import * as orders from '@/hooks/orders';
 import * as shifts from '@/hooks/shifts';
 import * as shopping from '@/hooks/shopping';
 import { useShoppingList } from '@/hooks/shopping-list';
-import { useToast } from '@/services/toast';
+import { toastStore } from '@/services/toast';
 import { WEEK } from './week';
 
 export { client } from '@/services/client';
@@ -20,7 +20,7 @@ export function mount(onRender) {
       orders: orders.useOrders().data,
       shifts: shifts.useShifts(WEEK).data,
     };
-    const offeredUndo = () => useToast.getState().current.onUndo;
+    const offeredUndo = () => toastStore.getState().current.onUndo;
     onRender(shown, { ...useMovements(), ...shopping, ...orders, ...shifts, reportRunningOut, offeredUndo });
     return null;
   }
