@@ -40,14 +40,22 @@ function admits(access: MemberAccess, member: Authority): boolean {
   return access === 'member' || [access].flat().some((permission) => can(member, permission));
 }
 
+type MemberCall = Pick<Call, 'server' | 'bearer' | 'edit'>;
+
 /** Checks the token at once, and returns the check of the member, which needs a transaction. */
-function memberCheck(call: Pick<Call, 'server' | 'bearer' | 'edit'>, access: MemberAccess): Identify<Caller> {
+function memberCheck(call: MemberCall, access: MemberAccess): Identify<Caller> {
   const sessionId = sessionIdOf(call.server, call.bearer);
   return async (scope) => {
     const { user, member, business } = await enterAccount(scope, sessionId);
     if (!business || member?.status !== 'active' || !admits(access, member)) throw notAllowed();
     return { ...scope, business, member, user, edit: call.edit() };
   };
+}
+
+/** Each of them checks the member anew. */
+function checkedTransactions(call: MemberCall, access: MemberAccess): Transact {
+  const check = memberCheck(call, access);
+  return (work) => identifiedTransaction(call.server, check, work);
 }
 
 /** The usual route: one transaction of the caller's business, carried out at most once. */
@@ -68,8 +76,7 @@ export function stagedRoute<Name extends EndpointName>(
   handler: Handler<Stages, Name>,
 ): Route {
   return route(name, access, async (call) => {
-    const check = memberCheck(call, access);
-    const transact: Stages['transact'] = (work) => identifiedTransaction(call.server, check, work);
+    const transact = checkedTransactions(call, access);
     const { server, business, member, user } = await transact(async (caller) => {
       await chargeDemoQuota(caller, name, call.input());
       return caller;
@@ -85,8 +92,7 @@ export function batchedRoute<Name extends EndpointName & `GET ${string}`>(
   handler: Handler<Transact, Name>,
 ): Route {
   return route(name, access, async (call) => {
-    const check = memberCheck(call, access);
-    const transact: Transact = (work) => identifiedTransaction(call.server, check, work);
+    const transact = checkedTransactions(call, access);
     let input: RouteInput<Name>;
     try {
       input = call.input();

@@ -1,6 +1,6 @@
 import { Drawer } from 'expo-router/drawer';
-import { useDeferredValue } from 'react';
 import { DrawerMenu } from '@/components/navigation/DrawerMenu';
+import { useIsAfterFirstFrame } from '@/components/ui/AfterFirstFrame';
 import { DRAWER_WIDTH } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import { useIsWide } from '@/hooks/layout';
@@ -13,7 +13,7 @@ export function MemberLayout() {
   const { colors } = useTheme();
   const isWide = useIsWide();
   // What cannot be seen yet waits for the first page.
-  const hasStarted = useDeferredValue(true, false);
+  const hasStarted = useIsAfterFirstFrame();
   useLocalPush();
   return (
     <>
