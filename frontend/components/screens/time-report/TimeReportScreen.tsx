@@ -44,11 +44,12 @@ export function TimeReportScreen() {
     onPress: () => setDialog('export'),
     disabled: !report.data,
   } satisfies ButtonProps;
-  const mainAction = (tab === 'queue' && confirmAll) || exportFile;
+  // By the tab alone: an answer that arrives late must not turn "Export" into "Confirm" under the thumb.
+  const mainAction = tab === 'queue' ? confirmAll : exportFile;
   const onPhone = {
-    actions: [add],
-    menu: [print, exportFile].filter(({ disabled }) => !disabled),
-    footer: <Button {...mainAction} />,
+    actions: [exportFile],
+    menu: [add, !print.disabled && print],
+    footer: mainAction && <Button {...mainAction} />,
   };
 
   return (
