@@ -57,7 +57,7 @@ function wordOne(news: Notification, { t, format, nameOf }: Words): Wording {
     case 'pin_locked':
       return { title, body: nameOf(news.memberId), href: `/staff/${news.memberId}` };
     case 'kiosk_ended':
-      return { title, body: news.label, href: '/settings' };
+      return { title, body: t('notifications.kioskEnded', { label: news.label }), href: '/settings' };
     case 'correction_asked':
       return { title, body: nameOf(news.memberId), href: '/time-report' };
     case 'request_made':
