@@ -1,6 +1,6 @@
 import { stockOf } from '../backend/test/support/stock';
 import { DESKTOP, expect, test } from './support/fixtures';
-import { button } from './support/locators';
+import { button, field } from './support/locators';
 
 test('the app works by keyboard, and names the open page in the tab and the drawer', async ({ open }) => {
   const page = await open(null, '/', DESKTOP);
@@ -59,4 +59,57 @@ test("after a reload and the browser's back button, edits are saved and changes 
   await expect.poll(() => owner.quantityOf(butter)).toBe(8);
   await owner.book(butter, 'use', 3);
   await expect(button(page, 'Butter: 5')).toBeVisible();
+});
+
+test('the browser’s Back closes a dialog, and asks each time before typed text is lost', async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.business(), '/');
+  const question = page.getByRole('dialog', { name: 'Discard what you entered?' });
+  const devTools = await page.context().newCDPSession(page);
+  // `page.goBack` would wait for a navigation that does not come.
+  async function pressBack() {
+    const { currentIndex, entries } = await devTools.send('Page.getNavigationHistory');
+    await devTools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+  async function openSection(name) {
+    await button(page, 'Open menu').click();
+    await button(page.getByRole('navigation'), name).click();
+  }
+  async function keepTwiceThenDiscard(typedInto, address) {
+    await typedInto.fill('Lemons');
+    for (const answer of ['Keep editing', 'Keep editing', 'Discard']) {
+      await expect(typedInto).toHaveValue('Lemons');
+      await pressBack();
+      await expect(question).toBeVisible();
+      await expect(page).toHaveURL(address);
+      await button(question, answer).click();
+    }
+    await expect(typedInto).toBeHidden();
+  }
+
+  await test.step('in a dialog', async () => {
+    await openSection('Events');
+    await button(page, 'Add event').first().click();
+    await keepTwiceThenDiscard(field(page, 'Title'), '/events');
+    await expect(page).toHaveURL('/events');
+  });
+
+  await test.step('on a page', async () => {
+    await openSection('Inventory');
+    await button(page, 'Add your first item').click();
+    await keepTwiceThenDiscard(field(page, 'Name'), '/inventory/new');
+    await expect(page).toHaveURL('/inventory');
+  });
+
+  await test.step('a reload asks too', async () => {
+    await button(page, 'Add your first item').click();
+    await field(page, 'Name').fill('Limes');
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+    expect((await asked).type()).toBe('beforeunload');
+    await (await asked).dismiss();
+    await expect(field(page, 'Name')).toHaveValue('Limes');
+  });
 });

@@ -6,6 +6,7 @@ import { Stack } from '@/components/ui/Stack';
 import { SPACE } from '@/constants/theme';
 import { useT } from '@/hooks/i18n';
 import type { Form } from '@/hooks/use-form';
+import { useUnloadWarning } from '@/hooks/use-unload-warning';
 import { askToDiscard } from './ask-to-discard';
 
 interface Props<Values extends FieldValues> extends Omit<DialogProps, 'bare'> {
@@ -25,6 +26,7 @@ export function FormDialog<Values extends FieldValues>({
   children,
 }: Props<Values>) {
   const t = useT();
+  useUnloadWarning(form.hasUnsaved);
 
   async function dismiss(): Promise<void> {
     if (!form.hasUnsaved || (await askToDiscard())) onClose();

@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { FieldValues } from 'react-hook-form';
 import { Screen, type ScreenProps } from '@/components/layouts/Screen';
 import { useT } from '@/hooks/i18n';
 import type { Form } from '@/hooks/use-form';
-import { askToDiscard } from './ask-to-discard';
 import { SubmitButton } from './SubmitButton';
+import { useLeaveGuard } from './use-leave-guard';
 
 interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> {
   form: Form<Values>;
@@ -14,11 +13,6 @@ interface Props<Values extends FieldValues> extends Omit<ScreenProps, 'footer'> 
 /** A page-long form with Save in thumb reach. It asks before typed text is lost. */
 export function FormScreen<Values extends FieldValues>({ form, submitLabel, ...screen }: Props<Values>) {
   const t = useT();
-  const navigation = useNavigation();
-
-  usePreventRemove(form.hasUnsaved, async ({ data }) => {
-    if (form.isSaving() || (await askToDiscard())) navigation.dispatch(data.action);
-  });
-
+  useLeaveGuard(form.hasUnsaved, form.isSaving);
   return <Screen {...screen} footer={<SubmitButton form={form} label={submitLabel ?? t('common.save')} />} />;
 }

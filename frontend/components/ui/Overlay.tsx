@@ -1,5 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useBrowserBack } from '@/hooks/use-browser-back';
+import { useFocusReturn } from '@/hooks/use-focus-return';
 import { AboveKeyboard } from './AboveKeyboard';
 
 const IOS_DISMISS_MS = 120;
@@ -34,8 +36,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** Covers the app, and closes on a tap outside, on Escape and on Android's back button. */
+/** Covers the app, and closes on a tap outside, on Escape, and on Android's or the browser's Back. */
 export function Overlay({ label, onClose, style, children }: Props) {
+  useBrowserBack(onClose);
+  useFocusReturn();
   return (
     <Modal
       visible={useIsItsTurn()}

@@ -1,9 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { Item } from '@shift/domain/api/items';
 import { expectedIn, nextToCount } from '@shift/domain/inventory/stocktake';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { askToDiscard } from '@/components/forms/ask-to-discard';
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { Screen } from '@/components/layouts/Screen';
 import { Rows } from '@/components/lists/Row';
 import { ChoiceDialog } from '@/components/modals/ChoiceDialog';
@@ -32,7 +31,6 @@ interface Props {
 
 export function Counter({ item, place, stocktake, onTurnTo }: Props) {
   const t = useT();
-  const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const isCompact = height < ROOMY_FROM;
   const amount = useAmount(item.packSize);
@@ -47,9 +45,7 @@ export function Counter({ item, place, stocktake, onTurnTo }: Props) {
   const isCounted = counted.has(item.id);
   const next = nextToCount(shelf, counted, item.id);
 
-  usePreventRemove(amount.total !== null, async ({ data }) => {
-    if (await askToDiscard()) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(amount.total !== null);
 
   function turnTo(other: Item | undefined, found: number | null = amount.total): void {
     if (found !== null) countPart(item, areaId, found);
