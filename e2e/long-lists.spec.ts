@@ -1,6 +1,6 @@
 import { stockOf } from '../backend/test/support/stock';
-import { expect, test } from './support/fixtures';
-import { button, field } from './support/locators';
+import { DESKTOP, expect, test } from './support/fixtures';
+import { button, field, main } from './support/locators';
 
 /** Every third name takes two lines, so that rows differ in height. */
 const nameOf = (number) => `Item ${number}${number % 3 === 0 ? ' from the farm behind the old mill' : ''}`;
@@ -55,4 +55,81 @@ test('a long list draws what is in sight, and keeps its place under another page
     await plusOf(3).click();
     await expect.poll(() => owner.quantityOf(items.get(nameOf(3)))).toBe(10);
   });
+});
+
+async function cellarOf(world, count) {
+  const owner = stockOf(await world.business());
+  const items = [];
+  for (let number = 1; number <= count; number++)
+    items[number] = await owner.add({ name: `Item ${number}`, quantity: 9, minQuantity: 2 });
+  return { owner, items };
+}
+
+test('a colleague’s booking does not move the row under the thumb', async ({ world, open }) => {
+  const { owner, items } = await cellarOf(world, 60);
+  const page = await open(owner, '/inventory');
+  const minusOf = (number) => button(page, `Less: Item ${number}`);
+  const lowChip = (count) => page.getByRole('radio', { name: `Low ${count}` });
+
+  await test.step('at the top, it waits until the tapping pauses', async () => {
+    await expect(minusOf(3)).toBeVisible();
+    const place = await minusOf(3).boundingBox();
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await minusOf(3).tap();
+    await owner.book(items[50], 'use', 8);
+    await expect(async () => {
+      await page.clock.runFor(50);
+      await expect(lowChip(1)).toBeVisible({ timeout: 200 });
+    }).toPass();
+    expect(await minusOf(3).boundingBox()).toEqual(place);
+
+    await page.clock.resume();
+    await expect(minusOf(50)).toBeInViewport();
+  });
+
+  await test.step('further down, what is in sight stays there', async () => {
+    await page.mouse.move(150, 400);
+    await page.mouse.wheel(0, 1500);
+    await minusOf(28).hover();
+    const place = await minusOf(28).boundingBox();
+    await owner.book(items[55], 'use', 8);
+    await expect(lowChip(2)).toBeVisible();
+    await expect.poll(() => minusOf(28).boundingBox()).toEqual(place);
+  });
+});
+
+test('the keyboard keeps its place in a long list', async ({ world, open }) => {
+  const { owner } = await cellarOf(world, 80);
+  const page = await open(owner, '/inventory', DESKTOP);
+
+  await button(page, 'Item 2: 9').press('Enter');
+  await expect(field(page, 'Quantity')).toBeFocused();
+  await page.keyboard.type('5');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Item 2: 5')).toBeFocused();
+
+  await expect(async () => {
+    await page.keyboard.press('PageDown');
+    await expect(button(page, 'More: Item 80')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+});
+
+test('the browser’s Back finds the search and the filter as they were left', async ({ world, open }) => {
+  const { owner, items } = await cellarOf(world, 3);
+  await owner.book(items[2], 'use', 8);
+  const page = await open(owner, '/inventory');
+  async function visitItem() {
+    await main(page).getByText('Item 2', { exact: true }).click();
+    await expect(page.getByText(/^Started with/)).toBeVisible();
+    await page.goBack();
+    await expect(page.getByText(/^Started with/)).toBeHidden();
+  }
+
+  await visitItem();
+  await page.getByRole('radio', { name: 'Low 1' }).click();
+  await field(page, 'Search 3 items').fill('item');
+  await visitItem();
+  await expect(field(page, 'Search 3 items')).toHaveValue('item');
+  await expect(page.getByRole('radio', { name: 'Low 1' })).toBeChecked();
 });

@@ -30,6 +30,8 @@ export interface ListProps<Item> {
   empty?: ReactElement;
   /** The search or filter. When it changes, the list starts from the top again. */
   resetKey?: string;
+  /** For a list that others change while it is tapped. An item that moves must change its section. */
+  keepsPlace?: boolean;
 }
 
 function cellsOf<Item>(sections: readonly ListSection<Item>[], keyOf: (item: Item) => string): Cell<Item>[] {
@@ -61,6 +63,7 @@ export function List<Item>({
   footer,
   empty,
   resetKey,
+  keepsPlace,
 }: ListProps<Item>) {
   const { colors } = useTheme();
   const cells = useMemo(
@@ -91,6 +94,7 @@ export function List<Item>({
       footer={footer ? <View style={styles.block}>{footer}</View> : undefined}
       empty={empty}
       resetKey={resetKey}
+      keepsPlace={keepsPlace}
       contentStyle={styles.content}
     />
   );
@@ -102,8 +106,9 @@ const styles = StyleSheet.create({
   block: { gap: SPACE.m },
   header: { paddingTop: SPACE.s, paddingBottom: SPACE.m },
   heading: { paddingTop: SPACE.xs },
-  row: { borderBottomWidth: 1, overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADIUS.m, borderTopRightRadius: RADIUS.m },
-  last: { borderBottomLeftRadius: RADIUS.m, borderBottomRightRadius: RADIUS.m },
+  row: { borderBottomWidth: 1 },
+  // Only these clip, since every clip adds to the cost of each frame.
+  first: { borderTopLeftRadius: RADIUS.m, borderTopRightRadius: RADIUS.m, overflow: 'hidden' },
+  last: { borderBottomLeftRadius: RADIUS.m, borderBottomRightRadius: RADIUS.m, overflow: 'hidden' },
   gap: { marginBottom: SPACE.m },
 });

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { VirtualCell } from './virtual-cells';
 
 interface Props<Cell> {
@@ -6,16 +6,19 @@ interface Props<Cell> {
   index: number;
   render: (cell: Cell) => ReactElement;
   measure: (element: Element | null) => void;
+  scroller: HTMLElement | null;
 }
 
-function Cell<Shown extends VirtualCell>({ cell, index, render, measure }: Props<Shown>) {
+function Cell<Shown extends VirtualCell>({ cell, index, render, measure, scroller }: Props<Shown>) {
   const element = useRef<HTMLDivElement>(null);
   useEffect(() => measure(element.current), [measure, index, cell.key]);
-  // Otherwise the next key would press the same button for another record.
-  useEffect(() => {
-    const focused = document.activeElement;
-    if (focused instanceof HTMLElement && element.current?.contains(focused)) focused.blur();
-  }, [cell.key]);
+  // Otherwise the next key would press the same button for another record, or no longer scroll the list.
+  useLayoutEffect(() => {
+    const own = element.current;
+    return () => {
+      if (own?.contains(document.activeElement)) scroller?.focus({ preventScroll: true });
+    };
+  }, [cell.key, scroller]);
   return (
     <div ref={element} data-index={index}>
       {render(cell)}

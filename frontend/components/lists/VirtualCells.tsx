@@ -4,6 +4,7 @@ import { useOnChange } from '@/hooks/use-on-change';
 import { PEEK, type VirtualCell, type VirtualCellsProps } from './virtual-cells';
 
 const STAY_AT_OFFSET = { disabled: true };
+const STAY_AT_CELL = { autoscrollToTopThreshold: 0 };
 
 /** Scrolls through any number of cells, and draws those near the screen. */
 export function VirtualCells<Cell extends VirtualCell>(props: VirtualCellsProps<Cell>) {
@@ -27,7 +28,7 @@ export function VirtualCells<Cell extends VirtualCell>(props: VirtualCellsProps<
       ListFooterComponent={props.footer}
       ListEmptyComponent={props.empty}
       onLoad={goToStart}
-      maintainVisibleContentPosition={props.keepsPlace ? undefined : STAY_AT_OFFSET}
+      maintainVisibleContentPosition={props.keepsPlace ? STAY_AT_CELL : STAY_AT_OFFSET}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={props.contentStyle}
     />

@@ -26,6 +26,7 @@ interface DrawnCellsProps<Cell extends VirtualCell> extends VirtualCellsProps<Ce
 function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
   const { cells, renderCell, usualHeight, startIndex = 0, resetKey, scroller, headerHeight } = props;
   const keyAt = useCallback((index: number) => cells[index]?.key ?? index, [cells]);
+  const [isScrolled, setScrolled] = useState(false);
   const virtualizer = useVirtualizer({
     count: cells.length,
     getScrollElement: () => scroller,
@@ -36,8 +37,13 @@ function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
     scrollPaddingStart: PEEK,
     overscan: useSpareCells(resetKey),
     useFlushSync: false,
-    // Only a list that is anchored to its end follows the key of the cell at the top.
-    ...(props.keepsPlace && { anchorTo: 'end', getItemKey: keyAt }),
+    ...(props.keepsPlace && {
+      getItemKey: keyAt,
+      onChange: ({ scrollOffset }) => setScrolled(Boolean(scrollOffset)),
+      // Only a list that is anchored to its end follows the key of the cell at the top. It must not stick to that end.
+      anchorTo: isScrolled ? 'end' : 'start',
+      scrollEndThreshold: -Infinity,
+    }),
   });
 
   function goToStart(): void {
@@ -64,6 +70,7 @@ function DrawnCells<Cell extends VirtualCell>(props: DrawnCellsProps<Cell>) {
           index={firstIndex + place}
           render={renderCell}
           measure={virtualizer.measureElement}
+          scroller={scroller}
         />
       ))}
     </div>
@@ -83,7 +90,7 @@ export function VirtualCells<Cell extends VirtualCell>(props: VirtualCellsProps<
   );
   const [headerHeight, setHeaderHeight] = useState(0);
   return (
-    <div ref={setScroller} style={SCROLLER}>
+    <div ref={setScroller} tabIndex={0} style={SCROLLER}>
       <View style={contentStyle}>
         {header && (
           <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
@@ -102,4 +109,5 @@ const SCROLLER: CSSProperties = {
   overflow: 'hidden auto',
   overflowAnchor: 'none',
   contain: 'strict',
+  outlineOffset: -2,
 };

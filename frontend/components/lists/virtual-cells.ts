@@ -19,7 +19,7 @@ export interface VirtualCellsProps<Cell extends VirtualCell> {
   /** The cell that stands at the top at first, and again whenever `resetKey` changes. */
   startIndex?: number;
   resetKey?: unknown;
-  /** What is in sight stays there when cells above it come or go. Not for a list that is sorted anew. */
+  /** Once it is scrolled, what is in sight stays there when cells above it come or go. Not for a list that is sorted anew. */
   keepsPlace?: boolean;
 }
 

@@ -1,5 +1,5 @@
 import type { Area, Item } from '@shift/domain/api/items';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { memo, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { BookingDialog } from '@/components/screens/amount/BookingDialog';
@@ -7,6 +7,7 @@ import { useT } from '@/hooks/i18n';
 import { useMovements } from '@/hooks/movements';
 import { useOutlooks } from '@/hooks/outlooks';
 import { useCan } from '@/hooks/session';
+import { useOnChange } from '@/hooks/use-on-change';
 import { haptics } from '@/services/haptics';
 import { filterOptions } from './filters';
 import { ItemControls } from './ItemControls';
@@ -25,8 +26,11 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
   const canManage = useCan()('inventory');
   const outlookOf = useOutlooks();
   const { tap } = useMovements();
-  const { asPlaced, hold, release } = useSteadyRows();
-  const { filter: wanted = 'all' } = useLocalSearchParams<{ filter?: string }>();
+  const { asPlaced, hold, release } = useSteadyRows(items);
+  const { filter: linked = 'all' } = useLocalSearchParams<{ filter?: string }>();
+  // Not in the address: if that changes between two of the browser's Backs, the router starts the page anew.
+  const [wanted, setWanted] = useState(linked);
+  useOnChange(linked, () => setWanted(linked));
   const [query, setQuery] = useState('');
   const [typingFor, setTypingFor] = useState<Item | null>(null);
 
@@ -55,7 +59,7 @@ export const ItemBrowser = memo(function ItemBrowser({ items, areas, onAdd }: Pr
     release();
   });
   const choose = useLatestCallback((value: string) => {
-    router.setParams({ filter: value });
+    setWanted(value);
     release();
   });
 

@@ -39,6 +39,7 @@ export function ItemList({ groups, areas, outlookOf, actions, listLow, empty, re
 
   return (
     <List
+      keepsPlace
       sections={sections}
       keyOf={idOf}
       renderItem={(item) => <ItemRow item={item} outlook={outlookOf(item)} actions={actions} />}

@@ -1,6 +1,9 @@
 import type { Item } from '@shift/domain/api/items';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+const BETWEEN_TAPS_MS = 3000;
 
 interface SteadyRows {
   /** The state of the item that decides where its row stands. It is a new function whenever rows may have moved. */
@@ -9,21 +12,37 @@ interface SteadyRows {
   release(): void;
 }
 
-/** A row stays where it is while it is tapped. Otherwise it would jump as it turns low, and the next tap hit another. */
-export function useSteadyRows(): SteadyRows {
+/**
+ * A row stays where it is once it is tapped. Otherwise it would jump as it turns low, and the next tap hit another.
+ * The other rows stay until the tapping pauses, since a colleague's booking can move them just as well.
+ */
+export function useSteadyRows(items: Item[]): SteadyRows {
   // Not state, which renders later: a row must be held before any render that has its new quantity.
-  const held = useRef(new Map<string, Item>());
-  const newLookUp = useCallback(() => (item: Item) => held.current.get(item.id) ?? item, []);
+  const tapped = useRef(new Map<string, Item>());
+  const others = useRef<ReadonlyMap<string, Item>>(undefined);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const newLookUp = useCallback(
+    () => (item: Item) => tapped.current.get(item.id) ?? others.current?.get(item.id) ?? item,
+    [],
+  );
   const [asPlaced, setAsPlaced] = useState(newLookUp);
 
-  const hold = useCallback((item: Item) => {
-    if (!held.current.has(item.id)) held.current.set(item.id, item);
-  }, []);
-  const release = useCallback(() => {
-    if (held.current.size === 0) return;
-    held.current.clear();
-    setAsPlaced(newLookUp);
+  const releaseOthers = useCallback(() => {
+    clearTimeout(pause.current);
+    others.current = undefined;
+    startTransition(() => setAsPlaced(newLookUp));
   }, [newLookUp]);
+  const hold = useLatestCallback((item: Item) => {
+    tapped.current.set(item.id, asPlaced(item));
+    others.current ??= new Map(items.map((other) => [other.id, other]));
+    clearTimeout(pause.current);
+    pause.current = setTimeout(releaseOthers, BETWEEN_TAPS_MS);
+  });
+  const release = useCallback(() => {
+    if (tapped.current.size === 0) return;
+    tapped.current.clear();
+    releaseOthers();
+  }, [releaseOthers]);
   useFocusEffect(release);
   return { asPlaced, hold, release };
 }

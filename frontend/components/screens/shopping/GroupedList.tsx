@@ -69,6 +69,7 @@ export function GroupedList({ lines, items }: { lines: Described<ShoppingLine>[]
   return (
     <>
       <List
+        keepsPlace
         sections={sections}
         keyOf={keyOf}
         renderItem={renderEntry}
