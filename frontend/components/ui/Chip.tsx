@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const CHIP_HEIGHT = 36;
+const UNSEEN_EDGE = (TOUCH_SIZE - CHIP_HEIGHT) / 2;
 
 export interface Option<Value> {
   value: Value;
@@ -51,22 +52,23 @@ export function Chip({
     ? { backgroundColor: colors.container, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <Touchable
-      role={role}
-      aria-label={accessibilityLabel ?? label}
-      aria-checked={role === 'button' ? undefined : selected}
-      disabled={disabled}
-      onPress={onPress}
-      style={styles.target}
-    >
-      <View style={[styles.chip, look, disabled && styles.faded]}>
+    <View style={[styles.chip, disabled && styles.faded]}>
+      <View style={[styles.ground, look]} />
+      <Touchable
+        role={role}
+        aria-label={accessibilityLabel ?? label}
+        aria-checked={role === 'button' ? undefined : selected}
+        disabled={disabled}
+        onPress={onPress}
+        style={styles.target}
+      >
         {icon && <Icon name={icon} size={18} color={iconColor ?? ink} />}
         <Text variant="label" color={ink} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={ink} />}
-      </View>
-    </Touchable>
+      </Touchable>
+    </View>
   );
 }
 
@@ -115,25 +117,27 @@ export function FilterChips<Value extends string | number | null>({
 }
 
 const styles = StyleSheet.create({
-  target: {
-    minHeight: TOUCH_SIZE,
-    minWidth: TOUCH_SIZE,
-    maxWidth: '100%',
-    // Unlike padding, a border stays clear of the shade.
-    borderTopWidth: (TOUCH_SIZE - CHIP_HEIGHT) / 2,
-    borderBottomWidth: (TOUCH_SIZE - CHIP_HEIGHT) / 2,
-    borderColor: 'transparent',
-    borderRadius: RADIUS.s + 2,
+  chip: { maxWidth: '100%' },
+  // Behind the target, which is taller, so that the shade of a press lies over it.
+  ground: {
+    ...StyleSheet.absoluteFillObject,
+    marginVertical: UNSEEN_EDGE,
+    borderWidth: 1,
+    borderRadius: RADIUS.s,
   },
-  chip: {
+  target: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minHeight: CHIP_HEIGHT,
-    paddingHorizontal: SPACE.m,
-    borderWidth: 1,
-    borderRadius: RADIUS.s,
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    paddingHorizontal: SPACE.m + 1,
+    // Unlike padding, a border stays clear of the shade.
+    borderTopWidth: UNSEEN_EDGE,
+    borderBottomWidth: UNSEEN_EDGE,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.s + 2,
   },
   label: { flexShrink: 1 },
   faded: { opacity: 0.6 },

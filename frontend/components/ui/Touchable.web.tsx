@@ -4,12 +4,14 @@ import { THEMES } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme';
 import type { TouchableProps } from './touchable-props';
 
-const SHADE = "content: ''; position: absolute; inset: 0; pointer-events: none";
+// An image lies over any background colour, and unlike a pseudo-element it needs no layout.
+const shadeOf = (color: string): string =>
+  `background-image: linear-gradient(${color}, ${color}); background-repeat: no-repeat`;
 const shades = document.head.appendChild(document.createElement('style'));
 for (const [theme, { colors }] of Object.entries(THEMES)) {
   shades.append(`
-    @media (hover: hover) { [data-shade=${theme}]:hover::after { ${SHADE}; background: ${colors.hovered} } }
-    [data-shade=${theme}]:active::after { ${SHADE}; background: ${colors.pressed} }`);
+    @media (hover: hover) { [data-shade=${theme}]:hover { ${shadeOf(colors.hovered)} } }
+    [data-shade=${theme}]:active { ${shadeOf(colors.pressed)} }`);
 }
 
 /** The browser does this for a button, but not for a checkbox, a switch or a radio button. */
@@ -57,6 +59,6 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   // The focus ring lies inside, where no card or scroller cuts it off. Two quick taps do not zoom.
-  touchable: { overflow: 'hidden', outlineOffset: -2, touchAction: 'manipulation' },
+  touchable: { outlineOffset: -2, touchAction: 'manipulation' },
   enabled: { cursor: 'pointer' },
 });
