@@ -46,6 +46,8 @@ test.runIf(process.platform === 'linux')(
       execFileSync('prlimit', [`--pid=${node.child.pid}`, `--fsize=${bytes}:`]);
 
     expect(await rush.interrupt(node, () => limitFileSize(0))).toEqual(['unavailable']);
+    // A write that needs a new page fails by itself. This one gets as far as the log, which stops the database.
+    await rush.owner.attempt('PATCH /me', { body: { language: 'de' } });
     await expect
       .poll(async () => `${await healthOf(node)} ${node.output()}`)
       .toMatch(/^503 .*cannot be opened/s);
