@@ -100,6 +100,23 @@ test('a shift starts with one tap from Home, takes its breaks, and asks for loca
   ]);
 });
 
+test('a refused clock-out leaves a running break as it was', async ({ world, open }) => {
+  await punchByPhone(world, mira, 'in');
+  const page = await open(mira, '/clock');
+  await button(page, 'Start break').click();
+  await expect(button(page, 'End break')).toBeVisible();
+  world.clock.set(inBerlin('11', '18:00'));
+  await button(page, 'Clock out').click();
+  await button(page.getByRole('dialog'), '30 min').click();
+  await standAt(page, { metresNorth: 900 });
+  await button(page.getByRole('dialog'), 'Clock out').click();
+
+  await expect(page.getByRole('alert')).toContainText('Come within 100 m');
+  expect(await mira.call('GET /timeentries')).toMatchObject([
+    { status: 'open', breakMin: 0, breakStartedAt: expect.any(String) },
+  ]);
+});
+
 test('the app finds out whether a punch without an answer was recorded', async ({ open }) => {
   const page = await open(mira, '/clock');
   await expect(button(page, 'Clock in')).toBeEnabled();

@@ -16,27 +16,27 @@ import { useFormat } from './i18n';
 import { useNow } from './now';
 import { useMe } from './session';
 import { useAction } from './use-action';
+import { useIsAtRest } from './use-is-at-rest';
 import type { ResourceState } from './use-resource';
-import { useTimeout } from './use-timeout';
-
-/** The button turns into its opposite, which the second half of a double tap must not hit. */
-const REST_MS = 800;
 
 export type PunchProblem = { failure: LocationFailure } | { error: ApiError; fix?: Fix };
 
 /** The actions that need nothing typed. */
 type Tap = Exclude<ClockAction['type'], 'settle'>;
-type Progress = 'idle' | 'locating' | 'sending' | 'unanswered' | 'resting';
+type Progress = 'idle' | 'locating' | 'sending' | 'unanswered';
 
 export interface Punching {
   entries: ResourceState<TimeEntry[]>;
   open: TimeEntry | undefined;
   state: ClockState;
   progress: Progress;
+  /** False while the buttons have only just turned into their opposites, be it by a punch on another device. */
+  isAtRest: boolean;
   /** What is on its way. */
   pending: Tap | null;
   problem: PunchProblem | null;
-  punch(action: Tap): Promise<unknown>;
+  /** A clock-out may bring the length of the breaks. */
+  punch(action: Tap, breakMin?: number): Promise<unknown>;
   /** Throws its refusal, for the form to show. */
   settle(end: StatedEnd): Promise<void>;
 }
@@ -50,13 +50,13 @@ export function usePunch(): Punching {
   const entries = useRecentEntries();
   const open = openEntryIn(entries.data);
   const state = clockStateOf(open, useNow());
+  const isAtRest = useIsAtRest(entries.data && state);
   const [progress, setProgress] = useState<Progress>('idle');
   const [pending, setPending] = useState<Tap | null>(null);
   const [problem, setProblem] = useState<(PunchProblem & { openId?: string }) | null>(null);
 
   // A punch from elsewhere, or one that arrived late, makes the message untrue.
   if (problem && problem.openId !== open?.id) setProblem(null);
-  useTimeout(() => setProgress('idle'), progress === 'resting' ? REST_MS : null);
 
   async function record(action: ClockAction['type'], send: () => Promise<TimeEntry>): Promise<void> {
     setProgress('sending');
@@ -66,12 +66,11 @@ export function usePunch(): Punching {
       lookUp: () => lookUpOwnPunch(action, open?.id),
       onUnanswered: () => setProgress('unanswered'),
     }).finally(() => setProgress('idle'));
-    setProgress('resting');
     haptics.success();
     toast.show(receiptText(action, stamps, format));
   }
 
-  async function attempt(action: Tap): Promise<PunchProblem | void> {
+  async function attempt(action: Tap, breakMin?: number): Promise<PunchProblem | void> {
     let fix: Fix | undefined;
     try {
       if (action === 'startBreak' || action === 'endBreak')
@@ -85,18 +84,20 @@ export function usePunch(): Punching {
       if ('failure' in located) return located;
       fix = located.fix;
       await record(action, () =>
-        api('POST /timeentries/clock', { body: { id: newId(), direction: action, ...located.fix } }),
+        api('POST /timeentries/clock', {
+          body: { id: newId(), direction: action, breakMin, ...located.fix },
+        }),
       );
     } catch (thrown) {
       return { error: toApiError(thrown), fix };
     }
   }
 
-  const { run: punch } = useAction(async (action: Tap) => {
+  const { run: punch } = useAction(async (action: Tap, breakMin?: number) => {
     haptics.tap();
     setProblem(null);
     setPending(action);
-    const met = await attempt(action);
+    const met = await attempt(action, breakMin);
     setPending(null);
     if (!met) return;
     haptics.failure();
@@ -109,5 +110,5 @@ export function usePunch(): Punching {
   const settle: Punching['settle'] = (end) =>
     record('settle', () => api('POST /timeentries/settle', { body: { ...end, id: newId() } }));
 
-  return { entries, open, state, progress, pending, problem, punch, settle };
+  return { entries, open, state, progress, isAtRest, pending, problem, punch, settle };
 }

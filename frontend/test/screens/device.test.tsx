@@ -61,6 +61,7 @@ describe('the time report', () => {
   test("the share sheet gets the server's CSV file, byte for byte", async () => {
     const write = jest.spyOn(File.prototype, 'write');
     await openReport();
+    await tap('More');
     await tap('Export CSV');
     await tap('One row per employee and day');
     await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));

@@ -3,7 +3,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useT } from '@/hooks/i18n';
 import { useMe } from '@/hooks/session';
 import type { Punching } from '@/hooks/use-punch';
-import { EntryBreakDialog } from './EntryBreakDialog';
+import { BreakDialog } from './BreakDialog';
 import { RealEndDialog } from './RealEndDialog';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function PunchButtons({ clock, onBrand }: Props) {
-  const { open, state, progress, pending, problem, punch } = clock;
+  const { open, state, progress, isAtRest, pending, problem, punch } = clock;
   const t = useT();
   const { timezone } = useMe().business;
   const [question, ask] = useState<'breakMinutes' | 'realEnd' | null>(null);
@@ -43,7 +43,12 @@ export function PunchButtons({ clock, onBrand }: Props) {
   const [mainKind, otherKind] = onBrand
     ? (['inverse', 'tonal'] as const)
     : (['primary', 'outlined'] as const);
-  const isBusy = progress !== 'idle' || clock.entries.isLoading;
+  const isBusy = progress !== 'idle' || !isAtRest || clock.entries.isLoading;
+
+  function clockOutAfterBreak(breakMin: number): void {
+    ask(null);
+    void punch('out', breakMin);
+  }
 
   return (
     <>
@@ -66,10 +71,10 @@ export function PunchButtons({ clock, onBrand }: Props) {
         />
       )}
       {open && question === 'breakMinutes' && (
-        <EntryBreakDialog
+        <BreakDialog
           entry={open}
           submitLabel={t('clock.actions.out')}
-          onSaved={() => void punch('out')}
+          onSubmit={clockOutAfterBreak}
           onClose={() => ask(null)}
         />
       )}

@@ -9,7 +9,7 @@ import { useIsWide } from '@/hooks/layout';
 import { setRequestStatus } from '@/hooks/requests';
 import { useMe } from '@/hooks/session';
 import { confirm } from '@/services/confirm';
-import { useAnswering, type Verdict } from './use-answering';
+import { useAnswering, useHasJustAnswered, type Verdict } from './use-answering';
 import { useRequestLabel } from './use-request-label';
 
 interface Props {
@@ -40,6 +40,7 @@ function AnswerButtons({ request, onAnswer }: Props) {
   const t = useT();
   const answerAtOnce = useAnswering(request);
   const answer = request.type === 'preferredDay' ? answerAtOnce : onAnswer;
+  const button = { size: 'small', disabled: useHasJustAnswered() } as const;
   const { status } = request;
 
   if (status === 'approved' || status === 'declined') {
@@ -49,8 +50,8 @@ function AnswerButtons({ request, onAnswer }: Props) {
   }
   return (
     <>
-      <Button kind="outlined" size="small" label={t('common.decline')} onPress={() => answer('declined')} />
-      <Button size="small" label={t('common.approve')} onPress={() => answer('approved')} />
+      <Button kind="outlined" {...button} label={t('common.decline')} onPress={() => answer('declined')} />
+      <Button {...button} label={t('common.approve')} onPress={() => answer('approved')} />
     </>
   );
 }

@@ -73,6 +73,6 @@ export function RequestCard({
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   reply: { padding: SPACE.m, gap: 2, borderRadius: RADIUS.s },
 });

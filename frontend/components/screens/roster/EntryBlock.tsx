@@ -3,7 +3,7 @@ import type { PreferredEntry, RosterEntry, ShiftEntry, UnavailableEntry } from '
 import { mayDecide } from '@shift/domain/roster/request';
 import { intervalText } from '@shift/domain/time/intervals';
 import { StyleSheet } from 'react-native';
-import { useAnswering } from '@/components/screens/requests/use-answering';
+import { useAnswering, useHasJustAnswered } from '@/components/screens/requests/use-answering';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Stack';
 import { useFormat, useT } from '@/hooks/i18n';
@@ -84,6 +84,7 @@ function PreferredMarker(props: Props<PreferredEntry>) {
   const { request } = props.entry;
   const { memberId, status, from, to, halfDay } = request;
   const answer = useAnswering(request);
+  const hasJustAnswered = useHasJustAnswered();
   const lines = [t('requests.type.preferredDay'), halfDay && t('requests.halfDay')];
 
   if (status !== 'pending' || !mayDecide(member, request)) {
@@ -103,12 +104,14 @@ function PreferredMarker(props: Props<PreferredEntry>) {
           icon="close"
           color="danger"
           label={t('roster.declineFor', about)}
+          disabled={hasJustAnswered}
           onPress={() => answer('declined')}
         />
         <IconButton
           icon="check"
           color="success"
           label={t('roster.approveFor', about)}
+          disabled={hasJustAnswered}
           onPress={() => answer('approved')}
         />
       </Inline>

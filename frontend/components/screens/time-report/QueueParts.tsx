@@ -36,7 +36,14 @@ export function QueueRemarks({ item }: { item: QueueItem }) {
   );
 }
 
-export function QueueActions({ item, onEdit }: { item: QueueItem; onEdit: (item: QueueItem) => void }) {
+interface QueueActionsProps {
+  item: QueueItem;
+  /** False while the rows have only just moved. */
+  isAtRest: boolean;
+  onEdit: (item: QueueItem) => void;
+}
+
+export function QueueActions({ item, isAtRest, onEdit }: QueueActionsProps) {
   const t = useT();
   const { member } = useMe();
   const confirm = useConfirm();
@@ -50,7 +57,7 @@ export function QueueActions({ item, onEdit }: { item: QueueItem; onEdit: (item:
         tinted
         icon="check"
         label={t('time.confirmOf', subject)}
-        disabled={confirm.isPending || !mayConfirm(member, item)}
+        disabled={confirm.isPending || !isAtRest || !mayConfirm(member, item)}
         onPress={() => confirm.run([item])}
       />
     </>

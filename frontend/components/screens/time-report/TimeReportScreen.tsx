@@ -13,6 +13,7 @@ import { useHasColumns } from '@/hooks/layout';
 import { useToday } from '@/hooks/now';
 import { useReview, type HoursFilter } from '@/hooks/time-entries';
 import { usePrintTimesheets, useTimeReport } from '@/hooks/time-report';
+import { useIsAtRest } from '@/hooks/use-is-at-rest';
 import { EmployeeChip } from './EmployeeChip';
 import { ExportDialog } from './ExportDialog';
 import { PeriodChip } from './PeriodChip';
@@ -30,6 +31,8 @@ export function TimeReportScreen() {
   const review = useReview(filter);
   const printing = usePrintTimesheets();
   const confirmAll = useConfirmAll(review.data);
+  // An answer that arrives late turns "Export" into "Confirm".
+  const isMainActionKnown = useIsAtRest(review.data && confirmAll !== null) && !review.isLoading;
 
   const add = { icon: 'plus', label: t('time.add'), onPress: () => setDialog('add') } satisfies ButtonProps;
   const print = {
@@ -44,12 +47,13 @@ export function TimeReportScreen() {
     onPress: () => setDialog('export'),
     disabled: !report.data,
   } satisfies ButtonProps;
-  // By the tab alone: an answer that arrives late must not turn "Export" into "Confirm" under the thumb.
-  const mainAction = tab === 'queue' ? confirmAll : exportFile;
+  const mainAction = (tab === 'queue' && confirmAll) || exportFile;
   const onPhone = {
-    actions: [exportFile],
-    menu: [add, !print.disabled && print],
-    footer: mainAction && <Button {...mainAction} />,
+    actions: [add],
+    menu: [print, exportFile].filter(({ disabled }) => !disabled),
+    footer: (
+      <Button {...mainAction} disabled={mainAction.disabled || (tab === 'queue' && !isMainActionKnown)} />
+    ),
   };
 
   return (

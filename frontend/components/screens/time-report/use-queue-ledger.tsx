@@ -8,6 +8,7 @@ import { EmptyState, Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useEntrySubject, useEntryWording } from '@/hooks/entry-wording';
 import { useFormat, useT } from '@/hooks/i18n';
+import { useIsAtRest } from '@/hooks/use-is-at-rest';
 import type { ResourceState } from '@/hooks/use-resource';
 import { isEntry, QueueActions, QueueRemarks, type QueueItem } from './QueueParts';
 import { useLedger, useSharedColumns, type Ledger } from './use-ledger';
@@ -25,6 +26,8 @@ export function useQueueLedger(review: ResourceState<Review>, onEdit: (item: Que
   const subjectOf = useEntrySubject();
   const { name, day } = useSharedColumns();
   const items = useMemo(() => (review.data ? itemsOf(review.data) : []), [review.data]);
+  const order = useMemo(() => items.map(keyOf).join(), [items]);
+  const isAtRest = useIsAtRest(review.data && order);
 
   function plannedOf(item: QueueItem): string | null {
     const shift = isEntry(item) ? item.planned : item;
@@ -32,7 +35,9 @@ export function useQueueLedger(review: ResourceState<Review>, onEdit: (item: Que
   }
   const hoursOf = (item: QueueItem): string =>
     isEntry(item) && item.clockOut ? format.shortDuration(item.workedMin) : '–';
-  const actionsOf = (item: QueueItem) => <QueueActions key={item.id} item={item} onEdit={onEdit} />;
+  const actionsOf = (item: QueueItem) => (
+    <QueueActions key={item.id} item={item} isAtRest={isAtRest} onEdit={onEdit} />
+  );
 
   return useLedger<QueueItem>({
     items,
