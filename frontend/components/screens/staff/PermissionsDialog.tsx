@@ -1,6 +1,5 @@
 import { can, PERMISSIONS, ROLES, type Actor, type Permission, type Role } from '@shift/domain/permissions';
 import { authorityAfter, mayGrantRole } from '@shift/domain/staff/authority';
-import { useWatch } from 'react-hook-form';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
@@ -18,23 +17,40 @@ interface Props {
   onClose: () => void;
 }
 
+/** Only what was touched here, so that saving does not take back what a colleague has changed meanwhile. */
+interface Touched {
+  role: Role | null;
+  switches: Partial<Record<Permission, boolean>>;
+}
+
+const UNTOUCHED: Touched = { role: null, switches: {} };
+
+const applied = ({ role, switches }: Touched, member: Actor): { role: Role; permissions: Permission[] } => ({
+  role: role ?? member.role,
+  permissions: PERMISSIONS.filter((one) => switches[one] ?? member.permissions.includes(one)),
+});
+
 export function PermissionsDialog({ member, onClose }: Props) {
   const t = useT();
   const me = useMe().member;
   const form = useForm('PATCH /members/:id', {
-    initial: { role: member.role, permissions: [...member.permissions] },
+    initial: UNTOUCHED,
+    toBody: (touched) => applied(touched, member),
     async onSubmit(body) {
       await changeTerms(member.id, body);
       onClose();
       toast.show(t('common.saved'));
     },
   });
-  const [role, permissions] = useWatch({ control: form.control, name: ['role', 'permissions'] });
-  const grant = (granted: Permission[]): void => form.setValue('permissions', granted, { shouldDirty: true });
+  const touched = form.watch();
+  const { role, permissions } = applied(touched, member);
+  const setSwitches = (switches: Touched['switches']): void =>
+    form.setValue('switches', switches, { shouldDirty: true });
 
   function chooseRole(chosen: Role): void {
     form.setValue('role', chosen, { shouldDirty: true });
-    grant(authorityAfter(me, member, { role: chosen }).permissions);
+    const usual = authorityAfter(me, member, { role: chosen }).permissions;
+    setSwitches(Object.fromEntries(PERMISSIONS.map((one) => [one, usual.includes(one)])));
   }
 
   return (
@@ -59,9 +75,7 @@ export function PermissionsDialog({ member, onClose }: Props) {
             hint={t(`staff.permissionHints.${one}`)}
             value={permissions.includes(one)}
             disabled={role === 'owner' || !(can(me, one) || can(member, one))}
-            onChange={(isOn) =>
-              grant(isOn ? [...permissions, one] : permissions.filter((other) => other !== one))
-            }
+            onChange={(isOn) => setSwitches({ ...touched.switches, [one]: isOn })}
           />
         ))}
       </Stack>
