@@ -83,6 +83,7 @@ test("a manager's week: import, count offline, order, take a short delivery and 
   await test.step('on Tuesday, two crates are missing and still coming', async () => {
     await openOn('2027-06-08T08:00:00Z', '/shopping');
     await press('Receive: Brauerei', 'One less: Pils', 'One less: Pils');
+    await press('Back', 'Keep editing');
     await expect(main).toContainText('2 crates short');
     await page.getByRole('radio', { name: 'Still coming' }).click();
     await press('Book delivery');

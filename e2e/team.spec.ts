@@ -70,6 +70,8 @@ test('a member is added by name, gets a permission and a raise dated back, then 
   await button(page, 'Save').click();
   await expect(page.getByText('This changes the pay of 1 confirmed entry.')).toBeVisible();
   expect(await storedEntry()).toMatchObject({ status: 'confirmed', earningsCents: 2780 });
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
   await button(page, 'Save anyway').click();
   await expect(button(page, /€15\.00.*Current/)).toBeVisible();
   expect(await storedEntry()).toMatchObject({ earningsCents: 3000 });

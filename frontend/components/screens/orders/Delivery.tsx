@@ -1,7 +1,8 @@
 import type { DeliveredLine, Order, Shortfall } from '@shift/domain/api/orders';
 import { allArrived, awaitedSince, missingOf } from '@shift/domain/shopping/delivery';
 import { describeLines, type Described } from '@shift/domain/shopping/groups';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { Screen } from '@/components/layouts/Screen';
 import { List } from '@/components/lists/List';
 import { FilterChips } from '@/components/ui/Chip';
@@ -30,18 +31,26 @@ export function Delivery({ order }: { order: Order }) {
   }));
   const lines = describeLines(delivered, useItemsById(), format.language);
   const setArrived = (id: string, amount: number): void => setChanged({ ...changed, [id]: amount });
+  const isComplete = lines.every((line) => line.arrived === line.outstanding);
+  const isSettled = useRef(false);
+  useLeaveGuard(!isComplete, () => isSettled.current);
+
+  function leave(): void {
+    isSettled.current = true;
+    goBack('/shopping');
+  }
 
   function book(answers: Record<string, boolean>): void {
     const answered = delivered.map((line) => ({
       ...line,
       alreadyCounted: answers[line.itemId ?? ''] ?? false,
     }));
-    goBack('/shopping');
+    leave();
     receiveOrder(order, answered, shortfall);
   }
 
   function cancel(): void {
-    goBack('/shopping');
+    leave();
     cancelOrder(order);
   }
 
@@ -66,11 +75,7 @@ export function Delivery({ order }: { order: Order }) {
             </Stack>
           )}
           <BookGoodsButton
-            label={t(
-              lines.every((line) => line.arrived === line.outstanding)
-                ? 'orders.allArrived'
-                : 'orders.bookDelivery',
-            )}
+            label={t(isComplete ? 'orders.allArrived' : 'orders.bookDelivery')}
             goods={lines.map((line) => ({
               ...line,
               amount: line.arrived,

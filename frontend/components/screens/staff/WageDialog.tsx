@@ -49,7 +49,7 @@ export function WageDialog({ member, draft, onClose }: Props) {
 
   return (
     <FormDialog
-      form={form}
+      form={{ ...form, hasUnsaved: form.hasUnsaved || isWarned }}
       title={member.name}
       submitLabel={isWarned ? t('staff.saveAndReopen') : undefined}
       onClose={onClose}

@@ -1,3 +1,4 @@
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { Screen } from '@/components/layouts/Screen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -14,6 +15,7 @@ export function ImportScreen() {
   const { trial, result, reading, saving, startOver } = useImport();
   const failure = reading.errorMessage ?? saving.errorMessage;
   const frame = { title: t('stockFiles.title'), permission: 'inventory' } as const;
+  useLeaveGuard(!result && !!trial && 'text' in trial.source);
 
   if (result) {
     return (

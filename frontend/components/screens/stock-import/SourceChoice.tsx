@@ -2,6 +2,7 @@ import { IMPORT_LIMITS } from '@shift/domain/stock-files/limits';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Input } from '@/components/forms/Input';
+import { useLeaveGuard } from '@/components/forms/use-leave-guard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Stack';
@@ -20,6 +21,8 @@ export function SourceChoice({ isReading, onChoose }: Props) {
   const format = useFormat();
   const [text, setText] = useState('');
   const exporting = useAction(exportItems);
+  const hasText = text.trim() !== '';
+  useLeaveGuard(hasText);
 
   async function chooseFile(): Promise<void> {
     const file = await pickStockFile();
@@ -49,7 +52,7 @@ export function SourceChoice({ isReading, onChoose }: Props) {
             autoCapitalize="none"
             style={styles.pasted}
           />
-          {text.trim() !== '' && (
+          {hasText && (
             <Button
               kind="tonal"
               label={t('stockFiles.checkPasted')}
