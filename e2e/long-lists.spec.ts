@@ -99,6 +99,22 @@ test('a colleague’s booking does not move the row under the thumb', async ({ w
   });
 });
 
+test('a scrolled shopping list stays in place when a button appears above it', async ({ world, open }) => {
+  const { owner, items } = await cellarOf(world, 30);
+  for (const item of items.slice(1, 30)) await owner.book(item, 'use', 8);
+  await owner.call('POST /shopping-list/fill');
+  const page = await open(owner, '/shopping');
+  const line = page.getByRole('checkbox', { name: /Item 14/ });
+  await page.getByRole('checkbox').first().hover();
+  await page.mouse.wheel(0, 700);
+  await line.hover();
+  const place = await line.boundingBox();
+
+  await owner.book(items[30], 'use', 8);
+  await expect(button(page, 'Add 1 low item')).toBeAttached();
+  await expect.poll(() => line.boundingBox()).toEqual(place);
+});
+
 test('the keyboard keeps its place in a long list', async ({ world, open }) => {
   const { owner } = await cellarOf(world, 80);
   const page = await open(owner, '/inventory', DESKTOP);

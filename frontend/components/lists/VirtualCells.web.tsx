@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useOnChange } from '@/hooks/use-on-change';
 import { useTimeout } from '@/hooks/use-timeout';
 import { MeasuredCell } from './MeasuredCell';
+import { MeasuredHeader } from './MeasuredHeader';
 import { assignSlots, type Slots } from './slots';
 import { PEEK, type VirtualCell, type VirtualCellsProps } from './virtual-cells';
 
@@ -92,10 +93,10 @@ export function VirtualCells<Cell extends VirtualCell>(props: VirtualCellsProps<
   return (
     <div ref={setScroller} tabIndex={0} style={SCROLLER}>
       <View style={contentStyle}>
-        {header && (
-          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
-        )}
-        <DrawnCells {...props} scroller={scroller} headerHeight={header ? headerHeight : 0} />
+        <MeasuredHeader scroller={scroller} onHeight={setHeaderHeight}>
+          {header}
+        </MeasuredHeader>
+        <DrawnCells {...props} scroller={scroller} headerHeight={headerHeight} />
         {cells.length === 0 && empty}
         {footer}
       </View>
