@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Stack } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Freeze } from 'react-freeze';
 import { useTimeout } from '@/hooks/use-timeout';
 import { PageBoundary } from './PageBoundary';
@@ -13,8 +13,16 @@ function FrozenWhenCovered({ children }: { children: ReactNode }) {
   const isCovered = !useIsFocused();
   const [wasCovered, setWasCovered] = useState(false);
   useTimeout(() => setWasCovered(isCovered), isCovered ? FREEZE_AFTER_MS : 0);
+
+  // Keys must not reach it meanwhile. `inert` would see to that, but restyles all of it before the new page is painted.
+  const page = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    const focused = document.activeElement;
+    if (isCovered && focused instanceof HTMLElement && page.current?.contains(focused)) focused.blur();
+  }, [isCovered]);
+
   return (
-    <div inert={isCovered} style={{ display: 'contents' }}>
+    <div ref={page} style={{ display: 'contents' }}>
       <Freeze freeze={isCovered && wasCovered}>{children}</Freeze>
     </div>
   );
