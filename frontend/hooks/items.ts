@@ -24,7 +24,7 @@ const sorters = new Map(
 const sorted = (items: Item[], language: Language): Item[] => sorters.get(language)?.(items) ?? items;
 const inUse = remembered((items: Item[]) => items.filter((item) => !item.archived));
 const low = remembered((items: Item[]) => items.filter((item) => item.low));
-const byId = remembered((items: Item[]) => new Map(items.map((item) => [item.id, item])));
+export const itemsById = remembered((items: Item[]) => new Map(items.map((item) => [item.id, item])));
 const NO_ITEMS: Item[] = [];
 
 const stockOverlays: Overlays<void, Stock> = Object.fromEntries(
@@ -81,7 +81,7 @@ export function useItems(): ResourceState<Item[]> {
 
 /** With the archived ones, and empty while the list loads. */
 export function useItemsById(): Map<string, Item> {
-  return byId(useResource(stock).data?.items ?? NO_ITEMS);
+  return itemsById(useResource(stock).data?.items ?? NO_ITEMS);
 }
 
 export function createItem(fields: NewItem): Promise<unknown> {

@@ -2,6 +2,7 @@ import type { Item } from '@shift/domain/api/items';
 import { useFocusEffect } from 'expo-router';
 import { startTransition, useCallback, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { itemsById } from '@/hooks/items';
 
 const BETWEEN_TAPS_MS = 3000;
 
@@ -34,7 +35,7 @@ export function useSteadyRows(items: Item[]): SteadyRows {
   }, [newLookUp]);
   const hold = useLatestCallback((item: Item) => {
     tapped.current.set(item.id, asPlaced(item));
-    others.current ??= new Map(items.map((other) => [other.id, other]));
+    others.current ??= itemsById(items);
     clearTimeout(pause.current);
     pause.current = setTimeout(releaseOthers, BETWEEN_TAPS_MS);
   });
